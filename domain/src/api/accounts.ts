@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits.ts';
+import { emailSchema, line } from './text.ts';
+import { rateSchema } from './values.ts';
+
+export const MINIMUM_PASSWORD_LENGTH = 10;
+
+const roleSchema = z.enum(['admin', 'timekeeper']);
+export type Role = z.infer<typeof roleSchema>;
+
+/** What everyone in a firm may know of each other. */
+export const teammateSchema = z.object({ id: z.string(), name: z.string(), active: z.boolean() });
+export type Teammate = z.infer<typeof teammateSchema>;
+
+export const userSchema = teammateSchema.extend({
+  firmId: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  defaultRate: z.number(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const userOrTeammateSchema = z.union([userSchema, teammateSchema]);
+
+export const profileSchema = z.object({
+  name: line(LIMITS.name).min(1, 'Enter a name.'),
+  defaultRate: rateSchema,
+});
+
+export const profileChangesSchema = profileSchema.partial();
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+
+export const newUserSchema = profileSchema.extend({ email: emailSchema, role: roleSchema });
+export type NewUser = z.infer<typeof newUserSchema>;
+
+// The same accented letter can arrive as different code points from different keyboards.
+const passwordSchema = z
+  .string('Enter your password.')
+  .max(LIMITS.password, `Use at most ${LIMITS.password} characters.`)
+  .normalize('NFKC');
+
+const currentPasswordSchema = passwordSchema.min(1, 'Enter your password.');
+
+export const newPasswordSchema = passwordSchema.min(
+  MINIMUM_PASSWORD_LENGTH,
+  `Use at least ${MINIMUM_PASSWORD_LENGTH} characters.`,
+);
+
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const refreshSchema = z.object({ refreshToken: z.string() });
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const signedInSchema = tokensSchema.extend({ user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const activitySchema = z.object({
+  id: z.string(),
+  userId: z.string().nullable(),
+  action: z.enum(['created', 'updated', 'deleted', 'closed', 'reopened', 'finalized', 'voided']),
+  entityType: z.enum([
+    'firm',
+    'user',
+    'client',
+    'case',
+    'timeEntry',
+    'expense',
+    'invoice',
+    'payment',
+  ]),
+  entityId: z.string(),
+  at: z.string(),
+});
+export type Activity = z.infer<typeof activitySchema>;

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits.ts';
+import { userOrTeammateSchema } from './accounts.ts';
+import { caseBasicsSchema } from './cases.ts';
+import { clientBasicsSchema } from './clients.ts';
+import {
+  type ExpenseFields,
+  expenseSchema,
+  type TimeEntryFields,
+  timeEntrySchema,
+} from './entries.ts';
+import { firmBasicsSchema } from './firm.ts';
+import { idSchema } from './values.ts';
+
+/** How far back a phone's offline copy reaches. */
+export const DAYS_KEPT_ON_PHONE = 90;
+
+/** The form's fields, for each kind of record that a phone can change. */
+export interface FieldsByKind {
+  timeEntry: TimeEntryFields;
+  expense: ExpenseFields;
+}
+export type EditableKind = keyof FieldsByKind;
+export const EDITABLE_KINDS = ['timeEntry', 'expense'] as const satisfies EditableKind[];
+
+const recordSchemas = {
+  timeEntry: timeEntrySchema,
+  expense: expenseSchema,
+  firm: firmBasicsSchema,
+  user: userOrTeammateSchema,
+  client: clientBasicsSchema,
+  case: caseBasicsSchema,
+};
+export type SyncedKind = keyof typeof recordSchemas;
+export type RecordByKind = { [Kind in SyncedKind]: z.infer<(typeof recordSchemas)[Kind]> };
+
+const changeSchema = z.object({
+  changeId: z.string().min(1).max(64),
+  kind: z.enum(EDITABLE_KINDS),
+  id: idSchema,
+  /** The server's stamp that the edit was based on. Null for a new record. */
+  updatedAt: z.int().nullable(),
+  /** Null for a delete. Checked change by change, so that a bad one holds up no other. */
+  record: z.record(z.string(), z.unknown()).nullable(),
+});
+export type Change = z.infer<typeof changeSchema>;
+
+export const pushSchema = z.object({
+  changes: z
+    .array(changeSchema)
+    .max(LIMITS.changesInPush, `Send at most ${LIMITS.changesInPush} changes at once.`),
+  epoch: z.string().nullish(),
+});
+
+const changeResultSchema = z.object({
+  changeId: z.string(),
+  outcome: z.enum(['saved', 'conflict', 'refused']),
+  updatedAt: z.number().nullable(),
+  record: z.union([timeEntrySchema, expenseSchema]).nullable(),
+  message: z.string().nullable(),
+});
+export type ChangeResult = z.infer<typeof changeResultSchema>;
+
+export const pushResultsSchema = z.object({ results: z.array(changeResultSchema) });
+
+export const pullQuerySchema = z.object({
+  since: z.coerce.number().int().min(0).optional(),
+  epoch: z.string().optional(),
+});
+
+/** A null record was deleted, or has left this person's view. */
+export interface PulledChange<Kind extends SyncedKind = SyncedKind> {
+  kind: Kind;
+  id: string;
+  updatedAt: number;
+  record: RecordByKind[Kind] | null;
+}
+
+const pulled = z.object({ id: z.string(), updatedAt: z.number() });
+
+const pulledChangeSchema: z.ZodType<PulledChange, PulledChange> = z.discriminatedUnion('kind', [
+  pulled.extend({ kind: z.literal('timeEntry'), record: recordSchemas.timeEntry.nullable() }),
+  pulled.extend({ kind: z.literal('expense'), record: recordSchemas.expense.nullable() }),
+  pulled.extend({ kind: z.literal('firm'), record: recordSchemas.firm.nullable() }),
+  pulled.extend({ kind: z.literal('user'), record: recordSchemas.user.nullable() }),
+  pulled.extend({ kind: z.literal('client'), record: recordSchemas.client.nullable() }),
+  pulled.extend({ kind: z.literal('case'), record: recordSchemas.case.nullable() }),
+]);
+
+export const pullSchema = z.object({
+  changes: z.array(pulledChangeSchema),
+  since: z.number(),
+  hasMore: z.boolean(),
+  epoch: z.string(),
+});
+export type Pull = z.infer<typeof pullSchema>;
+
+/** Whether saving these fields would leave the record as it is. Null stands for deleted. */
+export function matchesRecord(fields: object | null, record: object | null): boolean {
+  if (fields === null || record === null) return fields === record;
+  const stored = new Map(Object.entries(record));
+  return Object.entries(fields).every(([name, value]) => stored.get(name) === value);
+}

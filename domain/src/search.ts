@@ -1,0 +1,14 @@
+/** Text without case or accents, so that `muller` finds `Müller` and sorts beside it. */
+export function searchable(...parts: string[]): string {
+  return parts
+    .join(' ')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .toLowerCase();
+}
+
+/** A record matches a search when its searchable text holds every one of these. */
+export function searchWords(search: string): string[] {
+  return searchable(search).split(/\s+/).filter(Boolean);
+}
