@@ -1,0 +1,150 @@
+:root {
+  color-scheme: light dark;
+  --page: #f4f6f9;
+  --card: #ffffff;
+  --border: #dce1e9;
+  --text: #0e1526;
+  --quiet: #4b5b76;
+  --quiet-tint: #e6eaf0;
+  --accent: #1c56be;
+  --on-accent: #ffffff;
+  --bad: #b42020;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #080c16;
+    --card: #141d30;
+    --border: #222e48;
+    --text: #f2f5f9;
+    --quiet: #9eacc1;
+    --quiet-tint: #1d2840;
+    --accent: #6aa9f7;
+    --on-accent: #080c16;
+    --bad: #f88585;
+  }
+}
+
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+
+body {
+  max-width: 34rem;
+  margin-inline: auto;
+  padding: 1.5rem 1rem 3rem;
+  background: var(--page);
+  color: var(--text);
+  font-family: 'Inter Variable', system-ui, sans-serif;
+  line-height: 1.4;
+  overflow-wrap: anywhere;
+}
+
+h1 {
+  font-size: 1.375rem;
+  letter-spacing: -0.02em;
+}
+
+strong {
+  font-weight: 600;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
+}
+
+.quiet {
+  color: var(--quiet);
+}
+
+.bad {
+  color: var(--bad);
+}
+
+.stack {
+  display: grid;
+  gap: 1rem;
+}
+
+.masthead {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  margin-bottom: 1rem;
+}
+
+.masthead p {
+  font-size: 0.875rem;
+}
+
+.monogram {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 2.5rem;
+  height: 2.5rem;
+  border-radius: 0.75rem;
+  background: var(--accent);
+  color: var(--on-accent);
+  font-weight: 600;
+}
+
+.card {
+  padding: 1rem;
+  border: 1px solid var(--border);
+  border-radius: 1rem;
+  background: var(--card);
+}
+
+.field {
+  display: grid;
+  gap: 0.25rem;
+  font-size: 0.8125rem;
+}
+
+.field label {
+  color: var(--quiet);
+  font-weight: 500;
+}
+
+.field input {
+  width: 100%;
+  min-height: 3rem;
+  padding: 0.75rem;
+  border: 1px solid var(--border);
+  border-radius: 0.75rem;
+  background: var(--card);
+  color: inherit;
+  font: inherit;
+  font-size: 1rem;
+}
+
+.field input[readonly] {
+  background: var(--quiet-tint);
+}
+
+.field input[aria-invalid='true'] {
+  border-color: var(--bad);
+}
+
+.button {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  min-height: 3rem;
+  padding: 0.5rem 1rem;
+  border: 0;
+  border-radius: 0.75rem;
+  background: var(--accent);
+  color: var(--on-accent);
+  font: inherit;
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+.button:active {
+  opacity: 0.7;
+}

@@ -1,0 +1,61 @@
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { requireSignIn } from './accounts/guards.ts';
+import { passwordPageRoutes } from './accounts/password-page-routes.tsx';
+import { accountRoutes } from './accounts/routes.ts';
+import { signInRoutes } from './accounts/sign-in-routes.ts';
+import { activityRoutes } from './activity/routes.ts';
+import { caseRoutes } from './cases/routes.ts';
+import { clientRoutes } from './clients/routes.ts';
+import type { Parts } from './context.ts';
+import { documentRoutes } from './documents/routes.ts';
+import { firmRoutes } from './firm/routes.ts';
+import { answerError, answerUnknownRoute } from './http/error-answers.ts';
+import { type LogOptions, privateLogger } from './http/logging.ts';
+import type { Routes } from './http/routes.ts';
+import { invoiceRoutes } from './invoices/routes.ts';
+import { hostPages } from './pages/host-pages.tsx';
+import { paymentRoutes } from './payments/routes.ts';
+import { syncRoutes } from './sync/routes.ts';
+
+export function buildApp(parts: Parts, log: LogOptions): FastifyInstance {
+  const app = Fastify({ logger: privateLogger(log), frameworkErrors: answerError });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerUnknownRoute);
+
+  app.register(helmet, {
+    // Pages load only from this server, by relative address, so there is nothing to upgrade.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  app.register(openApi, parts);
+  app.register(signedInApi, parts);
+  app.register(pages, parts);
+  return app;
+}
+
+function openApi(routes: Routes, parts: Parts): void {
+  routes.get('/health', () => ({ status: 'ok' }));
+  signInRoutes(routes, parts);
+}
+
+function signedInApi(routes: Routes, parts: Parts): void {
+  requireSignIn(routes, parts);
+  accountRoutes(routes);
+  firmRoutes(routes);
+  clientRoutes(routes);
+  caseRoutes(routes);
+  syncRoutes(routes);
+  invoiceRoutes(routes);
+  documentRoutes(routes);
+  paymentRoutes(routes);
+  activityRoutes(routes);
+}
+
+function pages(routes: Routes, parts: Parts): void {
+  hostPages(routes);
+  passwordPageRoutes(routes, parts);
+}

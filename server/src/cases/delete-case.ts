@@ -1,0 +1,21 @@
+import { logActivity } from '../activity/queries.ts';
+import type { UserContext } from '../context.ts';
+import { deleteCaseRow, getCaseBasics, hasEntries, hasInvoices } from './queries.ts';
+import { wrongState } from '../http/refusal.ts';
+import { stampEdit } from '../sync/versions.ts';
+
+export function deleteCase(context: UserContext, id: string): void {
+  context.database.transaction(() => {
+    const { title } = getCaseBasics(context, id);
+    if (hasEntries(context, id)) {
+      throw wrongState('has_entries', `${title} has time or expenses, so it can only be closed.`);
+    }
+    if (hasInvoices(context, id)) {
+      throw wrongState('has_invoices', `${title} has invoices, so it can only be closed.`);
+    }
+
+    deleteCaseRow(context, id);
+    stampEdit(context, 'case', id);
+    logActivity(context, 'deleted', 'case', id);
+  });
+}

@@ -1,0 +1,110 @@
+import type { CaseBasics, CaseFields, CaseQuery } from '@feenote/domain/api/cases';
+import type { Page } from '@feenote/domain/api/pages';
+import { searchable } from '@feenote/domain/search';
+
+import type { FirmContext } from '../context.ts';
+import { HAS_UNBILLED_WORK } from './billing-queries.ts';
+import { allOf, holdsWords, wordsParameter } from '../database/conditions.ts';
+import { cursorParameters, PAGE_LIMIT, toPage } from '../database/paging.ts';
+import { notFound } from '../http/refusal.ts';
+
+type CaseRow = CaseBasics & { searchText: string; closedAt: string | null };
+
+const SELECT_CASES = `
+  SELECT cases.id, clientId, clients.name AS clientName, title, matterNo, billingType, status,
+    coalesce(case_rates.rate, hourlyRate) AS myRate, cases.searchText, closedAt
+  FROM cases
+  JOIN clients ON clients.id = clientId
+  LEFT JOIN case_rates ON caseId = cases.id AND userId = :userId`;
+
+export function findCaseBasics(
+  { database, firmId, user }: FirmContext,
+  id: string,
+): CaseRow | null {
+  const sql = `${SELECT_CASES} WHERE cases.firmId = :firmId AND cases.id = :id`;
+  return database.get<CaseRow>(sql, { firmId, id, userId: user?.id }) ?? null;
+}
+
+export function getCaseBasics(context: FirmContext, id: string): CaseBasics {
+  const basics = findCaseBasics(context, id);
+  if (!basics) throw notFound('case');
+  return basics;
+}
+
+export function listCaseBasics(
+  { database, firmId, user }: FirmContext,
+  query: CaseQuery,
+): Page<CaseBasics> {
+  const where = allOf(
+    'cases.firmId = :firmId',
+    query.status && 'status = :status',
+    query.clientId && 'clientId = :clientId',
+    query.search && holdsWords(`cases.searchText || ' ' || clients.searchText`),
+    query.unbilled && HAS_UNBILLED_WORK,
+    query.cursor && '(cases.searchText, cases.id) > (:cursorKey, :cursorId)',
+  );
+  const rows = database.all<CaseRow>(
+    `${SELECT_CASES} WHERE ${where} ORDER BY cases.searchText, cases.id ${PAGE_LIMIT}`,
+    {
+      ...query,
+      ...wordsParameter(query.search),
+      ...cursorParameters(query.cursor),
+      firmId,
+      userId: user?.id,
+    },
+  );
+  return toPage(rows, 'searchText');
+}
+
+export function listCaseIdsOfClient({ database, firmId }: FirmContext, clientId: string): string[] {
+  const sql = 'SELECT id FROM cases WHERE firmId = :firmId AND clientId = :clientId';
+  return database.all<{ id: string }>(sql, { firmId, clientId }).map((row) => row.id);
+}
+
+export function isMatterNoTaken(
+  { database, firmId }: FirmContext,
+  id: string,
+  { clientId, matterNo }: CaseFields,
+): boolean {
+  return database.exists(
+    `SELECT 1 FROM cases
+     WHERE firmId = :firmId AND clientId = :clientId AND matterNo = :matterNo AND id <> :id`,
+    { firmId, id, clientId, matterNo },
+  );
+}
+
+export function hasEntries({ database, firmId }: FirmContext, caseId: string): boolean {
+  return database.exists(
+    `SELECT 1 FROM time_entries WHERE firmId = :firmId AND caseId = :caseId
+     UNION ALL SELECT 1 FROM expenses WHERE firmId = :firmId AND caseId = :caseId`,
+    { firmId, caseId },
+  );
+}
+
+export function hasInvoices({ database, firmId }: FirmContext, caseId: string): boolean {
+  const sql = 'SELECT 1 FROM invoices WHERE firmId = :firmId AND caseId = :caseId';
+  return database.exists(sql, { firmId, caseId });
+}
+
+export function upsertCase(
+  { database, clock, firmId }: FirmContext,
+  id: string,
+  fields: CaseFields,
+): void {
+  const searchText = searchable(fields.title, fields.matterNo);
+  database.run(
+    `INSERT INTO cases (id, firmId, clientId, title, matterNo, billingType, hourlyRate, flatFee,
+       status, searchText, createdAt, closedAt)
+     VALUES (:id, :firmId, :clientId, :title, :matterNo, :billingType, :hourlyRate, :flatFee,
+       :status, :searchText, :now, iif(:status = 'closed', :now, NULL))
+     ON CONFLICT (id) DO UPDATE SET clientId = :clientId, title = :title, matterNo = :matterNo,
+       billingType = :billingType, hourlyRate = :hourlyRate, flatFee = :flatFee, status = :status,
+       searchText = :searchText, closedAt = iif(:status = 'closed', coalesce(closedAt, :now), NULL)
+     WHERE firmId = :firmId`,
+    { ...fields, id, firmId, searchText, now: clock().toISOString() },
+  );
+}
+
+export function deleteCaseRow({ database, firmId }: FirmContext, id: string): void {
+  database.run('DELETE FROM cases WHERE firmId = :firmId AND id = :id', { firmId, id });
+}

@@ -1,0 +1,23 @@
+import type { User } from '@feenote/domain/api/accounts';
+
+import type { Database } from './database/database.ts';
+
+/** What an entry point builds and hands to the app. */
+export interface Parts {
+  database: Database;
+  clock: () => Date;
+  /** Where people reach this server, for the links that it hands out. */
+  publicUrl: string;
+}
+
+/** Work inside one firm. Every query that takes this is scoped to that firm. */
+export interface FirmContext extends Parts {
+  firmId: string;
+  /** Absent where no member of the firm is acting. */
+  user?: User;
+}
+
+/** Work for a signed-in member of the firm. */
+export interface UserContext extends FirmContext {
+  user: User;
+}

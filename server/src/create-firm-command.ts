@@ -1,0 +1,49 @@
+import { parseArgs } from 'node:util';
+
+import { newUserSchema } from '@feenote/domain/api/accounts';
+import { firmFieldsSchema } from '@feenote/domain/api/firm';
+import { z } from 'zod';
+
+import { createPasswordLink } from './accounts/password-links.ts';
+import { isEmailTaken } from './accounts/queries.ts';
+import { openDatabaseIn } from './database/data-folder.ts';
+import { createFirm } from './firm/create-firm.ts';
+import { parseOrExit, readSettings } from './settings.ts';
+
+const settings = readSettings();
+const parts = {
+  database: openDatabaseIn(settings.DATA_DIR),
+  clock: (): Date => new Date(),
+  publicUrl: settings.PUBLIC_URL,
+};
+
+const optionsSchema = z.object({
+  name: firmFieldsSchema.shape.name,
+  currency: firmFieldsSchema.shape.currency,
+  'time-zone': firmFieldsSchema.shape.timeZone,
+  'admin-name': newUserSchema.shape.name,
+  'admin-email': newUserSchema.shape.email.refine(
+    (email) => !isEmailTaken(parts, email),
+    'That address already has an account.',
+  ),
+});
+
+const { values } = parseArgs({
+  options: {
+    name: { type: 'string', default: '' },
+    currency: { type: 'string', default: 'USD' },
+    'time-zone': { type: 'string', default: '' },
+    'admin-name': { type: 'string', default: '' },
+    'admin-email': { type: 'string', default: '' },
+  },
+});
+const options = parseOrExit(optionsSchema, values);
+
+const admin = createFirm(
+  parts,
+  { name: options.name, currency: options.currency, timeZone: options['time-zone'] },
+  { name: options['admin-name'], email: options['admin-email'], defaultRate: 0 },
+);
+console.log(`Created ${options.name}. ${admin.name} sets a password at:`);
+console.log(createPasswordLink(parts, admin.id));
+parts.database.close();

@@ -1,0 +1,31 @@
+import type { Page } from '@feenote/domain/api/pages';
+
+import { malformed } from '../http/refusal.ts';
+
+const PAGE_SIZE = 50;
+const CURSOR = /^(?<cursorId>[\da-f-]{36})(?<cursorKey>.*)$/s;
+
+/** One row more than a page, which shows whether another page follows. */
+export const PAGE_LIMIT = `LIMIT ${PAGE_SIZE + 1}`;
+
+/** The sort key and id of the previous page's last row, as `:cursorKey` and `:cursorId`. */
+export function cursorParameters(cursor: string | undefined): object {
+  if (!cursor) return {};
+  const position = CURSOR.exec(Buffer.from(cursor, 'base64url').toString())?.groups;
+  if (!position) throw malformed('That cursor is not valid.');
+  return position;
+}
+
+export function toPage<Key extends string, Row extends Record<Key | 'id', string>>(
+  rows: Row[],
+  sortKey: Key,
+): Page<Row> {
+  const items = rows.slice(0, PAGE_SIZE);
+  const last = items.at(-1);
+  if (!last || rows.length <= PAGE_SIZE) return { items, nextCursor: null };
+  return { items, nextCursor: Buffer.from(`${last.id}${last[sortKey]}`).toString('base64url') };
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map(toItem), nextCursor: page.nextCursor };
+}

@@ -1,0 +1,62 @@
+import type { Invoice } from '@feenote/domain/api/invoices';
+import { PAYMENT_METHOD_NAMES } from '@feenote/domain/api/payments';
+import { createFormats, type Formats } from '@feenote/domain/formats';
+import { compact } from 'es-toolkit';
+
+import type { Figure, InvoiceDocument, Party } from './document-model.ts';
+import { documentTables } from './document-tables.ts';
+import type { Particulars } from '../invoices/particulars.ts';
+
+export function buildDocument(invoice: Invoice, particulars: Particulars): InvoiceDocument {
+  const { firm, client, matter } = particulars;
+  const formats = createFormats('en-US', firm.currency);
+  const period = `${formats.day(invoice.periodStart)} – ${formats.day(invoice.periodEnd)}`;
+
+  return {
+    name: invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice',
+    mark: markOf(invoice),
+    firm: letterhead(firm),
+    client: { name: client.name, details: compact([client.address]) },
+    matter: { name: matter.title, details: [`No. ${matter.matterNo}`, period] },
+    facts: compact([
+      { label: 'Number', value: invoice.number ?? 'Draft' },
+      invoice.issueDate && { label: 'Issued', value: formats.day(invoice.issueDate) },
+      { label: 'Due', value: formats.day(invoice.dueDate) },
+    ]),
+    amountDue: { label: `Balance due (${firm.currency})`, value: formats.money(invoice.balance) },
+    tables: documentTables(invoice.lines, formats),
+    totals: totalsOf(invoice, formats),
+    notes: compact([
+      invoice.notes && { title: 'Notes', text: invoice.notes },
+      firm.paymentInstructions && { title: 'How to pay', text: firm.paymentInstructions },
+    ]),
+  };
+}
+
+function markOf({ status }: Invoice): InvoiceDocument['mark'] {
+  if (status === 'draft') return 'DRAFT';
+  return status === 'void' ? 'VOID' : null;
+}
+
+function letterhead(firm: Particulars['firm']): Party {
+  const contact = compact([firm.phone, firm.email]).join(' · ');
+  return {
+    name: firm.name,
+    details: compact([firm.address, contact, firm.taxId && `Tax ID ${firm.taxId}`]),
+  };
+}
+
+function totalsOf(invoice: Invoice, { day, money, number }: Formats): Figure[] {
+  const payments = invoice.payments.map((payment) => ({
+    label: `${PAYMENT_METHOD_NAMES[payment.method]}, ${day(payment.date)}`,
+    value: money(-payment.amount),
+  }));
+  return compact([
+    { label: 'Subtotal', value: money(invoice.subtotal) },
+    invoice.discount > 0 && { label: 'Discount', value: money(-invoice.discount) },
+    invoice.taxPct > 0 && { label: `Tax ${number(invoice.taxPct)}%`, value: money(invoice.tax) },
+    { label: 'Total', value: money(invoice.total), strong: true },
+    ...payments,
+    { label: 'Balance due', value: money(invoice.balance), strong: true },
+  ]);
+}

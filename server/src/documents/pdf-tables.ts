@@ -1,0 +1,80 @@
+import type { Content, CustomTableLayout, Size, TableCell } from 'pdfmake/interfaces.js';
+
+import type { DocumentColumn, DocumentTable, Figure } from './document-model.ts';
+import { COLORS } from './pdf-styles.ts';
+
+const WIDTHS: Record<DocumentColumn['kind'], Size> = {
+  day: 60,
+  name: 78,
+  text: '*',
+  figure: 'auto',
+};
+
+const CELL_STYLES: Record<DocumentColumn['kind'], string[]> = {
+  day: ['quiet'],
+  name: ['quiet'],
+  text: [],
+  figure: ['figure'],
+};
+
+// The title and the column headings. Both repeat on each page.
+const HEADER_ROWS = 2;
+
+export function linesTable({ title, columns, rows, total }: DocumentTable): Content {
+  const row = (texts: string[], bold: boolean): TableCell[] =>
+    columns.map(({ kind }, index) => ({
+      text: texts[index] ?? '',
+      style: CELL_STYLES[kind],
+      bold,
+    }));
+
+  const body: TableCell[][] = [
+    [{ text: title, style: 'section', colSpan: columns.length }, ...columns.slice(1).map(() => '')],
+    columns.map(({ heading, kind }) => ({ text: heading, style: [...CELL_STYLES[kind], 'label'] })),
+    ...rows.map((texts) => row(texts, false)),
+  ];
+  if (total) body.push(row(total, true));
+
+  return {
+    table: {
+      headerRows: HEADER_ROWS,
+      widths: columns.map(({ kind }) => WIDTHS[kind]),
+      body,
+    },
+    layout: {
+      ...flushLayout(columns.length, 5),
+      hLineWidth: (index) => (index < HEADER_ROWS || index === body.length ? 0 : 0.5),
+      hLineColor: (index) => (index === HEADER_ROWS ? COLORS.text : COLORS.rule),
+    },
+    marginTop: 14,
+  };
+}
+
+export function totalsTable(totals: Figure[]): Content {
+  const body = totals.map(({ label, value, strong = false }): TableCell[] => {
+    const emphasis = strong ? { bold: true, fontSize: 10.5 } : {};
+    return [
+      { text: label, style: strong ? [] : 'quiet', ...emphasis },
+      { text: value, style: 'figure', ...emphasis },
+    ];
+  });
+  return {
+    table: { widths: ['*', 'auto'], body },
+    layout: {
+      ...flushLayout(2, 4),
+      hLineWidth: (index) => (totals[index]?.strong ? 0.5 : 0),
+      hLineColor: () => COLORS.rule,
+    },
+  };
+}
+
+/** No vertical rules, and outer cells that line up with the page's margins. */
+function flushLayout(columnCount: number, rowPadding: number): CustomTableLayout {
+  return {
+    vLineWidth: () => 0,
+    paddingLeft: (index) => (index === 0 ? 0 : 6),
+    paddingRight: (index) => (index === columnCount - 1 ? 0 : 6),
+    paddingTop: () => rowPadding,
+    paddingBottom: () => rowPadding - 1,
+  };
+}

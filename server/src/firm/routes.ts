@@ -1,0 +1,35 @@
+import {
+  firmBasicsSchema,
+  firmChangesSchema,
+  firmChoicesSchema,
+  firmSchema,
+} from '@feenote/domain/api/firm';
+import { z } from 'zod';
+
+import { editFirm } from './edit-firm.ts';
+import { firmChoices } from './firm-choices.ts';
+import { getFirm } from './queries.ts';
+import { adminOnly } from '../accounts/guards.ts';
+import type { Routes } from '../http/routes.ts';
+
+export function firmRoutes(routes: Routes): void {
+  routes.get('/firm', {
+    schema: { response: { 200: z.union([firmSchema, firmBasicsSchema]) } },
+    handler: ({ caller }) => {
+      const firm = getFirm(caller);
+      return caller.user.role === 'admin' ? firm : firmBasicsSchema.parse(firm);
+    },
+  });
+
+  routes.patch('/firm', {
+    onRequest: adminOnly,
+    schema: { body: firmChangesSchema, response: { 200: firmSchema } },
+    handler: ({ caller, body }) => editFirm(caller, body),
+  });
+
+  routes.get('/firm/choices', {
+    onRequest: adminOnly,
+    schema: { response: { 200: firmChoicesSchema } },
+    handler: () => firmChoices,
+  });
+}

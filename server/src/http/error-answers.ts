@@ -1,0 +1,37 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { malformed, notFound, Refusal } from './refusal.ts';
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, message, fields } = explainError(error, request);
+  reply.code(status).send({ code, message, fields });
+}
+
+export function answerUnknownRoute(): never {
+  throw new Refusal(404, 'not_found', 'There is nothing at this address.');
+}
+
+/** Puts any error in words for the caller, and logs the ones that are the server's own fault. */
+export function explainError(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.validationContext === 'params') return notFound('record');
+  if (error.validation) return invalidFields(error.validation);
+  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'That is too large to send.');
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal(error.statusCode, 'malformed', error.message);
+  }
+  request.log.error(error);
+  return new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
+}
+
+function invalidFields(issues: NonNullable<FastifyError['validation']>): Refusal {
+  const fields: Record<string, string> = {};
+  for (const { instancePath, message = 'That is not valid.' } of issues) {
+    fields[instancePath.slice(1).replaceAll('/', '.')] ??= message;
+  }
+  return malformed(issues[0]?.message ?? 'That request is not valid.', fields);
+}

@@ -1,0 +1,79 @@
+import type { Case } from '@feenote/domain/api/cases';
+import type { Expense, TimeEntry } from '@feenote/domain/api/entries';
+import type { DraftFields } from '@feenote/domain/api/invoices';
+import { pick } from 'es-toolkit';
+
+import type { FirmContext } from '../context.ts';
+import type { DraftLine } from './line-queries.ts';
+import { listUnbilledExpenses } from '../entries/expense-queries.ts';
+import { listUnbilledTime } from '../entries/time-queries.ts';
+
+const BLANK_LINE = {
+  sourceId: null,
+  hidden: false,
+  minutes: 0,
+  userId: null,
+  category: null,
+  taskCode: null,
+  activityCode: null,
+  expenseCode: null,
+};
+
+/** The lines that a draft comes to now. A chosen entry that can no longer be billed has none. */
+export function buildLines(context: FirmContext, matter: Case, draft: DraftFields): DraftLine[] {
+  const period = { from: draft.periodStart, to: draft.periodEnd };
+  const time = chosen(listUnbilledTime(context, matter.id, period), draft.timeEntryIds);
+  const expenses = chosen(listUnbilledExpenses(context, matter.id, period), draft.expenseIds);
+
+  const feeLines =
+    matter.billingType === 'hourly'
+      ? time.map(timeLine)
+      : [...flatFeeLines(matter, draft), ...time.map((entry) => coveredTimeLine(entry, draft))];
+  return [...feeLines, ...expenses.map(expenseLine)];
+}
+
+function chosen<Entry extends { id: string }>(entries: Entry[], ids: string[]): Entry[] {
+  const chosenIds = new Set(ids);
+  return entries.filter((entry) => chosenIds.has(entry.id));
+}
+
+function flatFeeLines({ title, unbilled }: Case, { periodEnd }: DraftFields): DraftLine[] {
+  if (unbilled.flatFee === null) return [];
+  return [
+    {
+      ...BLANK_LINE,
+      kind: 'flat',
+      date: periodEnd,
+      description: `Flat fee: ${title}`,
+      quantity: 1,
+      rate: unbilled.flatFee,
+      amount: unbilled.flatFee,
+    },
+  ];
+}
+
+function timeLine(entry: TimeEntry): DraftLine {
+  return {
+    ...BLANK_LINE,
+    ...pick(entry, ['date', 'description', 'minutes', 'rate', 'amount', 'userId']),
+    ...pick(entry, ['taskCode', 'activityCode']),
+    kind: 'time',
+    sourceId: entry.id,
+    quantity: entry.minutes / 60,
+  };
+}
+
+function coveredTimeLine(entry: TimeEntry, { showHours }: DraftFields): DraftLine {
+  return { ...timeLine(entry), rate: 0, amount: 0, hidden: !showHours };
+}
+
+function expenseLine(expense: Expense): DraftLine {
+  return {
+    ...BLANK_LINE,
+    ...pick(expense, ['date', 'quantity', 'amount', 'userId', 'category', 'expenseCode']),
+    kind: 'expense',
+    sourceId: expense.id,
+    description: expense.description || expense.category,
+    rate: expense.unitCost,
+  };
+}

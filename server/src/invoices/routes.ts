@@ -1,0 +1,69 @@
+import {
+  draftChangesSchema,
+  invoiceQuerySchema,
+  invoiceSchema,
+  invoiceSummarySchema,
+  newDraftSchema,
+  receivablesSchema,
+} from '@feenote/domain/api/invoices';
+import { pageOf } from '@feenote/domain/api/pages';
+
+import { finalizeInvoice } from './finalize-invoice.ts';
+import { getInvoice, getReceivables, listInvoices } from './queries.ts';
+import { addDraft, deleteDraft, editDraft } from './save-draft.ts';
+import { voidInvoice } from './void-invoice.ts';
+import { adminOnly } from '../accounts/guards.ts';
+import { idParams, type Routes } from '../http/routes.ts';
+
+export function invoiceRoutes(routes: Routes): void {
+  routes.get('/invoices', {
+    onRequest: adminOnly,
+    schema: { querystring: invoiceQuerySchema, response: { 200: pageOf(invoiceSummarySchema) } },
+    handler: ({ caller, query }) => listInvoices(caller, query),
+  });
+
+  routes.get('/receivables', {
+    onRequest: adminOnly,
+    schema: { response: { 200: receivablesSchema } },
+    handler: ({ caller }) => getReceivables(caller),
+  });
+
+  routes.get('/invoices/:id', {
+    onRequest: adminOnly,
+    schema: { params: idParams, response: { 200: invoiceSchema } },
+    handler: ({ caller, params }) => getInvoice(caller, params.id),
+  });
+
+  routes.post('/invoices', {
+    onRequest: adminOnly,
+    schema: { body: newDraftSchema, response: { 200: invoiceSchema } },
+    handler: ({ caller, body }) => addDraft(caller, body),
+  });
+
+  routes.patch('/invoices/:id', {
+    onRequest: adminOnly,
+    schema: { params: idParams, body: draftChangesSchema, response: { 200: invoiceSchema } },
+    handler: ({ caller, params, body }) => editDraft(caller, params.id, body),
+  });
+
+  routes.delete('/invoices/:id', {
+    onRequest: adminOnly,
+    schema: { params: idParams },
+    handler: ({ caller, params }, reply) => {
+      deleteDraft(caller, params.id);
+      reply.code(204).send();
+    },
+  });
+
+  routes.post('/invoices/:id/finalize', {
+    onRequest: adminOnly,
+    schema: { params: idParams, response: { 200: invoiceSchema } },
+    handler: ({ caller, params }) => finalizeInvoice(caller, params.id),
+  });
+
+  routes.post('/invoices/:id/void', {
+    onRequest: adminOnly,
+    schema: { params: idParams, response: { 200: invoiceSchema } },
+    handler: ({ caller, params }) => voidInvoice(caller, params.id),
+  });
+}

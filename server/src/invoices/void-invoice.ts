@@ -1,0 +1,28 @@
+import type { Invoice } from '@feenote/domain/api/invoices';
+import { canVoid } from '@feenote/domain/billing/invoice-state';
+
+import { logActivity } from '../activity/queries.ts';
+import type { UserContext } from '../context.ts';
+import { getInvoice } from './queries.ts';
+import { updateStanding } from './write-queries.ts';
+import { freeEntries } from '../entries/invoice-links.ts';
+import { wrongState } from '../http/refusal.ts';
+
+/** Keeps the number, and frees the entries and any flat fee to be billed again. */
+export function voidInvoice(context: UserContext, id: string): Invoice {
+  return context.database.transaction(() => {
+    const invoice = getInvoice(context, id);
+    if (invoice.status === 'void') return invoice;
+    if (invoice.status === 'draft') {
+      throw wrongState('draft', 'A draft cannot be voided. Delete it instead.');
+    }
+    if (!canVoid(invoice)) {
+      throw wrongState('paid', 'Delete this invoice’s payments before you void it.');
+    }
+
+    updateStanding(context, { ...invoice, status: 'void' });
+    freeEntries(context, id);
+    logActivity(context, 'voided', 'invoice', id);
+    return getInvoice(context, id);
+  });
+}

@@ -1,0 +1,37 @@
+import { pageOf, pageQuerySchema } from '@feenote/domain/api/pages';
+import { newPaymentSchema, paymentSchema } from '@feenote/domain/api/payments';
+
+import { deletePayment } from './delete-payment.ts';
+import { getPayment, listPayments } from './queries.ts';
+import { recordPayment } from './record-payment.ts';
+import { adminOnly } from '../accounts/guards.ts';
+import { idParams, type Routes } from '../http/routes.ts';
+
+export function paymentRoutes(routes: Routes): void {
+  routes.get('/payments', {
+    onRequest: adminOnly,
+    schema: { querystring: pageQuerySchema, response: { 200: pageOf(paymentSchema) } },
+    handler: ({ caller, query }) => listPayments(caller, query),
+  });
+
+  routes.get('/payments/:id', {
+    onRequest: adminOnly,
+    schema: { params: idParams, response: { 200: paymentSchema } },
+    handler: ({ caller, params }) => getPayment(caller, params.id),
+  });
+
+  routes.post('/invoices/:id/payments', {
+    onRequest: adminOnly,
+    schema: { params: idParams, body: newPaymentSchema, response: { 200: paymentSchema } },
+    handler: ({ caller, params, body }) => recordPayment(caller, params.id, body),
+  });
+
+  routes.delete('/payments/:id', {
+    onRequest: adminOnly,
+    schema: { params: idParams },
+    handler: ({ caller, params }, reply) => {
+      deletePayment(caller, params.id);
+      reply.code(204).send();
+    },
+  });
+}

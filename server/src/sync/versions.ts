@@ -1,0 +1,74 @@
+import type { SyncedKind } from '@feenote/domain/api/sync';
+
+import type { FirmContext, Parts, UserContext } from '../context.ts';
+
+export interface Version {
+  kind: SyncedKind;
+  id: string;
+  firmId: string;
+  ownerId: string | null;
+  updatedAt: number;
+  editedAt: number;
+}
+
+/** Looks across firms, so that a push can tell a new id from another firm's. */
+export function findVersion({ database }: Parts, kind: SyncedKind, id: string): Version | null {
+  const sql = 'SELECT * FROM record_versions WHERE kind = :kind AND id = :id';
+  return database.get<Version>(sql, { kind, id }) ?? null;
+}
+
+export function listVersionsSince(
+  { database, firmId, user }: UserContext,
+  since: number,
+  limit: number,
+): Pick<Version, 'kind' | 'id' | 'updatedAt'>[] {
+  return database.all(
+    `SELECT kind, id, updatedAt FROM record_versions
+     WHERE firmId = :firmId AND ownerId IS NULL AND updatedAt > :since
+     UNION ALL
+     SELECT kind, id, updatedAt FROM record_versions
+     WHERE firmId = :firmId AND ownerId = :userId AND updatedAt > :since
+     ORDER BY updatedAt LIMIT :limit`,
+    { firmId, userId: user.id, since, limit },
+  );
+}
+
+/**
+ * Tells phones that a record was made, edited or deleted: the owner's phones, or without an owner
+ * everyone's. An edit based on an earlier stamp will conflict.
+ */
+export function stampEdit(
+  context: FirmContext,
+  kind: SyncedKind,
+  id: string,
+  ownerId: string | null = null,
+): number {
+  const stamp = nextStamp(context);
+  context.database.run(
+    `INSERT INTO record_versions (kind, id, firmId, ownerId, updatedAt, editedAt)
+     VALUES (:kind, :id, :firmId, :ownerId, :stamp, :stamp)
+     ON CONFLICT DO UPDATE SET updatedAt = :stamp, editedAt = :stamp WHERE firmId = :firmId`,
+    { kind, id, firmId: context.firmId, ownerId, stamp },
+  );
+  return stamp;
+}
+
+/** Tells phones of a change outside the form's fields, which no edit conflicts with. */
+export function stampRefresh(context: FirmContext, kind: SyncedKind, ids: string[]): void {
+  for (const id of ids) {
+    context.database.run(
+      `UPDATE record_versions SET updatedAt = :stamp
+       WHERE firmId = :firmId AND kind = :kind AND id = :id`,
+      { kind, id, firmId: context.firmId, stamp: nextStamp(context) },
+    );
+  }
+}
+
+/** Microseconds by the server's clock, but always above the firm's last stamp. */
+function nextStamp({ database, clock, firmId }: FirmContext): number {
+  const { lastStamp } = database.one<{ lastStamp: number }>(
+    'UPDATE firms SET lastStamp = max(lastStamp + 1, :now) WHERE id = :firmId RETURNING lastStamp',
+    { firmId, now: clock().getTime() * 1000 },
+  );
+  return lastStamp;
+}
