@@ -1,0 +1,54 @@
+import axios from 'axios';
+
+/** Calls the API with no token. Every status resolves, so that a test can assert on it. */
+export function visitor(serverUrl, headers = {}) {
+  return axios.create({
+    baseURL: serverUrl,
+    headers,
+    proxy: false,
+    validateStatus: null,
+    // axios would label a POST without a body as a form.
+    transformRequest: [
+      (body, sentHeaders) => {
+        if (body === undefined) sentHeaders.setContentType(false);
+        return body;
+      },
+      ...axios.defaults.transformRequest,
+    ],
+  });
+}
+
+/** Calls the API as this person. Also carries their `id`, `email`, `password` and `tokens`. */
+export async function signIn(serverUrl, login) {
+  const { user, ...tokens } = await accepted(visitor(serverUrl).post('/auth/login', login));
+  const client = visitor(serverUrl, { authorization: `Bearer ${tokens.accessToken}` });
+  const { get, post, put, patch, request } = client;
+  return {
+    ...user,
+    password: login.password,
+    tokens,
+    get,
+    post,
+    put,
+    patch,
+    request,
+    delete: client.delete,
+  };
+}
+
+/** An empty USD firm, with its admin and its timekeeper signed in. */
+export async function newFirm(serverUrl) {
+  const logins = await accepted(visitor(serverUrl).post('/dev/firms'));
+  const [admin, timekeeper] = await Promise.all([
+    signIn(serverUrl, logins.admin),
+    signIn(serverUrl, logins.timekeeper),
+  ]);
+  return { admin, timekeeper };
+}
+
+/** The body of a call that a test relies on to succeed. */
+export async function accepted(call) {
+  const { status, data, config } = await call;
+  if (status >= 300) throw new Error(`${config.url} answered ${status}: ${JSON.stringify(data)}`);
+  return data;
+}

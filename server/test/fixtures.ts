@@ -1,0 +1,17 @@
+import { startDevServer } from '@feenote/dev/server/dev-server';
+import { newFirm, visitor } from '@feenote/dev/testing/people';
+import { test as baseTest } from 'vitest';
+
+/** Gives each test the real server on a database of its own, and the people that it asks for. */
+export const test = baseTest
+  .extend('serverOptions', () => ({}))
+  .extend('server', async ({ serverOptions }, { onCleanup }) => {
+    const server = await startDevServer(serverOptions);
+    onCleanup(server.stop);
+    return server;
+  })
+  .extend('firm', ({ server }) => newFirm(server.url))
+  .extend('admin', ({ firm }) => firm.admin)
+  .extend('timekeeper', ({ firm }) => firm.timekeeper)
+  .extend('otherFirm', ({ server }) => newFirm(server.url))
+  .extend('guest', ({ server }) => visitor(server.url));
