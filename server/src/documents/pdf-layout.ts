@@ -1,10 +1,22 @@
 import type { Column, Content, TDocumentDefinitions } from 'pdfmake/interfaces.js';
 
 import type { Figure, InvoiceDocument, Party } from './document-model.ts';
+import { fitsOnPage } from './pdf-fit.ts';
 import { BODY_STYLE, COLORS, STYLES } from './pdf-styles.ts';
 import { linesTable, totalsTable } from './pdf-tables.ts';
 
 const MARGIN = 50;
+
+// Every column has a fixed width, since pdfmake widens any other to fit its longest word.
+const BODY_WIDTH = 612 - 2 * MARGIN;
+const GAP = 24;
+const FACTS_WIDTH = 150;
+const FIRM_WIDTH = BODY_WIDTH - GAP - FACTS_WIDTH;
+const PARTY_WIDTH = (FIRM_WIDTH - GAP) / 2;
+const CLOSING_GAP = 40;
+const CLOSING_WIDTH = (BODY_WIDTH - CLOSING_GAP) / 2;
+
+const LONGEST_LARGE_AMOUNT = '$999,999.99'.length;
 
 // pdfmake drops a block that must not break but is taller than a page.
 const MOST_TOTALS_KEPT_TOGETHER = 20;
@@ -30,10 +42,10 @@ export function layOutPdf(document: InvoiceDocument): TDocumentDefinitions {
 function letterhead({ firm, facts }: InvoiceDocument): Content {
   return {
     columns: [
-      [{ text: firm.name, style: 'firm' }, details(firm)],
-      { width: 150, stack: [{ text: 'Invoice', style: 'title' }, ...facts.map(fact)] },
+      { width: FIRM_WIDTH, stack: [{ text: firm.name, style: 'firm' }, details(firm)] },
+      { width: FACTS_WIDTH, stack: [{ text: 'Invoice', style: 'title' }, ...facts.map(fact)] },
     ],
-    columnGap: 24,
+    columnGap: GAP,
   };
 }
 
@@ -49,13 +61,16 @@ function fact({ label, value }: Figure): Content {
 function addressees({ client, matter, amountDue }: InvoiceDocument): Content {
   return {
     columns: [party('Bill to', client), party('Matter', matter), highlight(amountDue)],
-    columnGap: 24,
+    columnGap: GAP,
     margin: [0, 28, 0, 6],
   };
 }
 
 function party(label: string, who: Party): Column {
-  return [{ text: label, style: 'label' }, { text: who.name, style: 'party' }, details(who)];
+  return {
+    width: PARTY_WIDTH,
+    stack: [{ text: label, style: 'label' }, { text: who.name, style: 'party' }, details(who)],
+  };
 }
 
 function details(who: Party): Content {
@@ -65,10 +80,10 @@ function details(who: Party): Content {
 function highlight({ label, value }: Figure): Column {
   const stack = [
     { text: label, style: 'label' },
-    { text: value, style: 'amountDue' },
+    { text: value, style: value.length > LONGEST_LARGE_AMOUNT ? 'longAmountDue' : 'amountDue' },
   ];
   return {
-    width: 150,
+    width: FACTS_WIDTH,
     table: {
       widths: ['*'],
       body: [[{ stack, fillColor: COLORS.accentTint, margin: [12, 9, 12, 5] }]],
@@ -78,22 +93,33 @@ function highlight({ label, value }: Figure): Column {
 }
 
 function closing({ notes, totals }: InvoiceDocument): Content {
-  const noteTexts = notes.flatMap(({ title, text }) => [
-    { text: title, style: 'label', marginTop: 5 },
-    { text, marginTop: 3, marginBottom: 8 },
-  ]);
-  const unbreakable = totals.length <= MOST_TOTALS_KEPT_TOGETHER;
+  const totalsFit = totals.length <= MOST_TOTALS_KEPT_TOGETHER;
+  const notesFit = fitsOnPage([notes.map(({ text }) => text).join('\n')]);
+  const columns: Column[] = [
+    { width: CLOSING_WIDTH, stack: notes.map(note) },
+    { width: CLOSING_WIDTH, stack: [totalsTable(totals)], unbreakable: totalsFit },
+  ];
   return {
-    columns: [{ stack: noteTexts }, { width: 230, stack: [totalsTable(totals)], unbreakable }],
-    columnGap: 40,
-    marginTop: 16,
+    stack: [{ columns, columnGap: CLOSING_GAP, marginTop: 16 }],
+    unbreakable: totalsFit && notesFit,
   };
+}
+
+/** Has no margin below, which at the foot of the last page would add a blank one. */
+function note({ title, text }: InvoiceDocument['notes'][number], index: number): Content {
+  return [
+    { text: title, style: 'label', marginTop: index === 0 ? 5 : 13 },
+    { text, marginTop: 3 },
+  ];
 }
 
 function footer({ firm, name }: InvoiceDocument, position: string): Content {
   return {
-    columns: [{ text: `${firm.name} · ${name}` }, { text: position, width: 'auto' }],
-    columnGap: 24,
+    columns: [
+      { text: `${firm.name} · ${name}`, width: FIRM_WIDTH },
+      { text: position, width: FACTS_WIDTH, alignment: 'right' },
+    ],
+    columnGap: GAP,
     style: 'footer',
     margin: [MARGIN, 20, MARGIN, 0],
   };

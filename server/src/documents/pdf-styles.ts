@@ -22,6 +22,7 @@ export const STYLES: StyleDictionary = {
   label: { fontSize: 7.5, bold: true, color: COLORS.quiet },
   party: { fontSize: 10.5, bold: true, margin: [0, 3, 0, 2] },
   amountDue: { fontSize: 18, bold: true, color: COLORS.accent, marginTop: 3 },
+  longAmountDue: { fontSize: 11, bold: true, color: COLORS.accent, margin: [0, 5, 0, 4] },
   quiet: { color: COLORS.quiet },
   figure: { alignment: 'right', noWrap: true, fontFeatures: ['tnum'] },
   footer: { fontSize: 7.5, color: COLORS.quiet },

@@ -1,6 +1,7 @@
 import type { Content, CustomTableLayout, Size, TableCell } from 'pdfmake/interfaces.js';
 
 import type { DocumentColumn, DocumentTable, Figure } from './document-model.ts';
+import { fitsOnPage } from './pdf-fit.ts';
 import { COLORS } from './pdf-styles.ts';
 
 const WIDTHS: Record<DocumentColumn['kind'], Size> = {
@@ -20,10 +21,12 @@ const CELL_STYLES: Record<DocumentColumn['kind'], string[]> = {
 // The title and the column headings. Both repeat on each page.
 const HEADER_ROWS = 2;
 
+const LONG_WORD = /(\S{22,})/;
+
 export function linesTable({ title, columns, rows, total }: DocumentTable): Content {
   const row = (texts: string[], bold: boolean): TableCell[] =>
     columns.map(({ kind }, index) => ({
-      text: texts[index] ?? '',
+      text: kind === 'text' ? breakLongWords(texts[index]) : (texts[index] ?? ''),
       style: CELL_STYLES[kind],
       bold,
     }));
@@ -38,6 +41,8 @@ export function linesTable({ title, columns, rows, total }: DocumentTable): Cont
   return {
     table: {
       headerRows: HEADER_ROWS,
+      keepWithHeaderRows: rows.slice(0, 1).filter(fitsOnPage).length,
+      dontBreakRows: rows.every(fitsOnPage),
       widths: columns.map(({ kind }) => WIDTHS[kind]),
       body,
     },
@@ -66,6 +71,13 @@ export function totalsTable(totals: Figure[]): Content {
       hLineColor: () => COLORS.rule,
     },
   };
+}
+
+/** Left whole, a long link or file name widens its column and pushes the amounts off the page. */
+function breakLongWords(text = ''): Content[] {
+  return text
+    .split(LONG_WORD)
+    .map((part) => ({ text: part, wordBreak: LONG_WORD.test(part) ? 'break-all' : 'normal' }));
 }
 
 /** No vertical rules, and outer cells that line up with the page's margins. */
