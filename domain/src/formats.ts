@@ -50,7 +50,8 @@ function moneyFormat(locale: string, currency: string): Formats['money'] {
     minimumFractionDigits: decimalsOf(currency),
     maximumFractionDigits: decimalsOf(currency) + UNIT_COST_EXTRA_DECIMALS,
   });
-  return (amount) => format.format(toFaceValue(amount, currency)).replace('-', '−');
+  // Intl writes a negated zero with its sign.
+  return (amount) => format.format(toFaceValue(amount, currency) || 0).replace('-', '−');
 }
 
 function dayFormat(locale: string, options: Intl.DateTimeFormatOptions): (day: Day) => string {

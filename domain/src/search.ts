@@ -1,3 +1,15 @@
+// Unicode does not split these into a letter and an accent.
+const PLAIN_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  ς: 'σ',
+};
+
 /** Text without case or accents, so that `muller` finds `Müller` and sorts beside it. */
 export function searchable(...parts: string[]): string {
   return parts
@@ -5,7 +17,8 @@ export function searchable(...parts: string[]): string {
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
 /** A record matches a search when its searchable text holds every one of these. */

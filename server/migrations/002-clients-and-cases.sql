@@ -30,8 +30,9 @@ CREATE TABLE cases (
   CHECK (billingType = 'hourly' OR flatFee IS NOT NULL),
   CHECK ((status = 'closed') = (closedAt IS NOT NULL))
 ) STRICT;
-CREATE INDEX cases_by_title ON cases (firmId, searchText, id);
-CREATE INDEX cases_by_status ON cases (firmId, status, searchText, id);
+-- A search walks a list's index, so these hold all that it compares.
+CREATE INDEX cases_by_title ON cases (firmId, searchText, id, clientId);
+CREATE INDEX cases_by_status ON cases (firmId, status, searchText, id, clientId);
 CREATE INDEX cases_by_client ON cases (firmId, clientId, searchText, id);
 
 CREATE TABLE case_rates (

@@ -6,6 +6,8 @@ CREATE TABLE invoices (
   status TEXT NOT NULL DEFAULT 'draft'
     CHECK (status IN ('draft', 'final', 'partially_paid', 'paid', 'void')),
   number TEXT,
+  -- The number without case or accents.
+  searchText TEXT NOT NULL DEFAULT '',
   issueDate TEXT,
   dueDate TEXT NOT NULL,
   periodStart TEXT NOT NULL,
@@ -27,11 +29,14 @@ CREATE TABLE invoices (
   CHECK ((status = 'draft') = (issueDate IS NULL)),
   CHECK ((status = 'draft') = (particulars IS NULL))
 ) STRICT;
-CREATE INDEX invoices_by_firm ON invoices (firmId, createdAt, id);
-CREATE INDEX invoices_by_status ON invoices (firmId, status, createdAt, id);
+-- A search walks a list's index, so the long lists' indexes hold all that it compares.
+CREATE INDEX invoices_by_firm ON invoices (firmId, createdAt, id, searchText, clientId);
+CREATE INDEX invoices_by_status ON invoices (firmId, status, createdAt, id, searchText, clientId);
 CREATE INDEX invoices_by_client ON invoices (clientId, firmId, createdAt, id);
 CREATE INDEX invoices_by_case ON invoices (caseId, firmId, createdAt, id);
-CREATE INDEX invoices_unpaid ON invoices (firmId, createdAt, id, dueDate, total, paid, status)
+CREATE INDEX invoices_unpaid ON invoices (firmId, createdAt, id, searchText, clientId)
+  WHERE status IN ('final', 'partially_paid');
+CREATE INDEX invoices_receivable ON invoices (firmId, dueDate, total, paid, status)
   WHERE status IN ('final', 'partially_paid');
 CREATE INDEX invoices_with_excess ON invoices (firmId, createdAt, id)
   WHERE paid > iif(status = 'void', 0, total);

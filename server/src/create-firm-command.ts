@@ -17,7 +17,7 @@ const parts = {
   publicUrl: settings.PUBLIC_URL,
 };
 
-const optionsSchema = z.object({
+const optionsSchema = z.strictObject({
   name: firmFieldsSchema.shape.name,
   currency: firmFieldsSchema.shape.currency,
   'time-zone': firmFieldsSchema.shape.timeZone,
@@ -29,6 +29,8 @@ const optionsSchema = z.object({
 });
 
 const { values } = parseArgs({
+  // The schema names a mistyped option, where parseArgs would throw.
+  strict: false,
   options: {
     name: { type: 'string', default: '' },
     currency: { type: 'string', default: 'USD' },

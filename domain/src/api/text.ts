@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 
 // Pasted text can carry these. They show as nothing, and Word refuses a file that holds one.
-const INVISIBLE_CONTROLS = /[^\P{Cc}\n\t]|[\u200b\ufeff\ufffe\uffff]/gu;
+const INVISIBLE_CONTROLS = /[^\P{Cc}\n\t]|[\p{Cs}\u200b\ufeff\ufffe\uffff]/gu;
 const LINE_BREAKS = /\r\n|[\r\v\f\u2028\u2029]/g;
 
 /** Text that may run over several lines. */

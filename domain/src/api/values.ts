@@ -8,7 +8,7 @@ export const idSchema = z.guid('That is not a valid id.').toLowerCase();
 export const caseChoiceSchema = z.guid('Choose a case.').toLowerCase();
 
 export const daySchema = z.iso
-  .date('Choose a date.')
+  .date({ error: 'Choose a date.', abort: true })
   .refine((day) => day >= '1970' && day < '2100', 'Choose a date from 1970 to 2099.');
 
 export const amountSchema = z

@@ -19,6 +19,9 @@ function readWithMark(typed: string, mark: DecimalMark): number | null {
   const [whole = '', fraction = '', ...surplus] = typed.split(mark);
   if (surplus.length > 0 || !DIGITS.test(fraction)) return null;
 
+  const separators = new Set(whole.match(/\D/g));
+  if (separators.size > 1) return null;
+
   const groups = whole.replace(/[.,\s'’]/g, '_');
   if (!DIGITS.test(groups) && !GROUPED.test(groups)) return null;
 
@@ -35,5 +38,6 @@ function withLatinDigits(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace('\u066b', '.');
+    .replace('\u066b', '.')
+    .replaceAll('\u066c', ' ');
 }

@@ -16,7 +16,10 @@ declare module 'fastify' {
 /** Reads the account on every request, so that a change to it takes effect at once. */
 export function requireSignIn(routes: Routes, parts: Parts): void {
   routes.decorateRequest('caller');
-  routes.addHook('onRequest', (request, _reply, done) => {
+  routes.addHook('onRequest', (request, reply, done) => {
+    // A phone's HTTP cache is outside its encrypted store, and outlives signing out.
+    reply.header('cache-control', 'no-store');
+
     const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const session = accessToken && findSession(parts, accessToken);
     if (!session) throw notSignedIn();

@@ -22,6 +22,8 @@ export async function verifyCredentials(
     return null;
   }
   if (!(await verify(login.passwordHash, password))) return null;
+  // The password can have been replaced during the wait.
+  if (findLogin(parts, email)?.passwordHash !== login.passwordHash) return null;
 
   forgetAttempts(parts, email);
   return getUser({ ...parts, firmId: login.firmId }, login.userId);

@@ -1,11 +1,14 @@
-import type { Case, CaseBasics } from '@feenote/domain/api/cases';
+import type { Case, CaseBasics, CaseQuery } from '@feenote/domain/api/cases';
 import type { PeriodQuery, Unbilled } from '@feenote/domain/api/entries';
+import type { Page } from '@feenote/domain/api/pages';
 
 import type { FirmContext, UserContext } from '../context.ts';
 import { withBilling } from './billing-queries.ts';
-import { getCaseBasics } from './queries.ts';
+import { getCaseBasics, listCaseBasics } from './queries.ts';
+import { mapPage } from '../database/paging.ts';
 import { listUnbilledExpenses } from '../entries/expense-queries.ts';
 import { listUnbilledTime } from '../entries/time-queries.ts';
+import { notAllowed } from '../http/refusal.ts';
 import { listDraftIdsHolding } from '../invoices/line-queries.ts';
 
 export function getCase(context: FirmContext, id: string): Case {
@@ -14,6 +17,14 @@ export function getCase(context: FirmContext, id: string): Case {
 
 export function viewCase(context: UserContext, basics: CaseBasics): Case | CaseBasics {
   return context.user.role === 'admin' ? withBilling(context, basics) : basics;
+}
+
+export function viewCases(context: UserContext, query: CaseQuery): Page<Case | CaseBasics> {
+  // The filter would show a timekeeper where colleagues have worked and which fees are invoiced.
+  if (query.unbilled && context.user.role !== 'admin') {
+    throw notAllowed('Only an admin can see which cases have work to invoice.');
+  }
+  return mapPage(listCaseBasics(context, query), (basics) => viewCase(context, basics));
 }
 
 export function viewUnbilled(context: UserContext, id: string, period: PeriodQuery): Unbilled {

@@ -4,7 +4,7 @@ import { searchable } from '@feenote/domain/search';
 
 import type { FirmContext } from '../context.ts';
 import { HAS_UNBILLED_WORK } from './billing-queries.ts';
-import { allOf, holdsWords, wordsParameter } from '../database/conditions.ts';
+import { allOf, rowOrClientHoldsWords, wordsParameter } from '../database/conditions.ts';
 import { cursorParameters, PAGE_LIMIT, toPage } from '../database/paging.ts';
 import { notFound } from '../http/refusal.ts';
 
@@ -39,7 +39,7 @@ export function listCaseBasics(
     'cases.firmId = :firmId',
     query.status && 'status = :status',
     query.clientId && 'clientId = :clientId',
-    query.search && holdsWords(`cases.searchText || ' ' || clients.searchText`),
+    query.search && rowOrClientHoldsWords('cases', query.search),
     query.unbilled && HAS_UNBILLED_WORK,
     query.cursor && '(cases.searchText, cases.id) > (:cursorKey, :cursorId)',
   );

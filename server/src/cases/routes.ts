@@ -8,19 +8,17 @@ import {
 import { periodQuerySchema, unbilledSchema } from '@feenote/domain/api/entries';
 import { pageOf } from '@feenote/domain/api/pages';
 
-import { viewCase, viewUnbilled } from './case-views.ts';
+import { viewCase, viewCases, viewUnbilled } from './case-views.ts';
 import { deleteCase } from './delete-case.ts';
-import { getCaseBasics, listCaseBasics } from './queries.ts';
+import { getCaseBasics } from './queries.ts';
 import { addCase, editCase } from './save-case.ts';
 import { adminOnly } from '../accounts/guards.ts';
-import { mapPage } from '../database/paging.ts';
 import { idParams, type Routes } from '../http/routes.ts';
 
 export function caseRoutes(routes: Routes): void {
   routes.get('/cases', {
     schema: { querystring: caseQuerySchema, response: { 200: pageOf(caseOrBasicsSchema) } },
-    handler: ({ caller, query }) =>
-      mapPage(listCaseBasics(caller, query), (basics) => viewCase(caller, basics)),
+    handler: ({ caller, query }) => viewCases(caller, query),
   });
 
   routes.get('/cases/:id', {

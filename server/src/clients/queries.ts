@@ -36,7 +36,7 @@ export function listClients(
 ): Page<Client> {
   const where = allOf(
     'firmId = :firmId',
-    search && holdsWords('searchText'),
+    search && holdsWords('clients', search),
     cursor && '(searchText, id) > (:cursorKey, :cursorId)',
   );
   const rows = database.all<Client & { searchText: string }>(

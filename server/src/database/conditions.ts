@@ -5,11 +5,24 @@ export function allOf(...conditions: (string | false | null | undefined)[]): str
   return conditions.filter(Boolean).join(' AND ');
 }
 
-/** True where the SQL expression holds every word in `:words`. */
-export function holdsWords(expression: string): string {
-  return `NOT EXISTS (SELECT 1 FROM json_each(:words) WHERE instr(${expression}, value) = 0)`;
+/** True where each word of the search is in the row's `searchText`. Takes `wordsParameter`. */
+export function holdsWords(table: string, search: string): string {
+  return forEachWord(search, (word) => `instr(${table}.searchText, ${word})`);
+}
+
+/** Like `holdsWords`, but a word may be the client's. SQLite lists those clients once a query. */
+export function rowOrClientHoldsWords(table: string, search: string): string {
+  return forEachWord(
+    search,
+    (word) => `(instr(${table}.searchText, ${word}) OR ${table}.clientId IN
+      (SELECT id FROM clients WHERE firmId = :firmId AND instr(searchText, ${word})))`,
+  );
 }
 
 export function wordsParameter(search = ''): { words: string } {
   return { words: JSON.stringify(searchWords(search)) };
+}
+
+function forEachWord(search: string, condition: (word: string) => string): string {
+  return allOf(...searchWords(search).map((_, index) => condition(`:words ->> ${index}`)));
 }

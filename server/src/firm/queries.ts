@@ -44,8 +44,9 @@ export function hasStoredAmounts({ database, firmId }: FirmContext): boolean {
      UNION ALL SELECT 1 FROM cases WHERE firmId = :firmId AND (hourlyRate > 0 OR flatFee > 0)
      UNION ALL SELECT 1 FROM case_rates WHERE firmId = :firmId AND rate > 0
      UNION ALL SELECT 1 FROM invoices WHERE firmId = :firmId AND subtotal > 0
-     UNION ALL SELECT 1 FROM expenses WHERE firmId = :firmId
-     UNION ALL SELECT 1 FROM time_entries WHERE firmId = :firmId AND rate > 0`,
+     UNION ALL SELECT 1 FROM cases JOIN expenses ON caseId = cases.id WHERE cases.firmId = :firmId
+     UNION ALL SELECT 1 FROM cases JOIN time_entries ON caseId = cases.id
+       WHERE cases.firmId = :firmId AND rate > 0`,
     { firmId },
   );
 }

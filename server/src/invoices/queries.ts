@@ -12,7 +12,7 @@ import { type Day, daysBetween } from '@feenote/domain/days';
 import type { FirmContext } from '../context.ts';
 import { HAS_EXCESS, IS_UNPAID } from './conditions.ts';
 import { listLines } from './line-queries.ts';
-import { allOf, holdsWords, wordsParameter } from '../database/conditions.ts';
+import { allOf, rowOrClientHoldsWords, wordsParameter } from '../database/conditions.ts';
 import { cursorParameters, mapPage, PAGE_LIMIT, toPage } from '../database/paging.ts';
 import { firmToday } from '../firm/today.ts';
 import { notFound } from '../http/refusal.ts';
@@ -60,7 +60,7 @@ export function listInvoices(context: FirmContext, query: InvoiceQuery): Page<In
     query.status && statusCondition(query.status),
     query.clientId && 'invoices.clientId = :clientId',
     query.caseId && 'caseId = :caseId',
-    query.search && holdsWords(`concat(lower(number), ' ', clients.searchText)`),
+    query.search && rowOrClientHoldsWords('invoices', query.search),
     query.cursor && '(invoices.createdAt, invoices.id) < (:cursorKey, :cursorId)',
   );
   const rows = database.all<InvoiceRow>(

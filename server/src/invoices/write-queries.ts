@@ -1,6 +1,7 @@
 import type { DraftFields, InvoiceSummary } from '@feenote/domain/api/invoices';
 import type { InvoiceTotals } from '@feenote/domain/billing/amounts';
 import type { Day } from '@feenote/domain/days';
+import { searchable } from '@feenote/domain/search';
 
 import type { FirmContext } from '../context.ts';
 import type { Particulars } from './particulars.ts';
@@ -42,9 +43,14 @@ export function upsertDraft({ database, clock, firmId }: FirmContext, draft: Dra
 export function markIssued({ database, firmId }: FirmContext, issue: Issue): void {
   database.run(
     `UPDATE invoices SET status = :status, number = :number, issueDate = :issueDate,
-       particulars = :particulars
+       particulars = :particulars, searchText = :searchText
      WHERE firmId = :firmId AND id = :id`,
-    { ...issue, firmId, particulars: JSON.stringify(issue.particulars) },
+    {
+      ...issue,
+      firmId,
+      particulars: JSON.stringify(issue.particulars),
+      searchText: searchable(issue.number),
+    },
   );
 }
 

@@ -43,7 +43,7 @@ export function stampEdit(
   id: string,
   ownerId: string | null = null,
 ): number {
-  const stamp = nextStamp(context);
+  const stamp = takeStamps(context, 1);
   context.database.run(
     `INSERT INTO record_versions (kind, id, firmId, ownerId, updatedAt, editedAt)
      VALUES (:kind, :id, :firmId, :ownerId, :stamp, :stamp)
@@ -55,20 +55,22 @@ export function stampEdit(
 
 /** Tells phones of a change outside the form's fields, which no edit conflicts with. */
 export function stampRefresh(context: FirmContext, kind: SyncedKind, ids: string[]): void {
-  for (const id of ids) {
+  const firstStamp = takeStamps(context, ids.length);
+  for (const [index, id] of ids.entries()) {
     context.database.run(
       `UPDATE record_versions SET updatedAt = :stamp
        WHERE firmId = :firmId AND kind = :kind AND id = :id`,
-      { kind, id, firmId: context.firmId, stamp: nextStamp(context) },
+      { kind, id, firmId: context.firmId, stamp: firstStamp + index },
     );
   }
 }
 
-/** Microseconds by the server's clock, but always above the firm's last stamp. */
-function nextStamp({ database, clock, firmId }: FirmContext): number {
+/** The first of `count` stamps in a row: the server's clock in microseconds, but always rising. */
+function takeStamps({ database, clock, firmId }: FirmContext, count: number): number {
   const { lastStamp } = database.one<{ lastStamp: number }>(
-    'UPDATE firms SET lastStamp = max(lastStamp + 1, :now) WHERE id = :firmId RETURNING lastStamp',
-    { firmId, now: clock().getTime() * 1000 },
+    `UPDATE firms SET lastStamp = max(lastStamp, :now) + :count
+     WHERE id = :firmId RETURNING lastStamp`,
+    { firmId, count, now: clock().getTime() * 1000 },
   );
-  return lastStamp;
+  return lastStamp - count + 1;
 }
