@@ -1,8 +1,9 @@
 import { startDevServer } from '@feenote/dev/server/dev-server';
+import { addCase } from '@feenote/dev/testing/builders';
 import { newFirm, visitor } from '@feenote/dev/testing/people';
 import { test as baseTest } from 'vitest';
 
-/** Gives each test the real server on a database of its own, and the people that it asks for. */
+/** Gives each test the real server on a database of its own, and what else it asks for. */
 export const test = baseTest
   .extend('serverOptions', () => ({}))
   .extend('server', async ({ serverOptions }, { onCleanup }) => {
@@ -13,5 +14,7 @@ export const test = baseTest
   .extend('firm', ({ server }) => newFirm(server.url))
   .extend('admin', ({ firm }) => firm.admin)
   .extend('timekeeper', ({ firm }) => firm.timekeeper)
+  .extend('matter', ({ admin }) => addCase(admin))
+  .extend('caseId', ({ matter }) => matter.id)
   .extend('otherFirm', ({ server }) => newFirm(server.url))
   .extend('guest', ({ server }) => visitor(server.url));

@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+
+import { createTypedNumbers } from '../src/typing/typed-numbers.ts';
+
+const dollars = createTypedNumbers('.', 'USD');
+const problemWith = (typed, text) => typed.safeDecode(text).error?.issues[0].message;
+
+test.for([
+  ['123,00', 12_300],
+  ['12,5', 1_250],
+  ['1,500.00', 150_000],
+  ['1.500,00', 150_000],
+  ['1,500', 150_000],
+  ['19.99', 1_999],
+  [' $ 250 ', 25_000],
+  ['250 usd', 25_000],
+  ['0', 0],
+])('reads %j as %d cents', ([text, cents]) => {
+  expect(dollars.money.decode(text)).toBe(cents);
+});
+
+test.for(['money', 'unitCost', 'number', 'percent'])('a blank %s is no value', (kind) => {
+  expect(dollars[kind].decode('  ')).toBeNull();
+});
+
+test('refuses a fraction of a cent', () => {
+  expect(problemWith(dollars.money, '0.725')).toBe('Use at most 2 decimals.');
+});
+
+test('a unit cost may hold a fraction of a cent', () => {
+  expect(dollars.unitCost.decode('0.725')).toBe(72.5);
+});
+
+test('shows a unit cost with all of its decimals', () => {
+  expect(dollars.unitCost.encode(72.5)).toBe('0.725');
+});
+
+test('refuses decimals in a currency that has none', () => {
+  expect(problemWith(createTypedNumbers('.', 'JPY').money, '12.5')).toBe('JPY has no decimals.');
+});
+
+test('reads a currency with three decimals', () => {
+  expect(createTypedNumbers('.', 'KWD').money.decode('1.255')).toBe(1_255);
+});
+
+test('says what an amount looks like', () => {
+  expect(problemWith(dollars.money, 'lots')).toBe('Enter an amount, such as 250.');
+});
+
+test('shows what it understood with the region’s decimal mark', () => {
+  expect(createTypedNumbers(',', 'EUR').money.encode(150_000)).toBe('1500,00');
+});
+
+test('reads a percentage with its sign', () => {
+  expect(dollars.percent.decode('8.875 %')).toBe(8.875);
+});

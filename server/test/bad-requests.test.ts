@@ -1,0 +1,53 @@
+import { expect } from 'vitest';
+
+import { test } from './fixtures.ts';
+import { requestFor, ROUTES } from './route-table.ts';
+
+const ODD_VALUES = [null, true, -1, 0.5, 1e300, '', '\u0000', [], [null], {}];
+
+test.for(ROUTES.filter((row) => row.body))(
+  '$route survives any value in any field',
+  async (row, { admin }) => {
+    const request = await requestFor(row, admin);
+    const bodies = Object.keys(request.data).flatMap((field) =>
+      ODD_VALUES.map((value) => ({ ...request.data, [field]: value })),
+    );
+    const replies = await Promise.all(
+      [undefined, [], ...bodies].map((data) => admin.request({ ...request, data })),
+    );
+
+    expect(
+      replies.filter((reply) => reply.status >= 500).map((reply) => reply.config.data),
+    ).toEqual([]);
+  },
+);
+
+test('broken JSON is a 400', async ({ admin }) => {
+  const headers = { 'content-type': 'application/json' };
+  const reply = await admin.post('/clients', Buffer.from('{"name":'), { headers });
+
+  expect(reply).toMatchObject({ status: 400, data: { code: 'malformed' } });
+});
+
+test('an oversized body is a 413', async ({ admin }) => {
+  const reply = await admin.post('/clients', { name: 'x'.repeat(1_100_000) });
+
+  expect(reply).toMatchObject({ status: 413, data: { code: 'too_large' } });
+});
+
+test.for(['/nowhere', '/clients/12'])('%s is a 404', async (path, { admin }) => {
+  expect(await admin.get(path)).toMatchObject({ status: 404, data: { code: 'not_found' } });
+});
+
+test.for(['/clients/%E0', '/invoices?status=late', '/sync?since=soon', '/cases?search=a&search=b'])(
+  '%s is a 400',
+  async (path, { admin }) => {
+    expect(await admin.get(path)).toMatchObject({ status: 400, data: { code: 'malformed' } });
+  },
+);
+
+test('an overlong list is refused for its length, before its items are read', async ({ admin }) => {
+  const reply = await admin.post('/sync', { changes: Array(20_000).fill({}) });
+
+  expect(Object.keys(reply.data.fields)).toHaveLength(1);
+});

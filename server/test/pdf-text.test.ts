@@ -1,0 +1,90 @@
+import {
+  addClient,
+  addExpense,
+  draftInvoice,
+  finalInvoice,
+  logTime,
+  pay,
+} from '@feenote/dev/testing/builders';
+import { accepted } from '@feenote/dev/testing/people';
+import { expect } from 'vitest';
+
+import { test } from './fixtures.ts';
+import { exportPdf, readText } from './read-pdf.ts';
+
+test('downloads under the invoice’s number', async ({ admin }) => {
+  await admin.patch('/firm', { invoicePrefix: '2027/' });
+  const { headers } = await exportPdf(admin, await finalInvoice(admin));
+
+  expect(headers).toMatchObject({
+    'content-type': 'application/pdf',
+    'content-disposition': 'attachment; filename="2027-1.pdf"',
+  });
+});
+
+test('prints time that multiplies to its amount', async ({ admin, caseId }) => {
+  await logTime(admin, { caseId, minutes: 50, rateOverride: 10_000 });
+
+  expect(await readText(admin, await finalInvoice(admin, { caseId }))).toContain(
+    '0:50 $100.00 $83.33',
+  );
+});
+
+test('prints a unit cost with all of its decimals', async ({ admin, caseId }) => {
+  await addExpense(admin, { caseId, unitCost: 72.5, quantity: 37 });
+
+  expect(await readText(admin, await finalInvoice(admin, { caseId }))).toContain(
+    '37 $0.725 $26.83',
+  );
+});
+
+test('prints the way from the subtotal to the balance', async ({ admin }) => {
+  const invoice = await finalInvoice(admin, { total: 20_000, discount: 2_000, taxPct: 10 });
+  await pay(admin, invoice, { amount: 10_000, date: '2027-01-05' });
+
+  expect(await readText(admin, invoice)).toContain(
+    'Subtotal $200.00 Discount −$20.00 Tax 10% $18.00 Total $198.00 ' +
+      'Check, Jan 5, 2027 −$100.00 Balance due $98.00',
+  );
+});
+
+test('prints names and signs from beyond English', async ({ admin }) => {
+  const client = await addClient(admin, {
+    name: 'Nguyễn & Łukasz <LLP>',
+    address: 'Pier 4\nGdańsk\n§ € ₹ Иванов',
+  });
+  const invoice = await finalInvoice(admin, { clientId: client.id });
+
+  expect(await readText(admin, invoice)).toContain(
+    'Nguyễn & Łukasz <LLP> Pier 4 Gdańsk § € ₹ Иванов',
+  );
+});
+
+test('prints the notes and how to pay', async ({ admin }) => {
+  await admin.patch('/firm', { paymentInstructions: 'Account 4471' });
+  const invoice = await finalInvoice(admin, { notes: 'Thank you' });
+
+  expect(await readText(admin, invoice)).toContain('Notes Thank you How to pay Account 4471');
+});
+
+test('marks a draft', async ({ admin }) => {
+  expect(await readText(admin, await draftInvoice(admin))).toContain('DRAFT');
+});
+
+test('marks a void invoice', async ({ admin }) => {
+  const invoice = await finalInvoice(admin);
+  await admin.post(`/invoices/${invoice.id}/void`);
+
+  expect(await readText(admin, invoice)).toContain('VOID');
+});
+
+test('later edits change nothing that a final invoice prints', async ({ admin }) => {
+  const invoice = await finalInvoice(admin);
+  const before = await readText(admin, invoice);
+  await accepted(admin.patch('/firm', { name: 'New', address: 'New', paymentInstructions: 'New' }));
+  await accepted(admin.patch('/me', { name: 'New' }));
+  await accepted(admin.patch(`/clients/${invoice.clientId}`, { name: 'New', address: 'New' }));
+  await accepted(admin.patch(`/cases/${invoice.caseId}`, { title: 'New', matterNo: 'New' }));
+
+  expect(await readText(admin, invoice)).toBe(before);
+});

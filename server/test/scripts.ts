@@ -1,0 +1,41 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { text } from 'node:stream/consumers';
+
+import { visitor } from '@feenote/dev/testing/people';
+import { onTestFinished } from 'vitest';
+
+import workspace from '../../package.json' with { type: 'json' };
+
+const ROOT = path.join(import.meta.dirname, '../..');
+const SETTINGS = { PUBLIC_URL: 'https://billing.example', HOST: '127.0.0.1', PORT: '0' };
+
+export async function runScript(name, settings, options = []) {
+  const child = spawnScript(name, settings, options);
+  const [output, errors, [exitCode]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
+  return { output, errors, exitCode };
+}
+
+/** Runs `npm start` until the test ends, and returns a visitor to it. */
+export async function startProduction(settings) {
+  const child = spawnScript('start', settings, []);
+  const exited = once(child, 'exit');
+  onTestFinished(async () => {
+    child.kill();
+    await exited;
+  });
+  const [firstLine] = await once(child.stdout, 'data');
+  return visitor(/http:\/\/127\.0\.0\.1:\d+/.exec(firstLine)[0]);
+}
+
+/** Starts the script's file without npm, whose shell would not pass a signal on. */
+function spawnScript(name, settings, options) {
+  const [loader, file] = workspace.scripts[name].split(' ');
+  const env = { ...process.env, ...SETTINGS, ...settings };
+  return spawn(process.execPath, ['--import', loader, file, ...options], { cwd: ROOT, env });
+}

@@ -1,0 +1,71 @@
+import { addCase, addClient, draftInvoice, finalInvoice } from '@feenote/dev/testing/builders';
+import { accepted } from '@feenote/dev/testing/people';
+import { expect } from 'vitest';
+
+import { test } from './fixtures.ts';
+
+const find = async (admin, path, search) =>
+  (await accepted(admin.get(path, { params: { search } }))).items;
+
+test.for(['muller', ' MÜLL ', 'bau müller', 'mb-7'])(
+  '%j finds Müller Bau',
+  async (search, { admin }) => {
+    const client = await addClient(admin, { name: 'Müller Bau', code: 'MB-7' });
+    await addClient(admin);
+
+    expect(await find(admin, '/clients', search)).toEqual([client]);
+  },
+);
+
+test.for(['%', '_', '"', "' OR 1=1 --", '\\'])(
+  '%j is searched as text',
+  async (search, { admin }) => {
+    await addClient(admin);
+
+    expect(await find(admin, '/clients', search)).toEqual([]);
+  },
+);
+
+test.for([' ', '\u0301'])(
+  'a search of %j, with no word, lists all',
+  async (search, { admin, matter }) => {
+    expect(await find(admin, '/cases', search)).toEqual([matter]);
+  },
+);
+
+test('takes as many words as fit in a search', async ({ admin, matter }) => {
+  expect(await find(admin, '/cases', 'e '.repeat(100))).toEqual([matter]);
+});
+
+test('sorts clients without regard to case or accents', async ({ admin }) => {
+  for (const name of ['Zane', 'Émile', 'de Vries']) await addClient(admin, { name });
+
+  expect((await find(admin, '/clients')).map((client) => client.name)).toEqual([
+    'de Vries',
+    'Émile',
+    'Zane',
+  ]);
+});
+
+test('finds a case by words of its title and its client', async ({ admin, matter }) => {
+  await addCase(admin, { clientId: matter.clientId, title: 'Will' });
+  await addCase(admin, { clientId: (await addClient(admin, { name: 'Okafor' })).id });
+
+  expect(await find(admin, '/cases', 'norvik lease')).toEqual([matter]);
+});
+
+test('finds an invoice by a number that has an accent', async ({ admin }) => {
+  await finalInvoice(admin);
+  await admin.patch('/firm', { invoicePrefix: 'RÉF-' });
+  const { id } = await finalInvoice(admin);
+
+  expect(await find(admin, '/invoices', 'réf-2')).toMatchObject([{ id }]);
+});
+
+test('finds a draft by its client’s present name', async ({ admin }) => {
+  const { id, clientId } = await draftInvoice(admin);
+  await draftInvoice(admin);
+  await admin.patch(`/clients/${clientId}`, { name: 'Okafor' });
+
+  expect(await find(admin, '/invoices', 'okafor')).toMatchObject([{ id }]);
+});

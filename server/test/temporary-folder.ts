@@ -1,0 +1,11 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { onTestFinished } from 'vitest';
+
+export function temporaryFolder() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'feenote-test-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  return folder;
+}
