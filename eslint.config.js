@@ -32,6 +32,7 @@ export default defineConfig(
   expo,
   {
     settings: {
+      'import/ignore': ['node_modules'],
       'import/internal-regex': '^@/',
       'import/resolver': {
         typescript: {

@@ -10,7 +10,7 @@ const roleSchema = z.enum(['admin', 'timekeeper']);
 export type Role = z.infer<typeof roleSchema>;
 
 /** What everyone in a firm may know of each other. */
-export const teammateSchema = z.object({ id: z.string(), name: z.string(), active: z.boolean() });
+const teammateSchema = z.object({ id: z.string(), name: z.string(), active: z.boolean() });
 export type Teammate = z.infer<typeof teammateSchema>;
 
 export const userSchema = teammateSchema.extend({

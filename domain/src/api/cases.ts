@@ -6,7 +6,6 @@ import { line } from './text.ts';
 import { amountSchema, idSchema, rateSchema } from './values.ts';
 
 const billingTypeSchema = z.enum(['hourly', 'flat'], 'Choose hourly or flat billing.');
-export type BillingType = z.infer<typeof billingTypeSchema>;
 
 const caseStatusSchema = z.enum(['open', 'closed'], 'Choose open or closed.');
 export type CaseStatus = z.infer<typeof caseStatusSchema>;

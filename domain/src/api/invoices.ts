@@ -89,6 +89,9 @@ export type NewDraft = z.infer<typeof newDraftSchema>;
 
 export const draftChangesSchema = draftFieldsSchema.partial();
 
+/** With the total that the admin was shown, a draft that has changed since is refused. */
+export const finalizeSchema = z.object({ expectedTotal: z.number().optional() }).nullish();
+
 export const invoiceQuerySchema = searchQuerySchema.extend({
   /** `unpaid` is final or partially paid. `excess` holds money that it cannot take. */
   status: z.enum([...INVOICE_STATUSES, 'unpaid', 'excess']).optional(),

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits.ts';
 import { line } from './text.ts';
 import { amountSchema, daySchema, idSchema } from './values.ts';
 
-export const PAYMENT_METHODS = ['check', 'bank', 'card', 'cash', 'online'] as const;
+const PAYMENT_METHODS = ['check', 'bank', 'card', 'cash', 'online'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = {

@@ -18,10 +18,11 @@ import { firmToday } from '../firm/today.ts';
 import { brokenRule, wrongState } from '../http/refusal.ts';
 
 /** Issues a draft under the firm's next number. Repeating the call changes nothing. */
-export function finalizeInvoice(context: UserContext, id: string): Invoice {
+export function finalizeInvoice(context: UserContext, id: string, expectedTotal?: number): Invoice {
   const invoice = context.database.transaction(() => {
     const saved = getInvoice(context, id);
-    if (saved.status !== 'draft') return saved;
+    const isAsExpected = expectedTotal === undefined || expectedTotal === saved.total;
+    if (saved.status !== 'draft' || !isAsExpected) return saved;
     issueOrCorrect(context, saved);
     return getInvoice(context, id);
   });

@@ -1,5 +1,6 @@
 import {
   draftChangesSchema,
+  finalizeSchema,
   invoiceQuerySchema,
   invoiceSchema,
   invoiceSummarySchema,
@@ -57,8 +58,8 @@ export function invoiceRoutes(routes: Routes): void {
 
   routes.post('/invoices/:id/finalize', {
     onRequest: adminOnly,
-    schema: { params: idParams, response: { 200: invoiceSchema } },
-    handler: ({ caller, params }) => finalizeInvoice(caller, params.id),
+    schema: { params: idParams, body: finalizeSchema, response: { 200: invoiceSchema } },
+    handler: ({ caller, params, body }) => finalizeInvoice(caller, params.id, body?.expectedTotal),
   });
 
   routes.post('/invoices/:id/void', {

@@ -1,0 +1,43 @@
+import type { ExpoConfig } from 'expo/config';
+
+// A development build has an id of its own, so that it installs beside the released app.
+const isDevelopment = process.env.APP_VARIANT === 'development';
+const appId = isDevelopment ? 'app.feenote.mobile.dev' : 'app.feenote.mobile';
+
+const config: ExpoConfig = {
+  name: isDevelopment ? 'Feenote Dev' : 'Feenote',
+  slug: 'feenote',
+  version: '0.1.0',
+  scheme: 'feenote',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId },
+  android: {
+    package: appId,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#1C56BE' },
+    // A backup would bring the encrypted store back without its key.
+    allowBackup: false,
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#F4F6F9',
+        dark: { image: './assets/splash.png', backgroundColor: '#080C16' },
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+  extra: { apiUrl: process.env.API_URL },
+};
+
+export default config;

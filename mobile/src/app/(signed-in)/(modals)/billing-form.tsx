@@ -1,0 +1,1 @@
+export { BillingFormScreen as default } from '@/features/settings/screens/BillingFormScreen';

@@ -1,0 +1,1 @@
+export { CaseFormScreen as default } from '@/features/cases/screens/CaseFormScreen';

@@ -1,0 +1,1 @@
+export { ClientFormScreen as default } from '@/features/clients/screens/ClientFormScreen';

@@ -1,0 +1,1 @@
+export { InvoiceBuilderScreen as default } from '@/features/invoice-builder/screens/InvoiceBuilderScreen';

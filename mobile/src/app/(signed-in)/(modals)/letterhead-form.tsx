@@ -1,0 +1,1 @@
+export { LetterheadFormScreen as default } from '@/features/settings/screens/LetterheadFormScreen';

@@ -1,0 +1,1 @@
+export { PasswordFormScreen as default } from '@/features/settings/screens/PasswordFormScreen';

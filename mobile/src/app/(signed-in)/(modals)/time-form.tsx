@@ -1,0 +1,1 @@
+export { TimeFormScreen as default } from '@/features/time/screens/TimeFormScreen';

@@ -1,0 +1,1 @@
+export { InvoiceLinesScreen as default } from '@/features/invoices/screens/InvoiceLinesScreen';

@@ -1,0 +1,17 @@
+import { formatCount } from '@feenote/domain/formats';
+import type { ReactNode } from 'react';
+
+import { useIsOnline } from '@/services/session/useAccount';
+import { useUnsentCount } from '@/services/sync/useUnsentCount';
+
+import { Notice } from './Notice';
+
+export function OfflineBanner(): ReactNode {
+  const isOnline = useIsOnline();
+  const unsentCount = useUnsentCount();
+  if (isOnline) return null;
+
+  const saved = `${formatCount(unsentCount, 'change')} saved on this phone`;
+  const message = unsentCount > 0 ? `Offline · ${saved}` : 'Offline';
+  return <Notice tone="quiet" icon="cloud-offline-outline" message={message} />;
+}

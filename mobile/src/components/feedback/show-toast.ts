@@ -1,0 +1,10 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const SHOWN_MS = { good: 2_500, bad: 6_000 };
+
+/** For outcomes outside a form. On iOS a form covers toasts, so it shows its errors itself. */
+export function showToast(message: string, tone: 'good' | 'bad' = 'good'): void {
+  Toast.show({ type: tone, text1: message, visibilityTime: SHOWN_MS[tone] });
+  AccessibilityInfo.announceForAccessibility(message);
+}

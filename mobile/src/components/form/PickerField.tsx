@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import type { FieldProps } from './field-props';
+import type { Option, OptionSearch } from './options';
+import { PickerButton } from './PickerButton';
+import { PickerSheet } from './PickerSheet';
+
+interface Props<Values extends FieldValues> extends FieldProps<Values, string> {
+  placeholder?: string;
+  optionOf: (value: string) => Option | undefined;
+  search: OptionSearch;
+  emptyMessage?: string;
+}
+
+/** Picks one of many records, which the caller looks up and searches. */
+export function PickerField<Values extends FieldValues>(props: Props<Values>): ReactNode {
+  const { control, name, label, hint, placeholder, optionOf, search, emptyMessage } = props;
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        hint={hint}
+        error={fieldState.error?.message}
+        chosen={optionOf(field.value)}
+        placeholder={placeholder}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <PickerSheet
+          title={label}
+          search={search}
+          chosenValue={field.value}
+          emptyMessage={emptyMessage}
+          onPick={field.onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { themedStyles, useTheme } from '@/theme/theme';
+
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { type Action, useAction } from '../useAction';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: Action;
+}
+
+/** A quick action. Several share a `Row`. */
+export function ActionTile({ icon, label, onPress }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { run, isRunning } = useAction(onPress);
+  return (
+    <Touchable style={styles.tile} onPress={run} aria-label={label} aria-busy={isRunning}>
+      {isRunning ? (
+        <ActivityIndicator color={colors.accent} />
+      ) : (
+        <Icon name={icon} color="accent" />
+      )}
+      <Text variant="control" align="center" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: space.tiny,
+    paddingHorizontal: space.tiny,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,77 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles, useTheme } from '@/theme/theme';
+
+interface Props {
+  onClose: () => void;
+  /** Nearly full height, for content that scrolls by itself. Otherwise it fits its content. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const TALL = ['85%'];
+
+/** A bottom sheet, which is open for as long as it is mounted. */
+export function Sheet({ onClose, tall, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current?.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  const fitted = (
+    <BottomSheetScrollView
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.edge }]}
+    >
+      {children}
+    </BottomSheetScrollView>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={onClose}
+      snapPoints={tall ? TALL : undefined}
+      enableDynamicSizing={!tall}
+      topInset={insets.top}
+      keyboardBehavior="extend"
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      // Otherwise VoiceOver reads the whole sheet as one control.
+      accessible={false}
+    >
+      {tall ? children : fitted}
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  background: { borderRadius: radius.sheet, backgroundColor: colors.bar },
+  handle: { width: 36, height: 5, backgroundColor: colors.border },
+  content: { gap: space.medium, paddingHorizontal: space.edge },
+}));

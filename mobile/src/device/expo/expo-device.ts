@@ -1,0 +1,39 @@
+import Constants from 'expo-constants';
+import { getRandomValues } from 'expo-crypto';
+import { openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
+import { z } from 'zod';
+
+import type { Device, Region } from '../device';
+import { confirm } from './confirm';
+import { DatePicker } from './DatePicker';
+import { shareFile } from './share-file';
+import { openStorage, secrets } from './storage';
+import { watchForeground, watchNetwork } from './watchers';
+
+const extraSchema = z.object({ apiUrl: z.url('Build the app with API_URL set to its server.') });
+
+export function createExpoDevice(): Device {
+  return {
+    apiUrl: extraSchema.parse(Constants.expoConfig?.extra).apiUrl,
+    region: readRegion(),
+    secrets,
+    openStorage,
+    randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+    watchNetwork,
+    watchForeground,
+    shareFile,
+    openLink: openURL,
+    confirm,
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    DatePicker,
+  };
+}
+
+/** The app speaks English, with the dates and figures of the phone's region. */
+function readRegion(): Region {
+  const [{ regionCode, decimalSeparator }] = getLocales();
+  return { locale: `en-${regionCode ?? 'US'}`, decimalMark: decimalSeparator === ',' ? ',' : '.' };
+}

@@ -1,0 +1,23 @@
+import * as SecureStore from 'expo-secure-store';
+import { createMMKV } from 'react-native-mmkv';
+
+import type { KeyValueStorage, Secrets } from '../device';
+
+// Still readable if the phone locks while a sync is finishing, and never copied to another phone.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secrets: Secrets = {
+  get: (name) => SecureStore.getItemAsync(name, KEYCHAIN),
+  set: (name, value) => SecureStore.setItemAsync(name, value, KEYCHAIN),
+  remove: (name) => SecureStore.deleteItemAsync(name, KEYCHAIN),
+};
+
+export function openStorage(id: string, encryptionKey?: string): KeyValueStorage {
+  return createMMKV({
+    id,
+    encryptionKey,
+    encryptionType: 'AES-256',
+    // By default one damaged write would discard the whole store, unsent work included.
+    recoveryStrategy: 'recover-on-error',
+  });
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import type { FieldProps } from '@/components/form/field-props';
+import { PickerField } from '@/components/form/PickerField';
+
+import { useCaseOptions } from '../hooks/useCaseOptions';
+
+export function CaseField<Values extends FieldValues>(
+  props: FieldProps<Values, string>,
+): ReactNode {
+  const options = useCaseOptions();
+  return <PickerField placeholder="Choose a case" {...options} {...props} />;
+}

@@ -1,0 +1,37 @@
+import type { CaseBasics } from '@feenote/domain/api/cases';
+import { intersection, union } from 'es-toolkit/array';
+import { useStore } from 'zustand';
+
+import type { Option, OptionSearch } from '@/components/form/options';
+import { joinDetails } from '@/components/join-details';
+import { useAccount } from '@/services/session/useAccount';
+
+import { searchCases } from '../queries';
+import { useRecentCases } from './useRecentCases';
+
+interface CaseOptions {
+  optionOf: (id: string) => Option | undefined;
+  search: OptionSearch;
+  emptyMessage: string;
+}
+
+/** The open cases for a picker, recent ones first, from the phone's store alone. */
+export function useCaseOptions(): CaseOptions {
+  const cases = useStore(useAccount().records.cases.store);
+  const recent = useRecentCases();
+  return {
+    optionOf: (id) => {
+      const matter = cases.get(id);
+      return matter && toOption(matter);
+    },
+    search: (text) => {
+      const matches = searchCases(cases, text).filter((matter) => matter.status === 'open');
+      return union(intersection(recent, matches), matches).map(toOption);
+    },
+    emptyMessage: 'There are no open cases. An admin can add one to a client.',
+  };
+}
+
+function toOption({ id, title, clientName, matterNo }: CaseBasics): Option {
+  return { value: id, label: title, note: joinDetails(clientName, matterNo) };
+}

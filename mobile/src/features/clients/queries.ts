@@ -1,0 +1,25 @@
+import {
+  type Client,
+  type ClientBasics,
+  clientOrBasicsSchema,
+  clientSchema,
+} from '@feenote/domain/api/clients';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { type OnlineList, useOnlineList, withOfflineCopy } from '@/services/queries/useOnlineList';
+import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
+import { useAccount } from '@/services/session/useAccount';
+import { createRowSearch } from '@/storage/search-rows';
+
+export const searchClients = createRowSearch<ClientBasics>(({ name, code }) => [name, code]);
+
+export function useClients(search: string): OnlineList<Client | ClientBasics> {
+  const copy = useStore(useAccount().records.clients.store);
+  const list = useOnlineList('/clients', clientOrBasicsSchema, { search });
+  return withOfflineCopy(list, () => searchClients(copy, search));
+}
+
+export function useClient(id: string): UseQueryResult<Client> {
+  return useOnlineRecord(`/clients/${encodeURIComponent(id)}`, clientSchema);
+}

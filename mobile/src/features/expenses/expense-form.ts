@@ -1,0 +1,48 @@
+import { type ExpenseFields, expenseFieldsSchema } from '@feenote/domain/api/entries';
+import type { TypedNumbers } from '@feenote/domain/typing/typed-numbers';
+import { z } from 'zod';
+
+export interface ExpenseValues extends Omit<ExpenseFields, 'unitCost' | 'quantity'> {
+  unitCost: string;
+  quantity: string;
+}
+
+export const EXPENSE_CATEGORIES = [
+  'Court fees',
+  'Mileage',
+  'Travel',
+  'Meals',
+  'Postage and courier',
+  'Copying and printing',
+  'Search and filing',
+  'Research',
+  'Transcripts',
+  'Service of process',
+  'Experts',
+  'Other',
+];
+
+export const BLANK_EXPENSE: Omit<ExpenseValues, 'caseId' | 'date'> = {
+  category: '',
+  description: '',
+  unitCost: '',
+  quantity: '1',
+  billable: true,
+  expenseCode: null,
+};
+
+export function expenseFormSchema(typed: TypedNumbers): z.ZodType<ExpenseFields, object> {
+  const numbersRead: z.ZodType<unknown, object> = z.looseObject({
+    unitCost: typed.unitCost,
+    quantity: typed.number,
+  });
+  return numbersRead.pipe(expenseFieldsSchema);
+}
+
+export function toExpenseValues(fields: ExpenseFields, typed: TypedNumbers): ExpenseValues {
+  return {
+    ...fields,
+    unitCost: typed.unitCost.encode(fields.unitCost),
+    quantity: typed.number.encode(fields.quantity),
+  };
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { DateField } from '@/components/form/DateField';
+import { FormBody } from '@/components/form/FormBody';
+import { MoneyField } from '@/components/form/MoneyField';
+import { NumberField } from '@/components/form/NumberField';
+import { TextField } from '@/components/form/TextField';
+import { Grid } from '@/components/layout/Grid';
+import { Totals } from '@/features/invoices/components/Totals';
+import { useFormats } from '@/services/useFormats';
+
+import { useBuilder } from '../hooks/useBuilder';
+import type { Materials } from '../queries';
+import { BilledCase } from './BilledCase';
+import { EntryChecklist } from './EntryChecklist';
+import { FlatFeeGroup } from './FlatFeeGroup';
+
+interface Props {
+  materials: Materials;
+  onChangeCase: () => void;
+}
+
+export function BuilderForm({ materials, onChangeCase }: Props): ReactNode {
+  const { typed } = useFormats();
+  const { control, selection, saveDraft, saveAndFinalize } = useBuilder(materials);
+  const { matter, draft } = materials;
+
+  const footer = (
+    <>
+      <Totals sums={selection.sums} />
+      <Grid minWidth={90}>
+        <Button label="Save draft" variant="secondary" onPress={saveDraft} />
+        <Button label="Finalize" onPress={saveAndFinalize} disabled={!selection.hasLines} />
+      </Grid>
+    </>
+  );
+
+  return (
+    <FormBody control={control} footer={footer}>
+      <BilledCase control={control} matter={matter} onChange={draft ? undefined : onChangeCase} />
+      <Grid minWidth={140}>
+        <DateField control={control} name="periodStart" label="From" />
+        <DateField control={control} name="periodEnd" label="To" />
+      </Grid>
+      {matter.billingType === 'flat' && <FlatFeeGroup control={control} matter={matter} />}
+      <EntryChecklist control={control} selection={selection} materials={materials} />
+      <Grid>
+        <MoneyField control={control} name="discount" label="Discount" placeholder="0" />
+        <NumberField
+          control={control}
+          name="taxPct"
+          label="Tax"
+          placeholder="0"
+          typed={typed.percent}
+          unit="%"
+        />
+      </Grid>
+      <DateField control={control} name="dueDate" label="Due" />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Printed on the invoice"
+        multiline
+      />
+    </FormBody>
+  );
+}

@@ -1,0 +1,70 @@
+import { type Invoice, invoiceSchema } from '@feenote/domain/api/invoices';
+import { draftProblem } from '@feenote/domain/billing/draft-rules';
+import { router } from 'expo-router';
+
+import { showToast } from '@/components/feedback/show-toast';
+import type { FormControl } from '@/components/form/field-props';
+import { useModalForm } from '@/components/form/useModalForm';
+import type { LocalEntry } from '@/features/entries/entry-summary';
+import { useFinalize } from '@/features/invoices/hooks/useFinalize';
+import { messageOf } from '@/services/api/errors';
+import { useOnlineSave } from '@/services/queries/useOnlineSave';
+import { useFormats } from '@/services/useFormats';
+import { useToday } from '@/services/useNow';
+
+import { type BuilderValues, firstValues, type Terms, termsSchema } from '../builder-form';
+import type { Materials } from '../queries';
+import { type Selection, useSelection } from './useSelection';
+
+interface Builder {
+  control: FormControl<BuilderValues>;
+  selection: Selection;
+  saveDraft: () => Promise<void>;
+  saveAndFinalize: () => Promise<void>;
+}
+
+export function useBuilder(materials: Materials): Builder {
+  const { typed } = useFormats();
+  const today = useToday();
+  const form = useModalForm(termsSchema(typed), firstValues(materials, typed, today));
+  const selection = useSelection(form.control, materials);
+  const saveOnline = useOnlineSave('/invoices', invoiceSchema, materials.draft?.id);
+  const { ask, finalize } = useFinalize();
+  const { subtotal, total } = selection.sums;
+
+  function submit(proceed: (terms: Terms) => Promise<void>): Promise<void> {
+    return form.submit(async (terms) => {
+      const problem = draftProblem(terms, subtotal);
+      if (problem)
+        form.setError(problem.field, { message: problem.message }, { shouldFocus: true });
+      else await proceed(terms);
+    });
+  }
+
+  function store(terms: Terms): Promise<Invoice> {
+    const idsOf = (kind: LocalEntry['kind']): string[] =>
+      selection.ticked.filter((entry) => entry.local.kind === kind).map((entry) => entry.id);
+    const entries = { timeEntryIds: idsOf('timeEntry'), expenseIds: idsOf('expense') };
+    return saveOnline({ ...terms, ...entries, caseId: materials.matter.id });
+  }
+
+  function showInvoice({ id }: Invoice, message?: string): void {
+    form.finish(message);
+    if (!materials.draft) router.navigate(`/invoices/${id}`);
+  }
+
+  async function saveAndFinalize(terms: Terms): Promise<void> {
+    if (!(await ask({ total, dueDate: terms.dueDate }))) return;
+    const draft = await store(terms);
+    // The draft is saved whatever happens next, and its screen shows any correction.
+    await finalize(draft.id, total).catch((error: unknown) => showToast(messageOf(error), 'bad'));
+    showInvoice(draft);
+  }
+
+  return {
+    control: form.control,
+    selection,
+    saveDraft: () => submit(async (terms) => showInvoice(await store(terms), 'Draft saved')),
+    saveAndFinalize: () => submit(saveAndFinalize),
+  };
+}

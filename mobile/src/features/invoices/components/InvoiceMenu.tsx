@@ -1,0 +1,65 @@
+import { type Invoice, invoiceSchema } from '@feenote/domain/api/invoices';
+import { canVoid } from '@feenote/domain/billing/invoice-state';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { showToast } from '@/components/feedback/show-toast';
+import { IconButton } from '@/components/IconButton';
+import { type MenuItem, MenuSheet } from '@/components/layout/MenuSheet';
+import { useDevice } from '@/device/useDevice';
+import { useOnlineChange } from '@/services/queries/useOnlineChange';
+
+import { invoiceUrl } from '../queries';
+
+export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const deleteItem = useDeleteItem(invoice);
+  const voidItem = useVoidItem(invoice);
+  if (invoice.status === 'void') return null;
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <MenuSheet
+          title={invoice.number ?? 'Draft'}
+          items={[invoice.status === 'draft' ? deleteItem : voidItem]}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function useDeleteItem({ id }: Invoice): MenuItem {
+  const { confirm } = useDevice();
+  const change = useOnlineChange();
+  const note = 'Its time and expenses stay unbilled.';
+
+  async function action(): Promise<void> {
+    const question = { title: 'Delete this draft?', message: note, confirmLabel: 'Delete' };
+    if (!(await confirm({ ...question, isDestructive: true }))) return;
+    await change((api) => api.delete(invoiceUrl(id)));
+    router.back();
+    showToast('Draft deleted');
+  }
+  return { icon: 'trash-outline', label: 'Delete draft', note, isDestructive: true, action };
+}
+
+function useVoidItem(invoice: Invoice): MenuItem {
+  const { confirm } = useDevice();
+  const change = useOnlineChange();
+  const item = { icon: 'ban-outline', label: 'Void invoice' } as const;
+  if (!canVoid(invoice)) return { ...item, note: 'Delete its payments first.' };
+  const note = 'Its time and expenses can be billed again.';
+
+  async function action(): Promise<void> {
+    const question = {
+      title: `Void ${invoice.number}?`,
+      message: `${note} This cannot be undone.`,
+    };
+    if (!(await confirm({ ...question, confirmLabel: 'Void', isDestructive: true }))) return;
+    await change((api) => api.post(`${invoiceUrl(invoice.id)}/void`, invoiceSchema));
+    showToast(`${invoice.number} is void`);
+  }
+  return { ...item, note, isDestructive: true, action };
+}

@@ -1,0 +1,35 @@
+import type { Invoice } from '@feenote/domain/api/invoices';
+import { type Payment, PAYMENT_METHOD_NAMES } from '@feenote/domain/api/payments';
+import { type ReactNode, useState } from 'react';
+
+import { joinDetails } from '@/components/join-details';
+import { Group } from '@/components/layout/Group';
+import { ListRow } from '@/components/layout/ListRow';
+import { Section } from '@/components/layout/Section';
+import { useFormats } from '@/services/useFormats';
+
+import { PaymentMenu } from './PaymentMenu';
+import { PaymentTile } from './PaymentTile';
+
+export function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
+  const { money, shortDay } = useFormats();
+  const [chosen, setChosen] = useState<Payment | null>(null);
+  if (invoice.payments.length === 0) return null;
+  return (
+    <Section title="Payments">
+      <Group>
+        {invoice.payments.map((payment) => (
+          <ListRow
+            key={payment.id}
+            leading={<PaymentTile method={payment.method} />}
+            title={PAYMENT_METHOD_NAMES[payment.method]}
+            subtitle={joinDetails(shortDay(payment.date), payment.reference)}
+            amount={money(payment.amount)}
+            onPress={() => setChosen(payment)}
+          />
+        ))}
+      </Group>
+      {chosen && <PaymentMenu payment={chosen} onClose={() => setChosen(null)} />}
+    </Section>
+  );
+}

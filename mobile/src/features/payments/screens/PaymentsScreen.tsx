@@ -1,0 +1,48 @@
+import { type Payment, PAYMENT_METHOD_NAMES, paymentSchema } from '@feenote/domain/api/payments';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { joinDetails } from '@/components/join-details';
+import { Header } from '@/components/layout/Header';
+import { ListRow } from '@/components/layout/ListRow';
+import { OnlineListPage } from '@/components/layout/OnlineListPage';
+import { Screen } from '@/components/layout/Screen';
+import { useOnlineList } from '@/services/queries/useOnlineList';
+import { useFormats } from '@/services/useFormats';
+
+import { PaymentTile } from '../components/PaymentTile';
+
+export function PaymentsScreen(): ReactNode {
+  const payments = useOnlineList('/payments', paymentSchema);
+  return (
+    <Screen>
+      <Header title="Payments" />
+      <OnlineListPage
+        list={payments}
+        renderRow={(payment) => <PaymentRow payment={payment} />}
+        empty={
+          <EmptyState
+            icon="cash-outline"
+            title="No payments yet"
+            message="Open a final invoice to record its payment."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function PaymentRow({ payment }: { payment: Payment }): ReactNode {
+  const { money, shortDay } = useFormats();
+  return (
+    <ListRow
+      leading={<PaymentTile method={payment.method} />}
+      title={payment.clientName}
+      subtitle={joinDetails(payment.invoiceNumber, PAYMENT_METHOD_NAMES[payment.method])}
+      amount={money(payment.amount)}
+      value={shortDay(payment.date)}
+      onPress={() => router.navigate(`/invoices/${payment.invoiceId}`)}
+    />
+  );
+}

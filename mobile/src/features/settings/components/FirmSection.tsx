@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Group } from '@/components/layout/Group';
+import { LinkRow } from '@/components/layout/LinkRow';
+import { Section } from '@/components/layout/Section';
+import { useFirmBasics } from '@/services/session/useAccount';
+
+export function FirmSection(): ReactNode {
+  const { name } = useFirmBasics();
+  return (
+    <Section title={name}>
+      <Group>
+        <LinkRow
+          icon="business-outline"
+          title="Letterhead"
+          subtitle="Address and payment instructions"
+          href="/letterhead-form"
+        />
+        <LinkRow
+          icon="calculator-outline"
+          title="Billing"
+          subtitle="Currency, numbers, terms and tax"
+          href="/billing-form"
+        />
+      </Group>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollPage } from '@/components/layout/ScrollPage';
+import { useIsAdmin } from '@/services/session/useAccount';
+
+import { AccountSection } from '../components/AccountSection';
+import { AppearanceSection } from '../components/AppearanceSection';
+import { FirmSection } from '../components/FirmSection';
+import { SignOutButton } from '../components/SignOutButton';
+
+export function SettingsScreen(): ReactNode {
+  const isAdmin = useIsAdmin();
+  return (
+    <Screen>
+      <Header title="Settings" />
+      <ScrollPage>
+        <AccountSection />
+        <AppearanceSection />
+        {isAdmin && <FirmSection />}
+        <SignOutButton />
+      </ScrollPage>
+    </Screen>
+  );
+}

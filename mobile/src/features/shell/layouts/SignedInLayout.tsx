@@ -1,0 +1,40 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { MODAL_OPTIONS } from '@/navigation/screen-options';
+import { useAppServices } from '@/services/app-services';
+import { AccountContext, useIsAdmin } from '@/services/session/useAccount';
+
+export function SignedInLayout(): ReactNode {
+  const session = useStore(useAppServices().session.state);
+  if (session.status !== 'signedIn') return null;
+  return (
+    <AccountContext value={session.account}>
+      <QueryClientProvider client={session.account.queries}>
+        <BottomSheetModalProvider>
+          <TabsAndModals />
+        </BottomSheetModalProvider>
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}
+
+function TabsAndModals(): ReactNode {
+  const isAdmin = useIsAdmin();
+  return (
+    <Stack screenOptions={MODAL_OPTIONS}>
+      <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
+      <Stack.Protected guard={isAdmin}>
+        <Stack.Screen name="(modals)/billing-form" />
+        <Stack.Screen name="(modals)/case-form" />
+        <Stack.Screen name="(modals)/client-form" />
+        <Stack.Screen name="(modals)/invoice-builder" />
+        <Stack.Screen name="(modals)/letterhead-form" />
+        <Stack.Screen name="(modals)/payment-form" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

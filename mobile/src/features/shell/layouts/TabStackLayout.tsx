@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { STACK_OPTIONS } from '@/navigation/screen-options';
+import { anchorOf } from '@/navigation/tabs';
+import { useIsAdmin } from '@/services/session/useAccount';
+
+export function TabStackLayout({ segment }: { segment: string }): ReactNode {
+  const isAdmin = useIsAdmin();
+  return (
+    <Stack screenOptions={STACK_OPTIONS} initialRouteName={anchorOf(segment)}>
+      <Stack.Protected guard={isAdmin}>
+        <Stack.Screen name="clients/index" />
+        <Stack.Screen name="clients/[id]" />
+        <Stack.Screen name="invoices/index" />
+        <Stack.Screen name="invoices/[id]/index" />
+        <Stack.Screen name="invoices/[id]/lines" />
+        <Stack.Screen name="payments" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,32 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { type ReactNode, useState } from 'react';
+
+import { TabBar } from '@/navigation/TabBar';
+import { useIsAdmin } from '@/services/session/useAccount';
+
+import { AddSheet } from '../components/AddSheet';
+
+export function TabsLayout(): ReactNode {
+  const isAdmin = useIsAdmin();
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} onAdd={() => setIsAdding(true)} />}
+      >
+        <Tabs.Screen name="(home)" />
+        <Tabs.Protected guard={isAdmin}>
+          <Tabs.Screen name="(clients)" />
+          <Tabs.Screen name="(invoices)" />
+        </Tabs.Protected>
+        <Tabs.Protected guard={!isAdmin}>
+          <Tabs.Screen name="(cases)" />
+          <Tabs.Screen name="(timesheet)" />
+        </Tabs.Protected>
+        <Tabs.Screen name="(more)" />
+      </Tabs>
+      {isAdding && <AddSheet onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}

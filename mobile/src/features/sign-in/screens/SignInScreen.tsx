@@ -1,0 +1,74 @@
+import { credentialsSchema } from '@feenote/domain/api/accounts';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { EmailField } from '@/components/form/EmailField';
+import { FormError } from '@/components/form/FormError';
+import { PasswordField } from '@/components/form/PasswordField';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { Screen } from '@/components/layout/Screen';
+import { useAction } from '@/components/useAction';
+import { UnreachableError } from '@/services/api/errors';
+import { useAppServices } from '@/services/app-services';
+import { themedStyles } from '@/theme/theme';
+
+import { Brand } from '../components/Brand';
+import { EndedNotice } from '../components/EndedNotice';
+
+// Keeps the next field and the button in sight above the keyboard.
+const ROOM_BELOW_FIELD = 180;
+
+export function SignInScreen(): ReactNode {
+  const styles = useStyles();
+  const { session } = useAppServices();
+  const ended = useStore(session.state, (state) => ('ended' in state ? state.ended : undefined));
+  const form = useSchemaForm(credentialsSchema, { email: ended?.email ?? '', password: '' });
+
+  function explainOffline(error: unknown): void {
+    if (!(error instanceof UnreachableError)) throw error;
+    form.setError('root', { message: 'Connect to sign in' });
+  }
+  const signIn = useAction(() =>
+    form.submit((credentials) => session.signIn(credentials).catch(explainOffline)),
+  );
+
+  return (
+    <Screen>
+      <KeyboardAwareScrollView
+        bottomOffset={ROOM_BELOW_FIELD}
+        contentContainerStyle={styles.page}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Brand />
+        <View style={styles.form}>
+          {ended && <EndedNotice unsentCount={ended.unsentCount} />}
+          <EmailField
+            control={form.control}
+            name="email"
+            label="E-mail"
+            autoComplete="username"
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <PasswordField
+            control={form.control}
+            name="password"
+            label="Password"
+            enterKeyHint="go"
+            onSubmitEditing={signIn.run}
+          />
+          <FormError control={form.control} />
+          <Button label="Sign in" onPress={signIn.run} busy={signIn.isRunning} />
+        </View>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  page: { flexGrow: 1, justifyContent: 'center', gap: space.huge, padding: space.large },
+  form: { gap: space.edge },
+}));

@@ -1,0 +1,56 @@
+import type { TimeEntryFields } from '@feenote/domain/api/entries';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { FormBody } from '@/components/form/FormBody';
+import { TextField } from '@/components/form/TextField';
+import { useModalForm } from '@/components/form/useModalForm';
+import { CaseField } from '@/features/cases/components/CaseField';
+import { SaveBar } from '@/features/entries/components/SaveBar';
+import { useEntryActions } from '@/features/entries/hooks/useEntryActions';
+import { useFirmBasics, useIsAdmin } from '@/services/session/useAccount';
+import { useFormats } from '@/services/useFormats';
+import { type LocalRecord, serverRecord, shownFields } from '@/storage/local-record';
+
+import { useLiveCharge } from '../hooks/useLiveCharge';
+import { createRounding, timeFormSchema, toTimeValues } from '../time-form';
+import { BillingFields } from './BillingFields';
+import { WhenFields } from './WhenFields';
+
+interface Props {
+  opened: LocalRecord<'timeEntry'>;
+  initial: TimeEntryFields;
+}
+
+export function TimeForm({ opened, initial }: Props): ReactNode {
+  const { typed } = useFormats();
+  const isAdmin = useIsAdmin();
+  const existing = shownFields(opened);
+  const round = createRounding(useFirmBasics().billingIncrement, existing?.minutes);
+  // A timekeeper sends no override, and the server keeps the one that an admin set.
+  const rateOverride = isAdmin ? initial.rateOverride : null;
+
+  const form = useModalForm(
+    timeFormSchema(typed, round),
+    toTimeValues({ ...initial, rateOverride }, typed),
+  );
+  const { control } = form;
+  const { save, remove } = useEntryActions(opened, form);
+  const { rate, working, value } = useLiveCharge(control, serverRecord(opened), round);
+
+  return (
+    <FormBody control={control} footer={<SaveBar working={working} value={value} onSave={save} />}>
+      <CaseField control={control} name="caseId" label="Case" />
+      <WhenFields form={form} round={round} />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What did you work on?"
+        multiline
+      />
+      <BillingFields control={control} rate={rate} />
+      {existing && <Button label="Delete entry" variant="danger" onPress={remove} />}
+    </FormBody>
+  );
+}

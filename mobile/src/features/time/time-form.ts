@@ -1,0 +1,69 @@
+import { type TimeEntryFields, timeEntryFieldsSchema } from '@feenote/domain/api/entries';
+import { hoursToMinutes, roundUpToIncrement } from '@feenote/domain/billing/duration';
+import type { TypedNumbers } from '@feenote/domain/typing/typed-numbers';
+import { z } from 'zod';
+
+export interface TimeValues extends Omit<TimeEntryFields, 'minutes' | 'rateOverride'> {
+  hours: string;
+  minutes: string;
+  rateOverride: string;
+}
+
+type DurationValues = Pick<TimeValues, 'hours' | 'minutes'>;
+
+export const BLANK_TIME: Omit<TimeEntryFields, 'caseId' | 'date'> = {
+  minutes: 0,
+  description: '',
+  billable: true,
+  rateOverride: null,
+  taskCode: null,
+  activityCode: null,
+};
+
+/** Turns the minutes worked into the minutes billed. */
+export type Rounding = (minutes: number) => number;
+
+/** An entry saved under another increment keeps its time until someone changes that. */
+export function createRounding(increment: number, savedMinutes: number | undefined): Rounding {
+  return (minutes) => (minutes === savedMinutes ? minutes : roundUpToIncrement(minutes, increment));
+}
+
+export function timeFormSchema(
+  typed: TypedNumbers,
+  round: Rounding,
+): z.ZodType<TimeEntryFields, object> {
+  return z
+    .looseObject({ hours: typed.number, minutes: typed.number, rateOverride: typed.money })
+    .transform((values): unknown => ({ ...values, minutes: round(sumMinutes(values)) }))
+    .pipe(timeEntryFieldsSchema);
+}
+
+export function toTimeValues(fields: TimeEntryFields, typed: TypedNumbers): TimeValues {
+  return {
+    ...fields,
+    ...toDurationValues(fields.minutes),
+    rateOverride: typed.money.encode(fields.rateOverride),
+  };
+}
+
+export function toDurationValues(minutes: number): DurationValues {
+  return { hours: String(Math.floor(minutes / 60) || ''), minutes: String(minutes % 60 || '') };
+}
+
+/** The duration as typed so far. Text that is not yet a number counts as nothing. */
+export function typedMinutes({ hours, minutes }: DurationValues, typed: TypedNumbers): number {
+  return sumMinutes({
+    hours: typed.number.safeDecode(hours).data,
+    minutes: typed.number.safeDecode(minutes).data,
+  });
+}
+
+function sumMinutes({
+  hours,
+  minutes,
+}: {
+  hours?: number | null;
+  minutes?: number | null;
+}): number {
+  return hoursToMinutes(hours ?? 0) + Math.round(minutes ?? 0);
+}

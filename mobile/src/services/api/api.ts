@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import type { NamedFile } from '@/device/device';
+
+import type { Send } from './connection';
+
+type Call = <Reply>(url: string, reply: z.ZodType<Reply>, values?: object) => Promise<Reply>;
+
+/** The server's routes. Each call names the schema that its reply must fit. */
+export interface Api {
+  get: Call;
+  post: Call;
+  patch: Call;
+  delete: (url: string) => Promise<unknown>;
+  download: (method: 'GET' | 'POST', url: string) => Promise<Omit<NamedFile, 'name'>>;
+}
+
+export const noContent = z.literal('');
+
+const fileSchema = z.object({
+  type: z.string().refine((type) => type !== 'text/html'),
+  bytes: z.instanceof(Uint8Array),
+});
+
+export function createApi(send: Send): Api {
+  return {
+    get: (url, reply, params) => send({ method: 'GET', url, params }, reply),
+    // Without a body, axios would label the request as a form.
+    post: (url, reply, data = {}) => send({ method: 'POST', url, data }, reply),
+    patch: (url, reply, data = {}) => send({ method: 'PATCH', url, data }, reply),
+    delete: (url) => send({ method: 'DELETE', url }, noContent),
+    download: (method, url) => {
+      const data = method === 'POST' ? {} : undefined;
+      return send({ method, url, data, responseType: 'arraybuffer' }, fileSchema);
+    },
+  };
+}

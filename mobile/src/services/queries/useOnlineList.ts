@@ -1,0 +1,57 @@
+import { pageOf } from '@feenote/domain/api/pages';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
+import type { z } from 'zod';
+
+import { ApiError } from '@/services/api/errors';
+import { useAccount } from '@/services/session/useAccount';
+
+const TYPING_PAUSE_MS = 200;
+
+export interface OnlineList<Item> {
+  /** Undefined until the first page arrives. */
+  items: Item[] | undefined;
+  error: Error | null;
+  hasMore: boolean;
+  loadMore: () => void;
+  retry: () => Promise<unknown>;
+}
+
+/** One of the server's lists, a page at a time. */
+export function useOnlineList<Item>(
+  url: string,
+  itemSchema: z.ZodType<Item, Item>,
+  filter: { search?: string } = {},
+): OnlineList<Item> {
+  const { api } = useAccount();
+  const [search] = useDebounce(filter.search, TYPING_PAUSE_MS);
+  const query = useInfiniteQuery({
+    queryKey: [url, { ...filter, search }],
+    queryFn: ({ pageParam }) =>
+      api.get(url, pageOf(itemSchema), { ...filter, search, cursor: pageParam }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+
+  return {
+    items: query.data?.pages.flatMap((page) => page.items),
+    error: query.error,
+    hasMore: query.hasNextPage,
+    loadMore: () => {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+    retry: query.isFetchNextPageError ? () => query.fetchNextPage() : () => query.refetch(),
+  };
+}
+
+/** Shows the phone's own copy, which has no balances, until the server's list arrives. */
+export function withOfflineCopy<Item>(
+  list: OnlineList<Item>,
+  readCopy: () => Item[],
+): OnlineList<Item> {
+  if (list.items || list.error instanceof ApiError) return list;
+  const items = readCopy();
+  const mayStillArrive = items.length === 0 && !list.error;
+  return mayStillArrive ? list : { ...list, items, error: null };
+}

@@ -1,0 +1,42 @@
+import { type Change, pushResultsSchema } from '@feenote/domain/api/sync';
+
+import { listUnsent, type Records } from '@/storage/records';
+
+import type { SyncParts } from './sync-parts';
+import { withResult, withSentMark } from './transitions';
+import { updateRecords } from './update-records';
+
+// Small enough to get through a weak signal before the time-out.
+const CHANGES_IN_REQUEST = 100;
+
+/** Sends changes until none is waiting. Returns whether there were any. */
+export async function push(parts: SyncParts): Promise<boolean> {
+  let changes = nextChanges(parts.records);
+  const hadChanges = changes.length > 0;
+  while (changes.length > 0) {
+    await sendChanges(parts, changes);
+    changes = nextChanges(parts.records);
+  }
+  return hadChanges;
+}
+
+function nextChanges(records: Records): Change[] {
+  const changes = listUnsent(records).flatMap(({ kind, id, change, setback }) => {
+    if (!change || setback) return [];
+    return { changeId: change.changeId, kind, id, updatedAt: change.base, record: change.fields };
+  });
+  return changes.slice(0, CHANGES_IN_REQUEST);
+}
+
+async function sendChanges({ api, records, newId }: SyncParts, changes: Change[]): Promise<void> {
+  updateRecords(records, changes, withSentMark);
+  const epoch = records.cursor.get()?.epoch;
+  const { results } = await api.post('/sync', pushResultsSchema, { changes, epoch });
+
+  const resultsById = new Map(results.map((result) => [result.changeId, result]));
+  updateRecords(records, changes, (local, { changeId }) => {
+    const result = resultsById.get(changeId);
+    if (!result) throw new Error('The server left a change unanswered.');
+    return withResult(local, result, newId());
+  });
+}

@@ -1,0 +1,105 @@
+import {
+  type ChangeResult,
+  type EditableKind,
+  type FieldsByKind,
+  matchesRecord,
+} from '@feenote/domain/api/sync';
+
+import {
+  latestFields,
+  type LocalRecord,
+  type ServerCopy,
+  serverRecord,
+  type StoredChange,
+} from '@/storage/local-record';
+
+// Each step of the sync protocol for one record, as a pure function.
+
+type NewChange<Kind extends EditableKind> = Omit<StoredChange<Kind>, 'wasSent'>;
+
+export function withEdit<Kind extends EditableKind>(
+  local: LocalRecord<Kind>,
+  opened: LocalRecord<Kind>,
+  fields: FieldsByKind[Kind] | null,
+  changeId: string,
+): LocalRecord<Kind> {
+  const isUnderWay = local.change?.wasSent && !local.setback;
+  if (isUnderWay) return { ...local, waiting: { fields } };
+
+  const neverLeftPhone = !local.server && !local.change?.wasSent;
+  if (fields === null && neverLeftPhone) return withoutUnsent(local);
+
+  // If this phone's own change was answered while the form was open, the form is not behind.
+  const isFormCurrent = matchesRecord(latestFields(opened), latestFields(local));
+  return withChange(local, { changeId, fields, base: baseOf(isFormCurrent ? local : opened) });
+}
+
+export function withResult<Kind extends EditableKind>(
+  local: LocalRecord<Kind>,
+  result: ChangeResult,
+  nextChangeId: string,
+): LocalRecord<Kind> {
+  const { change, waiting } = local;
+  if (change?.changeId !== result.changeId) return local;
+
+  const { outcome, updatedAt, message } = result;
+  const record = result.record as ServerCopy<Kind>['record'];
+  const answered =
+    updatedAt === null ? { ...local, server: null } : withServerCopy(local, { updatedAt, record });
+
+  if (waiting) {
+    const base = outcome === 'saved' ? updatedAt : change.base;
+    return withChange(answered, { changeId: nextChangeId, fields: waiting.fields, base });
+  }
+  if (outcome === 'saved') return withoutUnsent(answered);
+  return { ...answered, setback: { outcome, message } };
+}
+
+/** Stores the server's copy beside any unsent work, and never over a newer copy. */
+export function withServerCopy<Kind extends EditableKind>(
+  local: LocalRecord<Kind>,
+  { updatedAt, record }: ServerCopy<Kind>,
+): LocalRecord<Kind> {
+  if (local.server && local.server.updatedAt >= updatedAt) return local;
+  return { ...local, server: { updatedAt, record } };
+}
+
+/** "Keep mine" after a conflict, which overrules the copy now shown, or "Retry" after a refusal. */
+export function withResend<Kind extends EditableKind>(
+  local: LocalRecord<Kind>,
+  changeId: string,
+): LocalRecord<Kind> {
+  const { change, server, setback } = local;
+  if (!change || !setback) return local;
+  const base = setback.outcome === 'conflict' && server ? server.updatedAt : change.base;
+  return withChange(local, { changeId, fields: change.fields, base });
+}
+
+export function withSentMark<Kind extends EditableKind>(
+  local: LocalRecord<Kind>,
+): LocalRecord<Kind> {
+  return { ...local, change: local.change && { ...local.change, wasSent: true } };
+}
+
+export function withoutUnsent<Kind extends EditableKind>(
+  local: LocalRecord<Kind>,
+): LocalRecord<Kind> {
+  return { ...local, change: null, waiting: null, setback: null };
+}
+
+/** The server has no such record, and the phone has nothing left to tell it. */
+export function isGone(local: LocalRecord): boolean {
+  if (serverRecord(local)) return false;
+  return !local.change || (local.setback !== null && local.change.fields === null);
+}
+
+function withChange<Kind extends EditableKind>(
+  local: LocalRecord<Kind>,
+  change: NewChange<Kind>,
+): LocalRecord<Kind> {
+  return { ...withoutUnsent(local), change: { ...change, wasSent: false } };
+}
+
+function baseOf({ change, server }: LocalRecord): number | null {
+  return change ? change.base : (server?.updatedAt ?? null);
+}

@@ -1,0 +1,60 @@
+import { type Day, localDay, plusDays } from '@feenote/domain/days';
+import { createFormats, type Formats } from '@feenote/domain/formats';
+import { createTypedNumbers, type TypedNumbers } from '@feenote/domain/typing/typed-numbers';
+
+import type { Region } from '@/device/device';
+import { useDevice } from '@/device/useDevice';
+
+import { useFirmBasics } from './session/useAccount';
+
+export interface ScreenFormats extends Formats {
+  /** `Jan 7`, with the year only where it is not this one. */
+  shortDay: (day: Day) => string;
+  /** `Today`, `Yesterday` or `Tuesday, January 5` */
+  namedDay: (day: Day, today: Day) => string;
+  /** `Jan 1 – Jan 7` */
+  period: (start: Day, end: Day) => string;
+  /** `$200.00 / h` */
+  rate: (amount: number) => string;
+  /** Reads and writes the text of number fields. */
+  typed: TypedNumbers;
+}
+
+// Intl's formatters are slow to build, and every row of every list asks for them.
+const cache = new Map<string, ScreenFormats>();
+
+/** The firm's currency, written as the phone's region writes figures and dates. */
+export function useFormats(): ScreenFormats {
+  return cachedFormats(useDevice().region, useFirmBasics().currency);
+}
+
+function cachedFormats(region: Region, currency: string): ScreenFormats {
+  const key = [region.locale, region.decimalMark, currency].join(' ');
+  const formats = cache.get(key) ?? createScreenFormats(region, currency);
+  cache.set(key, formats);
+  return formats;
+}
+
+function createScreenFormats(region: Region, currency: string): ScreenFormats {
+  const formats = createFormats(region.locale, currency);
+
+  function shortDay(day: Day): string {
+    const isThisYear = day.slice(0, 4) === localDay(new Date()).slice(0, 4);
+    return isThisYear ? formats.dayOfMonth(day) : formats.day(day);
+  }
+
+  function namedDay(day: Day, today: Day): string {
+    if (day === today) return 'Today';
+    return day === plusDays(today, -1) ? 'Yesterday' : formats.dayOfWeek(day);
+  }
+
+  return {
+    ...formats,
+    shortDay,
+    namedDay,
+    period: (start, end) =>
+      start === end ? shortDay(end) : `${shortDay(start)} – ${shortDay(end)}`,
+    rate: (amount) => `${formats.money(amount)} / h`,
+    typed: createTypedNumbers(region.decimalMark, currency),
+  };
+}

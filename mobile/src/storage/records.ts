@@ -1,0 +1,50 @@
+import type { Teammate, User } from '@feenote/domain/api/accounts';
+import type { CaseBasics } from '@feenote/domain/api/cases';
+import type { ClientBasics } from '@feenote/domain/api/clients';
+import type { FirmBasics } from '@feenote/domain/api/firm';
+import { EDITABLE_KINDS, type EditableKind } from '@feenote/domain/api/sync';
+
+import type { KeyValueStorage } from '@/device/device';
+
+import type { LocalRecord } from './local-record';
+import { openSlot, type Slot } from './slot';
+import { openTable, type Table } from './table';
+
+/** Raise this, and migrate in `openRecords`, whenever a stored shape changes. */
+const FORMAT_VERSION = '1';
+
+/** All that the phone holds for one person. */
+export interface Records {
+  me: Slot<User>;
+  firm: Slot<FirmBasics>;
+  team: Table<Teammate>;
+  clients: Table<ClientBasics>;
+  cases: Table<CaseBasics>;
+  editable: { [Kind in EditableKind]: Table<LocalRecord<Kind>> };
+  /** Where the next pull starts. */
+  cursor: Slot<{ since: number; epoch: string }>;
+  lastCaseId: Slot<string>;
+}
+
+export function openRecords(storage: KeyValueStorage): Records {
+  if (!storage.getString('format')) storage.set('format', FORMAT_VERSION);
+  return {
+    me: openSlot(storage, 'me'),
+    firm: openSlot(storage, 'firm'),
+    team: openTable(storage, 'user'),
+    clients: openTable(storage, 'client'),
+    cases: openTable(storage, 'case'),
+    editable: {
+      timeEntry: openTable(storage, 'timeEntry'),
+      expense: openTable(storage, 'expense'),
+    },
+    cursor: openSlot(storage, 'cursor'),
+    lastCaseId: openSlot(storage, 'lastCaseId'),
+  };
+}
+
+export function listUnsent(records: Records): LocalRecord[] {
+  return EDITABLE_KINDS.flatMap((kind): LocalRecord[] => records.editable[kind].all()).filter(
+    (local) => local.change !== null,
+  );
+}

@@ -1,0 +1,72 @@
+import { addCase, addClient, finalInvoice, logTime } from '@feenote/dev/testing/builders';
+import { accepted } from '@feenote/dev/testing/people';
+
+import { openAs } from '../support/app';
+import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { newFirm } from '../support/server';
+
+let admin, timekeeper;
+beforeEach(async () => {
+  ({ admin, timekeeper } = await newFirm());
+});
+
+test('the client list shows what each one owes', async () => {
+  await finalInvoice(admin, { total: 19_800 });
+  await openAs(admin);
+  await tap('Clients');
+
+  await see('$198.00');
+});
+
+test('searching clients ignores case and accents', async () => {
+  await addClient(admin, { name: 'Müller GmbH' });
+  await addClient(admin, { name: 'Norvik Marine' });
+  await openAs(admin);
+  await tap('Clients');
+  await fill('Search name or code', 'MULLER ');
+
+  await seeNo('Norvik Marine');
+  await see('Müller GmbH');
+});
+
+test('saving again after a lost reply makes one client, as last typed', async () => {
+  const phone = await openAs(admin);
+  phone.signal.fate = (call) => (call === 'POST /clients' ? 'loseReply' : 'pass');
+  await tap('Add client');
+  await fill('Name', 'Norvik');
+  await tap('Save');
+  await see('Online only. Connect and try again.');
+  phone.signal.fate = () => 'pass';
+  await fill('Name', 'Norvik Marine');
+  await tap('Save');
+  await see('Client saved');
+
+  expect((await accepted(admin.get('/clients'))).items).toMatchObject([{ name: 'Norvik Marine' }]);
+});
+
+test('deleting a client returns to the list without it', async () => {
+  await addClient(admin);
+  await openAs(admin);
+  await tapThrough('Clients', 'Norvik Marine', 'Edit', 'Delete client');
+
+  await see('No clients yet');
+});
+
+test('a case with entries says that it can only be closed', async () => {
+  await logTime(timekeeper, { caseId: (await addCase(admin)).id });
+  await openAs(admin);
+  await tapThrough('More', 'Cases', 'Lease dispute', 'Edit', 'Delete case');
+
+  await see('Lease dispute has time or expenses, so it can only be closed.');
+});
+
+test('giving one person a rate offers to reprice their unbilled time', async () => {
+  await logTime(timekeeper, { caseId: (await addCase(admin)).id, minutes: 60 });
+  await openAs(admin);
+  await tapThrough('More', 'Cases', 'Lease dispute', 'Edit');
+  await tapThrough('Add a rate for one person', timekeeper.name);
+  await fill(`Rate for ${timekeeper.name}`, '150');
+  await tap('Save');
+
+  await see('$150.00');
+});

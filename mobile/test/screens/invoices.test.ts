@@ -1,0 +1,125 @@
+import {
+  addCase,
+  draftInvoice,
+  editEntry,
+  finalInvoice,
+  logTime,
+  pay,
+  today,
+} from '@feenote/dev/testing/builders';
+import { plusDays } from '@feenote/domain/days';
+import { waitFor } from '@testing-library/react-native';
+
+import { openAs } from '../support/app';
+import { fill, pickDay, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { newFirm } from '../support/server';
+
+let admin;
+beforeEach(async () => {
+  ({ admin } = await newFirm());
+});
+
+describe('the builder', () => {
+  let caseId, entry;
+  beforeEach(async () => {
+    caseId = (await addCase(admin)).id;
+    entry = await logTime(admin, { caseId, date: plusDays(today(), -20) });
+  });
+
+  async function openBuilder() {
+    await openAs(admin);
+    await tapThrough('Invoices', 'New', 'Lease dispute');
+  }
+
+  test('offers only the cases that have unbilled work', async () => {
+    await addCase(admin, { title: 'Nothing logged' });
+    await openAs(admin);
+    await tapThrough('Invoices', 'New');
+
+    await see('Lease dispute');
+    await seeNo('Nothing logged');
+  });
+
+  test('drops the entries that a later start leaves out', async () => {
+    await logTime(admin, { caseId });
+    await openBuilder();
+    await see('2 of 2 entries');
+    await pickDay('From', today());
+
+    await see('1 of 1 entry');
+  });
+
+  test('marks an entry that another draft holds', async () => {
+    await draftInvoice(admin, { caseId });
+    await openBuilder();
+
+    await see('In another draft');
+  });
+
+  test('refuses a discount above the subtotal', async () => {
+    await openBuilder();
+    await fill('Discount', '100.01');
+    await tap('Save draft');
+
+    await see('The discount cannot be more than the subtotal.');
+  });
+
+  test('stops at a draft when its total is no longer the one agreed to', async () => {
+    await openBuilder();
+    await see('1 of 1 entry');
+    await editEntry(admin, entry, { minutes: 90 });
+    await tap('Finalize');
+
+    await see('Draft');
+    await see('$300.00');
+  });
+});
+
+test('finalizing a draft whose entry was deleted shows the corrected draft', async () => {
+  const { id: caseId } = await addCase(admin);
+  await logTime(admin, { caseId });
+  const second = await logTime(admin, { caseId });
+  await draftInvoice(admin, { caseId });
+  await editEntry(admin, second, null);
+  await openAs(admin);
+  await tapThrough('Invoices', 'Norvik Marine', 'Finalize');
+
+  await see(/Check it again/);
+  await see('$100.00');
+});
+
+test('the list filters by status', async () => {
+  await finalInvoice(admin);
+  await pay(admin, await finalInvoice(admin));
+  await openAs(admin);
+  await tapThrough('Invoices', 'Unpaid');
+
+  await see(/^INV-1/);
+  await seeNo(/^INV-2/);
+});
+
+test('Share PDF hands the share sheet a PDF named for the invoice', async () => {
+  await finalInvoice(admin);
+  const { device } = await openAs(admin);
+  await tapThrough('Invoices', 'Norvik Marine', 'Share PDF');
+  await waitFor(() => expect(device.shareFile).toHaveBeenCalled());
+
+  const [{ name, bytes }] = device.shareFile.mock.lastCall;
+  expect([name, String.fromCharCode(...bytes.slice(0, 4))]).toEqual(['INV-1.pdf', '%PDF']);
+});
+
+test('voiding a partly paid invoice flags the money received', async () => {
+  await pay(admin, await finalInvoice(admin), { amount: 10_000 });
+  await openAs(admin);
+  await tapThrough('Invoices', 'Norvik Marine', 'More actions', 'Void invoice');
+
+  await see('$100.00 is not owed');
+});
+
+test('deleting a payment reopens the balance', async () => {
+  await pay(admin, await finalInvoice(admin, { total: 19_800 }));
+  await openAs(admin);
+  await tapThrough('More', 'Payments', 'Norvik Marine', 'Check', 'Delete payment');
+
+  await see('$0.00 paid of $198.00 · Norvik Marine');
+});

@@ -1,0 +1,80 @@
+import { addCase } from '@feenote/dev/testing/builders';
+import { screen } from '@testing-library/react-native';
+
+import { killAndReopen, launch, openAs, phoneOf, seeHome, signInAs } from '../support/app';
+import { fill, goOffline, see, tap, tapThrough } from '../support/gestures';
+import { newPhone } from '../support/phone';
+import { newFirm } from '../support/server';
+
+let admin, timekeeper;
+beforeEach(async () => {
+  ({ admin, timekeeper } = await newFirm());
+});
+
+const tabNames = (filter) =>
+  screen.getAllByRole('tab', filter).map((tab) => tab.props.accessibilityLabel);
+
+test('signing in leads to Home, however the address is typed', async () => {
+  launch(await newPhone());
+  await signInAs({ ...admin, email: ` ${admin.email.toUpperCase()} ` });
+
+  await see('Add your first client');
+});
+
+test('a wrong password gets a message in the form', async () => {
+  launch(await newPhone());
+  await signInAs({ ...admin, password: 'not the password' });
+
+  await see('The e-mail or password is not right.');
+});
+
+test('without a connection it says "Connect to sign in"', async () => {
+  const phone = await newPhone();
+  phone.setConnected(false);
+  launch(phone);
+  await signInAs(admin);
+
+  await see('Connect to sign in');
+});
+
+test('a stored session opens on Home without a connection', async () => {
+  const phone = await phoneOf(timekeeper);
+  phone.setConnected(false);
+  launch(phone);
+  await seeHome();
+
+  expect(tabNames({ selected: true })).toEqual(['Home']);
+});
+
+test('an admin gets the tabs for billing', async () => {
+  await openAs(admin);
+
+  expect(tabNames()).toEqual(['Home', 'Clients', 'Invoices', 'More']);
+});
+
+test('a timekeeper gets the tabs for their own work', async () => {
+  await openAs(timekeeper);
+
+  expect(tabNames()).toEqual(['Home', 'Cases', 'Timesheet', 'More']);
+});
+
+test('after signing out, the app reopens on Sign in', async () => {
+  const phone = await openAs(admin);
+  await tapThrough('Settings', 'Sign out');
+  await see('Sign in');
+  killAndReopen(phone);
+
+  await see('Sign in');
+});
+
+test('signing out warns with the count of unsent changes', async () => {
+  await addCase(admin);
+  const phone = await openAs(admin);
+  await goOffline(phone);
+  await tapThrough('Add time', '+1 h');
+  await fill('Description', 'Hearing');
+  await tap('Save');
+  await tapThrough('Settings', 'Sign out');
+
+  expect(phone.device.confirm.mock.lastCall[0].message).toMatch(/^1 change has not reached/);
+});

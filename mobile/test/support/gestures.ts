@@ -1,0 +1,49 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+/** Taps the control with this label or text. Where several match, the one drawn on top. */
+export async function tap(name) {
+  const control = await waitFor(
+    () => screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1),
+  );
+  await fireEventAsync.press(control);
+}
+
+/** Taps each in turn, as on the way to a screen. */
+export async function tapThrough(...names) {
+  for (const name of names) await tap(name);
+}
+
+/** Types into a field, and leaves it. */
+export async function fill(label, text) {
+  const input = await screen.findByLabelText(label);
+  await fireEventAsync.changeText(input, text);
+  await fireEventAsync(input, 'blur', { nativeEvent: {} });
+}
+
+export async function toggle(label) {
+  const control = await screen.findByLabelText(label);
+  await fireEventAsync(control, 'valueChange', !(control.props.value ?? control.props.on));
+}
+
+export async function pickDay(label, day) {
+  await tap(label);
+  await fireEventAsync.changeText(screen.getByLabelText('Date picker'), day);
+}
+
+export function goOffline(phone) {
+  return act(async () => phone.setConnected(false));
+}
+
+export function goOnline(phone) {
+  return act(async () => phone.setConnected(true));
+}
+
+/** Waits until the text is on the screen, and fails if it never is. */
+export async function see(text) {
+  expect(await screen.findAllByText(text)).not.toHaveLength(0);
+}
+
+/** Waits until the text has left the screen, and fails if it never does. */
+export function seeNo(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}

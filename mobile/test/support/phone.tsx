@@ -1,0 +1,63 @@
+import { randomBytes } from 'node:crypto';
+
+import { TextInput } from 'react-native';
+
+import { server } from './server';
+import { startSignal } from './signal';
+
+const signals = [];
+afterAll(() => signals.forEach((signal) => signal.stop()));
+
+/** A phone in memory. What it stores outlives the app, so a test can kill and reopen that. */
+export async function newPhone(overrides = {}) {
+  const signal = await startSignal(server.url);
+  signals.push(signal);
+  const network = new Set();
+  const foreground = new Set();
+  const keychain = new Map();
+  const stores = new Map();
+
+  const device = {
+    apiUrl: signal.url,
+    region: { locale: 'en-US', decimalMark: '.' },
+    secrets: {
+      get: jest.fn(async (name) => keychain.get(name) ?? null),
+      set: async (name, value) => void keychain.set(name, value),
+      remove: async (name) => void keychain.delete(name),
+    },
+    openStorage: jest.fn((id, key) => openStorage(stores, `${id} ${key}`)),
+    randomBytes: (count) => Uint8Array.from(randomBytes(count)),
+    watchNetwork: (listener) => listen(network, listener),
+    watchForeground: (listener) => listen(foreground, listener),
+    shareFile: jest.fn(async () => {}),
+    openLink: jest.fn(async () => {}),
+    confirm: jest.fn(async () => true),
+    setAppearance: jest.fn(),
+    DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
+    ...overrides,
+  };
+
+  function setConnected(isConnected) {
+    signal.fate = () => (isConnected ? 'pass' : 'loseRequest');
+    network.forEach((listener) => listener(isConnected));
+  }
+
+  const bringToFront = () => foreground.forEach((listener) => listener());
+  return { device, signal, keychain, stores, setConnected, bringToFront };
+}
+
+function openStorage(stores, name) {
+  if (!stores.has(name)) stores.set(name, new Map());
+  const values = stores.get(name);
+  return {
+    getAllKeys: () => [...values.keys()],
+    getString: (key) => values.get(key),
+    set: (key, value) => values.set(key, value),
+    remove: (key) => values.delete(key),
+  };
+}
+
+function listen(listeners, listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}

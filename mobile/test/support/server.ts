@@ -1,0 +1,29 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+import { newFirm as newFirmAt } from '@feenote/dev/testing/people';
+
+const ROOT = path.join(__dirname, '../../..');
+
+/** The real server, which runs for as long as a test file that imports this does. */
+export const server = { url: '' };
+
+let serverProcess;
+
+beforeAll(async () => {
+  serverProcess = fork('dev/testing/server-process.ts', {
+    cwd: ROOT,
+    execArgv: ['--import', 'tsx'],
+  });
+  [server.url] = await once(serverProcess, 'message');
+});
+
+afterAll(async () => {
+  serverProcess.disconnect();
+  await once(serverProcess, 'exit');
+});
+
+export function newFirm() {
+  return newFirmAt(server.url);
+}

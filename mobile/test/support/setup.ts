@@ -1,0 +1,27 @@
+import { configure } from '@testing-library/react-native';
+
+// Generous, because Babel compiles each screen the first time that a test opens it.
+configure({ asyncUtilTimeout: 20_000 });
+
+// The server is real, so its replies arrive whenever they like, and not inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// The router's test helpers swap in this mock, which lacks what the bottom sheet needs.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+// Nothing is laid out under Jest, so the list is told the sizes of a phone and of a row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const boxOfHeight = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: boxOfHeight(844),
+    measureFirstChildLayout: boxOfHeight(844),
+    measureItemLayout: boxOfHeight(64),
+  };
+});
