@@ -1,12 +1,16 @@
+import { networkInterfaces } from 'node:os';
+
 import concurrently from 'concurrently';
-import { lanNetwork } from 'lan-network';
 
 const API_PORT = process.env.PORT ?? '4310';
 const BUNDLER_PORT = 8081;
 const PREVIEW_PORT = 8099;
 
 // A phone reaches this computer over the local network, and the browser over loopback.
-const { address } = await lanNetwork();
+const localNetwork = Object.values(networkInterfaces())
+  .flat()
+  .find((network) => network?.family === 'IPv4' && !network.internal);
+const address = process.env.DEV_HOST ?? localNetwork?.address ?? '127.0.0.1';
 const apiUrl = `http://${address}:${API_PORT}`;
 
 console.log(`Browser preview  http://localhost:${PREVIEW_PORT}`);

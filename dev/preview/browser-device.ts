@@ -1,0 +1,47 @@
+import type { Device, NamedFile } from '@/device/device';
+
+import { openBrowserStorage } from './browser-storage';
+import { BrowserDatePicker } from './BrowserDatePicker';
+
+const secrets = openBrowserStorage('secrets');
+
+/** What a browser can do in the phone's place. Nothing that it stores is encrypted. */
+export const browserDevice: Device = {
+  apiUrl: String(process.env.EXPO_PUBLIC_API_URL),
+  region: {
+    locale: navigator.language,
+    decimalMark: (1.5).toLocaleString(navigator.language).includes(',') ? ',' : '.',
+  },
+  secrets: {
+    get: (name) => Promise.resolve(secrets.getString(name) ?? null),
+    set: (name, value) => Promise.resolve(secrets.set(name, value)),
+    remove: (name) => Promise.resolve(secrets.remove(name)),
+  },
+  openStorage: openBrowserStorage,
+  randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
+  watchNetwork: (listener) => listenTo(['online', 'offline'], () => listener(navigator.onLine)),
+  watchForeground: (listener) => listenTo(['focus'], listener),
+  shareFile: download,
+  openLink: (url) => Promise.resolve(window.open(url)),
+  confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
+  setAppearance: (appearance) => {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? 'light dark' : appearance;
+  },
+  DatePicker: BrowserDatePicker,
+};
+
+function listenTo(events: string[], listener: () => void): () => void {
+  const listening = new AbortController();
+  for (const event of events)
+    window.addEventListener(event, listener, { signal: listening.signal });
+  return () => listening.abort();
+}
+
+function download({ name, type, bytes }: NamedFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes], { type }));
+  link.download = name;
+  link.click();
+  return Promise.resolve();
+}
