@@ -17,7 +17,10 @@ const project = (platform, folders) => ({
       { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
     ],
   },
-  transformIgnorePatterns: [packagesLeftAlone.replace('(?!(', `(?!(${ALSO_COMPILED}|`), ...otherPatterns],
+  transformIgnorePatterns: [
+    packagesLeftAlone.replace('(?!(', `(?!(${ALSO_COMPILED}|`),
+    ...otherPatterns,
+  ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     // Its Node build, since Jest has no XMLHttpRequest that reaches a server.
