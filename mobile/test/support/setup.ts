@@ -11,9 +11,21 @@ beforeEach(() => {
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // The router's test helpers swap in this mock, which lacks what the bottom sheet needs.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// Its source, as on the phone. In its CommonJS build, worklets capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// The chart never clears its timeout, which would fire inside the next test file.
+const timeouts = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(...call) {
+    timeouts.push(Reflect.apply(...call));
+    return timeouts.at(-1);
+  },
+});
+afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));
 
 // Nothing is laid out under Jest, so the list is told the sizes of a phone and of a row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
