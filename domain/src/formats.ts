@@ -15,6 +15,8 @@ export interface Formats {
   dayOfMonth: (day: Day) => string;
   /** `Thursday, January 7` */
   dayOfWeek: (day: Day) => string;
+  /** `T` for a Thursday */
+  dayInitial: (day: Day) => string;
 }
 
 export function createFormats(locale: string, currency: string): Formats {
@@ -30,12 +32,18 @@ export function createFormats(locale: string, currency: string): Formats {
     day: dayFormat(locale, { year: 'numeric', month: 'short', day: 'numeric' }),
     dayOfMonth: dayFormat(locale, { month: 'short', day: 'numeric' }),
     dayOfWeek: dayFormat(locale, { weekday: 'long', month: 'long', day: 'numeric' }),
+    dayInitial: dayFormat(locale, { weekday: 'narrow' }),
   };
 }
 
 /** 90 minutes are `1:30`. */
 export function formatClock(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
+/** 2,538 seconds are `0:42:18`. */
+export function formatStopwatch(seconds: number): string {
+  return `${formatClock(Math.floor(seconds / 60))}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 /** `1 entry`, `2 entries` */
