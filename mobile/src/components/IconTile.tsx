@@ -10,9 +10,10 @@ interface Props {
   icon: IconName;
   tone?: Tone;
   size?: number;
+  round?: boolean;
 }
 
-export function IconTile({ icon, tone = 'accent', size = 40 }: Props): ReactNode {
+export function IconTile({ icon, tone = 'accent', size = 40, round }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -21,7 +22,7 @@ export function IconTile({ icon, tone = 'accent', size = 40 }: Props): ReactNode
         justifyContent: 'center',
         width: size,
         height: size,
-        borderRadius: size * 0.3,
+        borderRadius: size * (round ? 0.5 : 0.3),
         backgroundColor: colors.tint[tone],
       }}
     >

@@ -3,14 +3,17 @@ import { useSyncExternalStore } from 'react';
 
 import { useDevice } from '@/device/useDevice';
 
-const CHECK_EVERY_MS = 60_000;
+const MINUTE_MS = 60_000;
 
 /** Something read off the phone's clock, such as the day. Redraws only when that changes. */
-export function useNow<Value extends string | number>(read: (now: Date) => Value): Value {
+export function useNow<Value extends string | number | boolean>(
+  read: (now: Date) => Value,
+  checkEveryMs = MINUTE_MS,
+): Value {
   const device = useDevice();
 
   function subscribe(onChange: () => void): () => void {
-    const timer = setInterval(onChange, CHECK_EVERY_MS);
+    const timer = setInterval(onChange, checkEveryMs);
     const stopWatching = device.watchForeground(onChange);
     return () => {
       clearInterval(timer);

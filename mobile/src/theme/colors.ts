@@ -14,6 +14,10 @@ export interface Colors extends Record<TextColor, string> {
   border: string;
   scrim: string;
   knob: string;
+  /** The lesser part of a chart, beside the accent. */
+  faint: string;
+  /** The ground of a lesser control on the accent. */
+  veil: string;
   tint: Record<Tone, string>;
 }
 
@@ -25,6 +29,8 @@ export const COLORS: Record<Scheme, Colors> = {
     border: '#DCE1E9',
     scrim: '#080C1680',
     knob: '#FFFFFF',
+    faint: '#A9B5C8',
+    veil: '#FFFFFF33',
     text: '#0E1526',
     onAccent: '#FFFFFF',
     accent: '#1C56BE',
@@ -47,6 +53,8 @@ export const COLORS: Record<Scheme, Colors> = {
     border: '#222E48',
     scrim: '#00000099',
     knob: '#FFFFFF',
+    faint: '#4B5B76',
+    veil: '#080C1626',
     text: '#F2F5F9',
     onAccent: '#080C16',
     accent: '#6AA9F7',

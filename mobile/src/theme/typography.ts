@@ -12,6 +12,7 @@ const semibold = { fontFamily: 'Inter_600SemiBold' };
 const bold = { fontFamily: 'Inter_700Bold', letterSpacing: -0.5 };
 
 export const TYPOGRAPHY = {
+  display: { ...bold, fontSize: 52, lineHeight: 64 },
   hero: { ...bold, fontSize: 32, lineHeight: 40 },
   title: { ...bold, fontSize: 28, lineHeight: 34 },
   headline: { ...bold, fontSize: 22, lineHeight: 28 },

@@ -9,7 +9,7 @@ import {
 import { usePricing } from '@/features/entries/hooks/usePricing';
 import { useAccount } from '@/services/session/useAccount';
 import { withServerCopy } from '@/services/sync/transitions';
-import { blankRecord, type LocalRecord } from '@/storage/local-record';
+import { blankRecord, type LocalRecord, shownFields } from '@/storage/local-record';
 import type { Rows } from '@/storage/table';
 
 import { useUnbilled } from '../queries';
@@ -28,8 +28,11 @@ export function useUnbilledEntries(caseId: string): UnbilledEntries {
   const time = merge('timeEntry', useStore(editable.timeEntry.store), data?.timeEntries);
   const expenses = merge('expense', useStore(editable.expense.store), data?.expenses);
 
-  const entries = summarizeNewestFirst([...time, ...expenses], pricing).filter(
-    (entry) => entry.caseId === caseId && entry.billable && !entry.isInvoiced,
+  const ofCase = [...time, ...expenses].filter(
+    (local) => shownFields<LocalEntry['kind']>(local)?.caseId === caseId,
+  );
+  const entries = summarizeNewestFirst(ofCase, pricing).filter(
+    (entry) => entry.billable && !entry.isInvoiced,
   );
   if (data) return { entries, status: 'complete' };
   return { entries, status: error ? 'phoneOnly' : 'loading' };

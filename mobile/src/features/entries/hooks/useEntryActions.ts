@@ -14,15 +14,18 @@ interface EntryActions {
   remove: () => Promise<void>;
 }
 
+/** Saves and deletes an entry from its form. `onSaved` runs as soon as the record is stored. */
 export function useEntryActions<Kind extends LocalEntry['kind'], Values extends FieldValues>(
   opened: LocalRecord<Kind>,
   form: ModalForm<Values, FieldsByKind[Kind]>,
+  onSaved?: () => void,
 ): EntryActions {
   const { editor, records } = useAccount();
   const noun = NOUNS[opened.kind];
 
   function save(fields: FieldsByKind[Kind]): void {
     editor.save(opened, fields);
+    onSaved?.();
     records.lastCaseId.set(fields.caseId);
     form.finish(`${noun} saved`);
   }

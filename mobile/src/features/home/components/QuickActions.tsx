@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 
 import { ActionTile } from '@/components/layout/ActionTile';
 import { Row } from '@/components/layout/Row';
+import { TimerTile } from '@/features/timer/components/TimerTile';
 
 export function QuickActions(): ReactNode {
   return (
     <Row>
+      <TimerTile />
       <ActionTile
         icon="time-outline"
         label="Add time"

@@ -1,33 +1,38 @@
-import { totalMinutes } from '@feenote/domain/billing/duration';
-import { partition } from 'es-toolkit/array';
+import type { Day } from '@feenote/domain/days';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/Text';
+import type { EntrySummary } from '@/features/entries/entry-summary';
 import { useFormats } from '@/services/useFormats';
 
-import { useTodaysTime } from '../hooks/useTodaysTime';
+import { totalOfDay, totalsOfWeek } from '../week-hours';
+import { WeekChart } from './WeekChart';
 
-export function TodayCard(): ReactNode {
+export function TodayCard({ week, today }: { week: EntrySummary[]; today: Day }): ReactNode {
   const { hours } = useFormats();
-  const [billable, nonBillable] = partition(useTodaysTime(), (entry) => entry.billable);
+  const { billableMinutes, otherMinutes } = totalOfDay(week, today);
   return (
     <Card>
-      <Column gap="none">
-        <Text variant="label" color="quiet">
-          Today
-        </Text>
-        <Text variant="title">
-          {hours(totalMinutes(billable))}{' '}
-          <Text variant="detail" color="quiet">
-            billable
+      <Row>
+        <Column gap="none" flex={1}>
+          <Text variant="label" color="quiet">
+            Today
           </Text>
-        </Text>
-        <Text variant="detail" color="quiet">
-          {hours(totalMinutes(nonBillable))} non-billable
-        </Text>
-      </Column>
+          <Text variant="title">
+            {hours(billableMinutes)}{' '}
+            <Text variant="detail" color="quiet">
+              billable
+            </Text>
+          </Text>
+          <Text variant="detail" color="quiet">
+            {hours(otherMinutes)} non-billable
+          </Text>
+        </Column>
+        <WeekChart totals={totalsOfWeek(week, today)} today={today} />
+      </Row>
     </Card>
   );
 }

@@ -5,11 +5,9 @@ import { LongGroup } from '@/components/layout/LongGroup';
 import { Section } from '@/components/layout/Section';
 import { TextButton } from '@/components/TextButton';
 import { MyEntryRow } from '@/features/entries/components/MyEntryRow';
+import type { EntrySummary } from '@/features/entries/entry-summary';
 
-import { useTodaysTime } from '../hooks/useTodaysTime';
-
-export function TodaysTime(): ReactNode {
-  const entries = useTodaysTime();
+export function TodaysTime({ entries }: { entries: EntrySummary[] }): ReactNode {
   if (entries.length === 0) return null;
   return (
     <Section

@@ -1,25 +1,32 @@
+import { weekOf } from '@feenote/domain/days';
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
+import { useMyEntries } from '@/features/entries/hooks/useMyEntries';
+import { useToday } from '@/services/useNow';
 
 import { DecisionNotices } from '../components/DecisionNotices';
 import { FirstSteps } from '../components/FirstSteps';
 import { Greeting } from '../components/Greeting';
+import { HomeTimer } from '../components/HomeTimer';
 import { QuickActions } from '../components/QuickActions';
 import { TodayCard } from '../components/TodayCard';
 import { TodaysTime } from '../components/TodaysTime';
 
 export function HomeScreen(): ReactNode {
+  const today = useToday();
+  const week = useMyEntries('timeEntry', weekOf(today));
   return (
     <Screen>
       <Greeting />
       <ScrollPage>
         <DecisionNotices />
+        <HomeTimer />
         <FirstSteps />
-        <TodayCard />
+        <TodayCard week={week} today={today} />
         <QuickActions />
-        <TodaysTime />
+        <TodaysTime entries={week.filter((entry) => entry.date === today)} />
       </ScrollPage>
     </Screen>
   );

@@ -20,9 +20,12 @@ import { WhenFields } from './WhenFields';
 interface Props {
   opened: LocalRecord<'timeEntry'>;
   initial: TimeEntryFields;
+  /** Shown above the fields. */
+  notice?: ReactNode;
+  onSaved?: () => void;
 }
 
-export function TimeForm({ opened, initial }: Props): ReactNode {
+export function TimeForm({ opened, initial, notice, onSaved }: Props): ReactNode {
   const { typed } = useFormats();
   const isAdmin = useIsAdmin();
   const existing = shownFields(opened);
@@ -35,11 +38,12 @@ export function TimeForm({ opened, initial }: Props): ReactNode {
     toTimeValues({ ...initial, rateOverride }, typed),
   );
   const { control } = form;
-  const { save, remove } = useEntryActions(opened, form);
+  const { save, remove } = useEntryActions(opened, form, onSaved);
   const { rate, working, value } = useLiveCharge(control, serverRecord(opened), round);
 
   return (
     <FormBody control={control} footer={<SaveBar working={working} value={value} onSave={save} />}>
+      {notice}
       <CaseField control={control} name="caseId" label="Case" />
       <WhenFields form={form} round={round} />
       <TextField

@@ -1,0 +1,1 @@
+export { TimerFormScreen as default } from '@/features/timer/screens/TimerFormScreen';

@@ -1,0 +1,26 @@
+// The server and its sockets are real, so only `Date` stands still.
+const LEFT_REAL = [
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+];
+
+afterEach(() => jest.useRealTimers());
+
+/** Stops the phone's clock until the test ends, so that only `passMinutes` moves it. */
+export function stopClock() {
+  jest.useFakeTimers({ doNotFake: LEFT_REAL });
+}
+
+export function passMinutes(minutes) {
+  jest.setSystemTime(Date.now() + minutes * 60_000);
+}
