@@ -1,4 +1,4 @@
-/** @jest-environment ./test/support/zone-environment.js */
+/** @jest-environment @feenote/mobile/test/support/zone-environment.js */
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
