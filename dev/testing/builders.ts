@@ -1,3 +1,4 @@
+import { receiptUrl } from '@feenote/domain/api/receipts';
 import { localDay, plusDays } from '@feenote/domain/days';
 import { v7 as newId } from 'uuid';
 
@@ -62,6 +63,22 @@ export function addExpense(person, fields) {
 
 export function editEntry(person, entry, fields) {
   return save(person, changeOf(entry, fields));
+}
+
+/** A real image of one white pixel. */
+export function photo() {
+  const png =
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWP4//8/AAX+Av5Y8msOAAAAAElFTkSuQmCC';
+  return Uint8Array.from(Buffer.from(png, 'base64'));
+}
+
+export function newReceiptUrl(expense) {
+  return receiptUrl(expense.id, newId());
+}
+
+/** Returns the expense, with its new `receiptUrl`. */
+export function addReceipt(person, expense, file = photo()) {
+  return accepted(person.put(newReceiptUrl(expense), file));
 }
 
 /** The body of a draft that bills all of a case's unbilled work. */

@@ -13,4 +13,6 @@ export const LIMITS = {
   ratesInCase: 1_000,
   entriesInInvoice: 5_000,
   changesInPush: 500,
+  receiptBytes: 10 * 1024 * 1024,
+  receiptMegapixels: 25,
 } as const;

@@ -18,6 +18,7 @@ import type { Routes } from './http/routes.ts';
 import { invoiceRoutes } from './invoices/routes.ts';
 import { hostPages } from './pages/host-pages.tsx';
 import { paymentRoutes } from './payments/routes.ts';
+import { receiptRoutes } from './receipts/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
 
 export function buildApp(parts: Parts, log: LogOptions): FastifyInstance {
@@ -49,6 +50,7 @@ function signedInApi(routes: Routes, parts: Parts): void {
   clientRoutes(routes);
   caseRoutes(routes);
   syncRoutes(routes);
+  routes.register(receiptRoutes);
   invoiceRoutes(routes);
   documentRoutes(routes);
   paymentRoutes(routes);

@@ -5,6 +5,8 @@ import type { Database } from './database/database.ts';
 /** What an entry point builds and hands to the app. */
 export interface Parts {
   database: Database;
+  /** Holds a folder of receipts for each firm, named for its id. */
+  receiptsFolder: string;
   clock: () => Date;
   /** Where people reach this server, for the links that it hands out. */
   publicUrl: string;

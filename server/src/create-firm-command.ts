@@ -6,13 +6,14 @@ import { z } from 'zod';
 
 import { createPasswordLink } from './accounts/password-links.ts';
 import { isEmailTaken } from './accounts/queries.ts';
-import { openDatabaseIn } from './database/data-folder.ts';
+import { openDatabaseIn, receiptsFolderIn } from './database/data-folder.ts';
 import { createFirm } from './firm/create-firm.ts';
 import { parseOrExit, readSettings } from './settings.ts';
 
 const settings = readSettings();
 const parts = {
   database: openDatabaseIn(settings.DATA_DIR),
+  receiptsFolder: receiptsFolderIn(settings.DATA_DIR),
   clock: (): Date => new Date(),
   publicUrl: settings.PUBLIC_URL,
 };

@@ -1,11 +1,12 @@
 import { buildApp } from './app.ts';
-import { openDatabaseIn } from './database/data-folder.ts';
+import { openDatabaseIn, receiptsFolderIn } from './database/data-folder.ts';
 import { readSettings } from './settings.ts';
 
 const settings = readSettings();
 const database = openDatabaseIn(settings.DATA_DIR);
+const receiptsFolder = receiptsFolderIn(settings.DATA_DIR);
 const app = buildApp(
-  { database, clock: () => new Date(), publicUrl: settings.PUBLIC_URL },
+  { database, receiptsFolder, clock: () => new Date(), publicUrl: settings.PUBLIC_URL },
   { level: 'info' },
 );
 app.addHook('onClose', database.close);

@@ -8,6 +8,7 @@ import { buildApp } from '../src/app.ts';
 
 const ABOUT_A_RECORD = ROUTES.filter((row) => row.record);
 const FIRM_WIDE_READS = ROUTES.filter((row) => !row.record && row.route.startsWith('GET'));
+const ANSWERS_TO_TIMEKEEPER = { anyone: [200, 204], admin: [403], owner: [404] };
 
 test('every route has a row in the table', async ({ server }) => {
   const app = buildApp(server.parts, { level: 'silent' });
@@ -23,10 +24,9 @@ test('every route has a row in the table', async ({ server }) => {
 
 test.for(ROUTES)('$route is for $role signed in', async (row, { admin, timekeeper, guest }) => {
   const request = await requestFor(row, admin);
-  const isForAdmins = row.role === 'admin';
 
   expect((await guest.request(request)).status).toBe(401);
-  expect((await timekeeper.request(request)).status).toBeOneOf(isForAdmins ? [403] : [200, 204]);
+  expect((await timekeeper.request(request)).status).toBeOneOf(ANSWERS_TO_TIMEKEEPER[row.role]);
 });
 
 test.for(ABOUT_A_RECORD)(

@@ -1,12 +1,16 @@
 import {
   addCase,
   addClient,
+  addExpense,
+  addReceipt,
   draftBody,
   draftInvoice,
   finalInvoice,
+  newReceiptUrl,
   newTime,
   pay,
   paymentBody,
+  photo,
 } from '@feenote/dev/testing/builders';
 
 /** The routes that need no token. */
@@ -23,9 +27,20 @@ export const OPEN_ROUTES = [
 
 const addPayment = async (admin) => pay(admin, await finalInvoice(admin));
 
+async function expenseWithReceipt(admin) {
+  return addReceipt(admin, await addExpense(admin, { caseId: (await addCase(admin)).id }));
+}
+
+const RECEIPT = '/expenses/:expenseId/receipts/:receiptId';
+const aboutReceipt = {
+  role: 'owner',
+  record: expenseWithReceipt,
+  url: (expense) => expense.receiptUrl,
+};
+
 /**
  * Every route behind sign-in. `record` makes what the call is about, which is its `:id` or is handed
- * to `body`. `logs` is the activity row that it writes.
+ * to `body`. `logs` is the activity row that it writes. The role `owner` takes in admins.
  */
 export const ROUTES = [
   { route: 'GET /me', role: 'anyone' },
@@ -87,6 +102,16 @@ export const ROUTES = [
     logs: 'created timeEntry',
   },
 
+  { ...aboutReceipt, route: `GET ${RECEIPT}` },
+  {
+    ...aboutReceipt,
+    route: `PUT ${RECEIPT}`,
+    url: newReceiptUrl,
+    file: photo(),
+    logs: 'updated expense',
+  },
+  { ...aboutReceipt, route: `DELETE ${RECEIPT}`, logs: 'updated expense' },
+
   { route: 'GET /invoices', role: 'admin' },
   { route: 'GET /receivables', role: 'admin' },
   { route: 'GET /invoices/:id', role: 'admin', record: finalInvoice },
@@ -132,13 +157,13 @@ export const ROUTES = [
 ];
 
 /** A valid request for a row, about new records of this admin's firm. */
-export async function requestFor({ route, record, body, params }, owner) {
+export async function requestFor({ route, record, url, body, file, params }, owner) {
   const [method, path] = route.split(' ');
   const subject = await record?.(owner);
   return {
     method,
-    url: path.replace(':id', subject?.id),
+    url: url?.(subject) ?? path.replace(':id', subject?.id),
     params,
-    data: await body?.(subject, owner),
+    data: file ?? (await body?.(subject, owner)),
   };
 }

@@ -19,6 +19,7 @@ export const caseBasicsSchema = z.object({
   matterNo: z.string(),
   billingType: billingTypeSchema,
   status: caseStatusSchema,
+  closedAt: z.string().nullable(),
   /** The reader's own rate on this case. Null where their default rate applies. */
   myRate: z.number().nullable(),
 });

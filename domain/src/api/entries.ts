@@ -78,6 +78,8 @@ export const expenseSchema = entrySchema.extend({
   unitCost: z.number(),
   quantity: z.number(),
   expenseCode: z.string().nullable(),
+  /** Relative to the API's address, and read with the same token. */
+  receiptUrl: z.string().nullable(),
 });
 export type Expense = z.infer<typeof expenseSchema>;
 

@@ -8,7 +8,7 @@ import { allOf, rowOrClientHoldsWords, wordsParameter } from '../database/condit
 import { cursorParameters, PAGE_LIMIT, toPage } from '../database/paging.ts';
 import { notFound } from '../http/refusal.ts';
 
-type CaseRow = CaseBasics & { searchText: string; closedAt: string | null };
+type CaseRow = CaseBasics & { searchText: string };
 
 const SELECT_CASES = `
   SELECT cases.id, clientId, clients.name AS clientName, title, matterNo, billingType, status,

@@ -9,3 +9,9 @@ export function openDatabaseIn(folder: string): Database {
   mkdirSync(folder, { recursive: true, mode: OWNER_ONLY });
   return openDatabase(path.join(folder, 'feenote.sqlite'));
 }
+
+export function receiptsFolderIn(folder: string): string {
+  const receiptsFolder = path.join(folder, 'receipts');
+  mkdirSync(receiptsFolder, { recursive: true, mode: OWNER_ONLY });
+  return receiptsFolder;
+}

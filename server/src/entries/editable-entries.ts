@@ -42,7 +42,7 @@ export const editableExpenses: Editable<'expense'> = {
   },
 };
 
-function checkEntryIsOpen(
+export function checkEntryIsOpen(
   context: UserContext,
   fields: { caseId: string } | null,
   saved: { caseId: string; invoiceId: string | null } | null,

@@ -6,6 +6,7 @@ import type { Editable } from './editable.ts';
 import { findOutcome, insertOutcome, type Outcome } from './outcomes.ts';
 import { findVersion, type Version } from './versions.ts';
 import { editableExpenses, editableTime } from '../entries/editable-entries.ts';
+import { eraseLooseReceipts } from '../receipts/receipt-files.ts';
 
 const editables: { [Kind in EditableKind]: Editable<Kind> } = {
   timeEntry: editableTime,
@@ -19,7 +20,11 @@ const NOT_VISIBLE: Outcome = {
 };
 
 export function pushChanges(context: UserContext, changes: Change[]): ChangeResult[] {
-  return context.database.transaction(() => changes.map((change) => answer(context, change)));
+  const results = context.database.transaction(() =>
+    changes.map((change) => answer(context, change)),
+  );
+  eraseLooseReceipts(context);
+  return results;
 }
 
 function answer<Kind extends EditableKind>(

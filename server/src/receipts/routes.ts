@@ -1,0 +1,47 @@
+import { expenseSchema } from '@feenote/domain/api/entries';
+import { idSchema } from '@feenote/domain/api/values';
+import { LIMITS } from '@feenote/domain/limits';
+import { z } from 'zod';
+
+import { cleanPhoto } from './clean-photo.ts';
+import { attachReceipt, readReceipt, removeReceipt } from './expense-receipts.ts';
+import type { Routes } from '../http/routes.ts';
+import { sendDownload } from '../http/send-download.ts';
+
+const RECEIPT = '/expenses/:expenseId/receipts/:receiptId';
+const receiptParams = z.object({ expenseId: idSchema, receiptId: idSchema });
+
+/** Needs a scope of its own, because it takes every body as a file, whatever its label says. */
+export function receiptRoutes(routes: Routes): void {
+  routes.removeAllContentTypeParsers();
+  routes.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
+
+  routes.put(RECEIPT, {
+    bodyLimit: LIMITS.receiptBytes,
+    schema: {
+      params: receiptParams,
+      body: z.instanceof(Buffer, { error: 'Send the photo as the body.' }),
+      response: { 200: expenseSchema },
+    },
+    handler: async ({ caller, params, body }) =>
+      attachReceipt(caller, params, await cleanPhoto(body)),
+  });
+
+  routes.get(RECEIPT, {
+    schema: { params: receiptParams },
+    handler: ({ caller, params }, reply) => {
+      const bytes = readReceipt(caller, params);
+      sendDownload(reply, { name: 'receipt.jpg', type: 'image/jpeg', bytes });
+    },
+  });
+
+  routes.delete(RECEIPT, {
+    schema: { params: receiptParams },
+    handler: ({ caller, params }, reply) => {
+      removeReceipt(caller, params);
+      reply.code(204).send();
+    },
+  });
+}
