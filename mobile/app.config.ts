@@ -25,6 +25,14 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Feenote uses the camera to photograph receipts for your expenses.',
+        photosPermission: 'Feenote attaches the photos that you choose to your expenses.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

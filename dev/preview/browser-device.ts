@@ -1,7 +1,9 @@
 import type { Device, NamedFile } from '@/device/device';
 
-import { openBrowserStorage } from './browser-storage';
+import { pickBrowserPhoto } from './browser-photos';
+import { openBrowserFolder, openBrowserStorage } from './browser-storage';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { isOn, SWITCH_EVENT } from './switches';
 
 const secrets = openBrowserStorage('secrets');
 
@@ -18,9 +20,15 @@ export const browserDevice: Device = {
     remove: (name) => Promise.resolve(secrets.remove(name)),
   },
   openStorage: openBrowserStorage,
+  openFolder: openBrowserFolder,
   randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
-  watchNetwork: (listener) => listenTo(['online', 'offline'], () => listener(navigator.onLine)),
+  watchNetwork: (listener) =>
+    listenTo(['online', 'offline', SWITCH_EVENT], () =>
+      listener(navigator.onLine && !isOn('airplaneMode')),
+    ),
   watchForeground: (listener) => listenTo(['focus'], listener),
+  pickPhoto: pickBrowserPhoto,
+  openSettings: () => Promise.resolve(window.alert('Use the switches beside the phone.')),
   shareFile: download,
   openLink: (url) => Promise.resolve(window.open(url)),
   confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),

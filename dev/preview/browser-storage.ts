@@ -1,4 +1,6 @@
-import type { KeyValueStorage } from '@/device/device';
+import { z } from 'zod';
+
+import type { Folder, KeyValueStorage } from '@/device/device';
 
 export function openBrowserStorage(id: string): KeyValueStorage {
   const prefix = `${id}:`;
@@ -10,5 +12,18 @@ export function openBrowserStorage(id: string): KeyValueStorage {
     getString: (key) => localStorage.getItem(prefix + key) ?? undefined,
     set: (key, value) => localStorage.setItem(prefix + key, value),
     remove: (key) => localStorage.removeItem(prefix + key),
+  };
+}
+
+export function openBrowserFolder(id: string): Folder {
+  const files = openBrowserStorage(id);
+  return {
+    list: files.getAllKeys,
+    read: (name) => {
+      const base64 = files.getString(name);
+      return Promise.resolve(base64 === undefined ? null : z.util.base64ToUint8Array(base64));
+    },
+    write: (name, bytes) => files.set(name, z.util.uint8ArrayToBase64(bytes)),
+    remove: files.remove,
   };
 }

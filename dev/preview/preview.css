@@ -29,3 +29,33 @@ div:has(> input[role='switch']) {
     box-shadow: none !important;
   }
 }
+
+#switches {
+  position: fixed;
+  top: 16px;
+  left: calc(50% + 231px);
+  display: grid;
+  gap: 10px;
+  padding: 14px 16px;
+  border-radius: 12px;
+  background: #fff;
+  color: #0e1526;
+  color-scheme: light;
+  font:
+    600 13px system-ui,
+    sans-serif;
+
+  label {
+    display: flex;
+    align-items: center;
+    gap: 6px;
+    font-weight: 400;
+  }
+}
+
+/* There is no room beside the phone. */
+@media (width < 820px) {
+  #switches {
+    display: none;
+  }
+}

@@ -10,11 +10,16 @@ export interface Device {
   region: Region;
   secrets: Secrets;
   openStorage: (id: string, encryptionKey?: string) => KeyValueStorage;
+  openFolder: (id: string) => Folder;
   randomBytes: (count: number) => Uint8Array;
   /** Reports each change of connection, until the returned function is called. */
   watchNetwork: (listener: (isConnected: boolean) => void) => () => void;
   /** Reports each return to the foreground, until the returned function is called. */
   watchForeground: (listener: () => void) => () => void;
+  /** Leaves no copy of the photo behind. Only the camera needs a permission. */
+  pickPhoto: (source: PhotoSource) => Promise<PickedPhoto>;
+  /** Opens the app's page in the phone's settings, where a permission can be given. */
+  openSettings: () => Promise<void>;
   shareFile: (file: NamedFile) => Promise<void>;
   /** Hands an address to whichever app takes it, such as the mail app or the dialer. */
   openLink: (url: string) => Promise<unknown>;
@@ -42,10 +47,25 @@ export interface KeyValueStorage {
   remove: (key: string) => void;
 }
 
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** Private files, by name, which the system never clears as it does a cache. */
+export interface Folder {
+  list: () => string[];
+  read: (name: string) => Promise<Bytes | null>;
+  write: (name: string, bytes: Bytes) => void;
+  remove: (name: string) => void;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+/** A compressed JPEG, or why there is none. */
+export type PickedPhoto = Bytes | 'canceled' | 'denied';
+
 export interface NamedFile {
   name: string;
   type: string;
-  bytes: Uint8Array<ArrayBuffer>;
+  bytes: Bytes;
 }
 
 export interface Question {

@@ -1,5 +1,5 @@
 import { DAYS_KEPT_ON_PHONE, EDITABLE_KINDS } from '@feenote/domain/api/sync';
-import { localDay, plusDays } from '@feenote/domain/days';
+import { type Day, localDay, plusDays } from '@feenote/domain/days';
 
 import { type LocalRecord, serverRecord } from './local-record';
 import type { Records } from './records';
@@ -17,6 +17,20 @@ export function forgetOldRecords(records: Records): void {
     const record = serverRecord(local);
     return !record || record.date < oldestDay;
   });
+  forgetCasesClosedBefore(records, oldestDay);
+}
+
+function forgetCasesClosedBefore({ cases, editable }: Records, oldestDay: Day): void {
+  const longClosed = cases.all().filter(({ closedAt }) => closedAt && closedAt < oldestDay);
+  if (longClosed.length === 0) return;
+  const usedIds = new Set(
+    EDITABLE_KINDS.flatMap((kind) => editable[kind].all().flatMap(caseIdsOf)),
+  );
+  cases.write(longClosed.filter(({ id }) => !usedIds.has(id)).map(({ id }) => [id, null]));
+}
+
+function caseIdsOf({ server, change, waiting }: LocalRecord): (string | undefined)[] {
+  return [server?.record?.caseId, change?.fields?.caseId, waiting?.fields?.caseId];
 }
 
 function forgetSynced(records: Records, isUnwanted: (local: LocalRecord) => boolean): void {

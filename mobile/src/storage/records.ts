@@ -3,12 +3,14 @@ import type { CaseBasics } from '@feenote/domain/api/cases';
 import type { ClientBasics } from '@feenote/domain/api/clients';
 import type { FirmBasics } from '@feenote/domain/api/firm';
 import { EDITABLE_KINDS, type EditableKind } from '@feenote/domain/api/sync';
+import type { RunningTimer } from '@feenote/domain/timer';
 
 import type { KeyValueStorage } from '@/device/device';
 
-import type { LocalRecord } from './local-record';
+import { blankRecord, type LocalRecord } from './local-record';
 import { openSlot, type Slot } from './slot';
 import { openTable, type Table } from './table';
+import type { WaitingReceipt } from './waiting-receipt';
 
 /** Raise this, and migrate in `openRecords`, whenever a stored shape changes. */
 const FORMAT_VERSION = '1';
@@ -21,9 +23,12 @@ export interface Records {
   clients: Table<ClientBasics>;
   cases: Table<CaseBasics>;
   editable: { [Kind in EditableKind]: Table<LocalRecord<Kind>> };
+  /** By the id of the expense. */
+  receipts: Table<WaitingReceipt>;
   /** Where the next pull starts. */
   cursor: Slot<{ since: number; epoch: string }>;
   lastCaseId: Slot<string>;
+  timer: Slot<RunningTimer>;
 }
 
 export function openRecords(storage: KeyValueStorage): Records {
@@ -38,13 +43,21 @@ export function openRecords(storage: KeyValueStorage): Records {
       timeEntry: openTable(storage, 'timeEntry'),
       expense: openTable(storage, 'expense'),
     },
+    receipts: openTable(storage, 'receipt'),
     cursor: openSlot(storage, 'cursor'),
     lastCaseId: openSlot(storage, 'lastCaseId'),
+    timer: openSlot(storage, 'timer'),
   };
 }
 
-export function listUnsent(records: Records): LocalRecord[] {
-  return EDITABLE_KINDS.flatMap((kind): LocalRecord[] => records.editable[kind].all()).filter(
-    (local) => local.change !== null,
+/** The records with work that the server has not taken: a change, a receipt, or both. */
+export function listUnsent({ editable, receipts }: Records): LocalRecord[] {
+  const changed = EDITABLE_KINDS.flatMap((kind): LocalRecord[] =>
+    editable[kind].all().filter((local) => local.change !== null),
   );
+  const withOnlyReceipt = receipts
+    .all()
+    .map(({ expenseId }) => editable.expense.get(expenseId) ?? blankRecord('expense', expenseId))
+    .filter((local) => local.change === null);
+  return [...changed, ...withOnlyReceipt];
 }

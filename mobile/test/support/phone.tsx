@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { photo } from '@feenote/dev/testing/builders';
 import { TextInput } from 'react-native';
 
 import { server } from './server';
@@ -16,6 +17,7 @@ export async function newPhone(overrides = {}) {
   const foreground = new Set();
   const keychain = new Map();
   const stores = new Map();
+  const folders = new Map();
 
   const device = {
     apiUrl: signal.url,
@@ -26,9 +28,12 @@ export async function newPhone(overrides = {}) {
       remove: async (name) => void keychain.delete(name),
     },
     openStorage: jest.fn((id, key) => openStorage(stores, `${id} ${key}`)),
+    openFolder: (id) => openFolder(folders, id),
     randomBytes: (count) => Uint8Array.from(randomBytes(count)),
     watchNetwork: (listener) => listen(network, listener),
     watchForeground: (listener) => listen(foreground, listener),
+    pickPhoto: jest.fn(async () => photo()),
+    openSettings: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
     openLink: jest.fn(async () => {}),
     confirm: jest.fn(async () => true),
@@ -43,7 +48,9 @@ export async function newPhone(overrides = {}) {
   }
 
   const bringToFront = () => foreground.forEach((listener) => listener());
-  return { device, signal, keychain, stores, setConnected, bringToFront };
+  const fileNames = () => [...folders.values()].flatMap((files) => [...files.keys()]);
+  const loseFiles = () => folders.forEach((files) => files.clear());
+  return { device, signal, keychain, stores, fileNames, loseFiles, setConnected, bringToFront };
 }
 
 function openStorage(stores, name) {
@@ -55,6 +62,11 @@ function openStorage(stores, name) {
     set: (key, value) => values.set(key, value),
     remove: (key) => values.delete(key),
   };
+}
+
+function openFolder(folders, id) {
+  const { getAllKeys, getString, set, remove } = openStorage(folders, id);
+  return { list: getAllKeys, read: async (name) => getString(name) ?? null, write: set, remove };
 }
 
 function listen(listeners, listener) {

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
-import { openURL } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 import { z } from 'zod';
@@ -8,6 +8,8 @@ import { z } from 'zod';
 import type { Device, Region } from '../device';
 import { confirm } from './confirm';
 import { DatePicker } from './DatePicker';
+import { openFolder } from './open-folder';
+import { pickPhoto } from './pick-photo';
 import { shareFile } from './share-file';
 import { openStorage, secrets } from './storage';
 import { watchForeground, watchNetwork } from './watchers';
@@ -20,9 +22,12 @@ export function createExpoDevice(): Device {
     region: readRegion(),
     secrets,
     openStorage,
+    openFolder,
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
     watchNetwork,
     watchForeground,
+    pickPhoto,
+    openSettings,
     shareFile,
     openLink: openURL,
     confirm,

@@ -5,6 +5,8 @@ import { z } from 'zod';
 export interface ExpenseValues extends Omit<ExpenseFields, 'unitCost' | 'quantity'> {
   unitCost: string;
   quantity: string;
+  /** Makes the form ask before it drops a photo, which is itself held outside the form. */
+  isReceiptEdited: boolean;
 }
 
 export const EXPENSE_CATEGORIES = [
@@ -29,6 +31,7 @@ export const BLANK_EXPENSE: Omit<ExpenseValues, 'caseId' | 'date'> = {
   quantity: '1',
   billable: true,
   expenseCode: null,
+  isReceiptEdited: false,
 };
 
 export function expenseFormSchema(typed: TypedNumbers): z.ZodType<ExpenseFields, object> {
@@ -44,5 +47,6 @@ export function toExpenseValues(fields: ExpenseFields, typed: TypedNumbers): Exp
     ...fields,
     unitCost: typed.unitCost.encode(fields.unitCost),
     quantity: typed.number.encode(fields.quantity),
+    isReceiptEdited: false,
   };
 }

@@ -6,14 +6,20 @@ import type { Send } from './connection';
 
 type Call = <Reply>(url: string, reply: z.ZodType<Reply>, values?: object) => Promise<Reply>;
 
+type FileContent = Omit<NamedFile, 'name'>;
+
 /** The server's routes. Each call names the schema that its reply must fit. */
 export interface Api {
   get: Call;
   post: Call;
   patch: Call;
   delete: (url: string) => Promise<unknown>;
-  download: (method: 'GET' | 'POST', url: string) => Promise<Omit<NamedFile, 'name'>>;
+  download: (method: 'GET' | 'POST', url: string) => Promise<FileContent>;
+  upload: <Reply>(url: string, reply: z.ZodType<Reply>, file: FileContent) => Promise<Reply>;
 }
+
+// Nobody waits for an upload, and on a weak signal a photo needs longer than other requests get.
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 export const noContent = z.literal('');
 
@@ -32,6 +38,10 @@ export function createApi(send: Send): Api {
     download: (method, url) => {
       const data = method === 'POST' ? {} : undefined;
       return send({ method, url, data, responseType: 'arraybuffer' }, fileSchema);
+    },
+    upload: (url, reply, { type, bytes }) => {
+      const headers = { 'Content-Type': type };
+      return send({ method: 'PUT', url, headers, data: bytes, timeout: UPLOAD_TIMEOUT_MS }, reply);
     },
   };
 }

@@ -4,8 +4,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/device';
 import type { Api } from '@/services/api/api';
 import { newId } from '@/services/ids';
+import { openReceipts, type Receipts } from '@/services/receipts/receipts';
 import { createEditor, type Editor } from '@/services/sync/editor';
-import { createSync, type Sync } from '@/services/sync/sync';
+import type { Rounds } from '@/services/sync/rounds';
+import { createSync } from '@/services/sync/sync';
 import type { Records } from '@/storage/records';
 
 interface AccountParts {
@@ -16,8 +18,9 @@ interface AccountParts {
 
 /** Everything that belongs to the signed-in person. Nothing in it is shared with the next one. */
 export interface Account extends AccountParts {
-  sync: Sync;
+  sync: Rounds;
   editor: Editor;
+  receipts: Receipts;
   queries: QueryClient;
   /** Brings the store and the online lists up to date. Never rejects. */
   catchUp: () => Promise<unknown>;
@@ -25,33 +28,61 @@ export interface Account extends AccountParts {
 
 /** Starts keeping the account in step with the server, until the signal aborts. */
 export function openAccount(device: Device, parts: AccountParts, signal: AbortSignal): Account {
-  const queries = createQueryClient();
-  const syncParts = { ...parts, newId: () => newId(device) };
-  const sync = createSync({
-    ...syncParts,
-    isOnline: parts.isOnline.getState,
-    onChange: () => void queries.invalidateQueries(),
-  });
-  const account: Account = {
-    ...parts,
-    sync,
-    editor: createEditor(syncParts, sync),
-    queries,
-    catchUp: () => Promise.allSettled([sync.now(), queries.invalidateQueries()]),
-  };
-
-  const stops = [sync.stop, ...watchForChances(device, account), () => queries.clear()];
+  const account = createAccount(device, parts);
+  const { sync, receipts, queries } = account;
+  const stops = [
+    sync.stop,
+    receipts.uploads.stop,
+    ...watchForChances(device, account),
+    () => queries.clear(),
+  ];
   signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
   sync.soon();
   return account;
 }
 
-function watchForChances(device: Device, { isOnline, sync, catchUp }: Account): (() => void)[] {
+function createAccount(device: Device, parts: AccountParts): Account {
+  const queries = createQueryClient();
+  const syncParts = { ...parts, newId: () => newId(device) };
+  const folder = device.openFolder(`receipts.${parts.records.me.get()?.id}`);
+  const sync = createSync({ ...syncParts, isOnline: parts.isOnline.getState, onRound });
+  const receipts = openReceipts({ ...syncParts, folder }, () => void catchUp());
+  const editor = createEditor(syncParts, sync, ({ kind, id }) => {
+    if (kind === 'expense') receipts.discard(id);
+  });
+
+  function onRound(hasChanged: boolean): void {
+    if (hasChanged) void queries.invalidateQueries();
+    if (receipts.uploads.status() === 'idle') receipts.uploads.soon();
+  }
+
+  function catchUp(): Promise<unknown> {
+    return Promise.allSettled([sync.now(), queries.invalidateQueries()]);
+  }
+
+  return { ...parts, sync, editor, receipts, queries, catchUp };
+}
+
+function watchForChances(device: Device, account: Account): (() => void)[] {
+  const { isOnline, sync, receipts, queries, catchUp } = account;
+
+  function onNetwork(isConnected: boolean): void {
+    if (!isConnected) return isOnline.setState(false);
+    sync.soon();
+    receipts.uploads.soon();
+  }
+
+  // Going offline starts the sync's retries, which are what notices the server's return. A running
+  // round starts no other, or a signal that carries pulls but not pushes would defeat the back-off.
+  function onReachability(isBack: boolean): void {
+    if (isBack) void queries.invalidateQueries();
+    if (sync.status() !== 'running') sync.soon();
+  }
+
   return [
     device.watchForeground(() => void catchUp()),
-    device.watchNetwork((isConnected) => (isConnected ? sync.soon() : isOnline.setState(false))),
-    // Going offline starts the sync's retries, which are what notices the server's return.
-    isOnline.subscribe((isBack) => (isBack ? void catchUp() : sync.soon())),
+    device.watchNetwork(onNetwork),
+    isOnline.subscribe(onReachability),
   ];
 }
 

@@ -1,8 +1,8 @@
-import type { EditableKind, FieldsByKind } from '@feenote/domain/api/sync';
+import { type EditableKind, type FieldsByKind, matchesRecord } from '@feenote/domain/api/sync';
 
-import type { LocalRecord } from '@/storage/local-record';
+import { latestFields, type LocalRecord, serverRecord } from '@/storage/local-record';
 
-import type { Sync } from './sync';
+import type { Rounds } from './rounds';
 import type { SyncParts } from './sync-parts';
 import { isGone, withEdit, withoutUnsent, withResend } from './transitions';
 import { updateRecords } from './update-records';
@@ -19,13 +19,22 @@ export interface Editor {
   keepServer: (local: LocalRecord) => void;
 }
 
-export function createEditor({ records, newId }: SyncParts, sync: Sync): Editor {
+/** `onDrop` hears of each record that the person deletes or gives up, to drop what belongs to it. */
+export function createEditor(
+  { records, newId }: SyncParts,
+  sync: Rounds,
+  onDrop: (local: LocalRecord) => void,
+): Editor {
   return {
     save(opened, fields) {
       const table = records.editable[opened.kind];
       const stored = table.get(opened.id) ?? withoutUnsent(opened);
+      // A form that changed no field, or only a receipt, must not conflict with another's edit.
+      if (!stored.change && matchesRecord(fields, latestFields(opened))) return;
+
       const edited = withEdit(stored, opened, fields, newId());
       table.write([[opened.id, isGone(edited) ? null : edited]]);
+      if (fields === null) onDrop(opened);
       sync.soon();
     },
     keepMine(local) {
@@ -36,6 +45,7 @@ export function createEditor({ records, newId }: SyncParts, sync: Sync): Editor 
       updateRecords(records, [local], (stored) =>
         stored.setback ? withoutUnsent(stored) : stored,
       );
+      if (!records.editable[local.kind].get(local.id) && !serverRecord(local)) onDrop(local);
     },
   };
 }

@@ -9,7 +9,8 @@ export function useUnsentCount(isCounted: (local: LocalRecord) => boolean = Bool
   const { records } = useAccount();
 
   function subscribe(onChange: () => void): () => void {
-    const stops = Object.values(records.editable).map((table) => table.store.subscribe(onChange));
+    const tables = [...Object.values(records.editable), records.receipts];
+    const stops = tables.map((table) => table.store.subscribe(onChange));
     return () => stops.forEach((stop) => stop());
   }
   return useSyncExternalStore(subscribe, () => listUnsent(records).filter(isCounted).length);

@@ -6,6 +6,7 @@ import { Card } from '@/components/layout/Card';
 import { Fact } from '@/components/layout/Fact';
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { Text } from '@/components/Text';
+import { LockedReceipt } from '@/features/receipts/components/LockedReceipt';
 import { useFormats } from '@/services/useFormats';
 
 import { type EntrySummary, type LocalEntry, type Pricing, summarize } from '../entry-summary';
@@ -60,6 +61,7 @@ function LockedEntry({ entry, reason }: { entry: EntrySummary; reason: string })
         {entry.category !== null && <Fact label="Category" value={entry.category} />}
         {entry.amount !== null && <Fact label="Amount" value={formats.money(entry.amount)} />}
       </Card>
+      {entry.local.kind === 'expense' && <LockedReceipt opened={entry.local} />}
     </ScrollPage>
   );
 }

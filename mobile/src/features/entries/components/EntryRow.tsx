@@ -3,6 +3,8 @@ import { type ReactNode, useState } from 'react';
 
 import type { BadgeProps } from '@/components/Badge';
 import { ListRow } from '@/components/layout/ListRow';
+import { useWaitingReceipt } from '@/features/receipts/hooks/useSavedReceipt';
+import { receiptBadge } from '@/features/receipts/receipt-badge';
 import { syncBadge } from '@/features/sync/sync-badge';
 import { useHandOverRecord } from '@/services/sync/useOpenedRecord';
 import { useFormats } from '@/services/useFormats';
@@ -24,6 +26,8 @@ export function EntryRow({ entry, subtitle, leading }: Props): ReactNode {
   // An id rather than a flag, because a list reuses this row for other entries.
   const [decidingId, setDecidingId] = useState<string | null>(null);
   const { local } = entry;
+  const waitingReceipt = useWaitingReceipt(local.id);
+  const unsentBadge = syncBadge(local) ?? receiptBadge(waitingReceipt);
 
   function openForm(): void {
     handOver(local);
@@ -39,7 +43,7 @@ export function EntryRow({ entry, subtitle, leading }: Props): ReactNode {
         subtitle={subtitle}
         amount={entry.amount === null ? null : money(entry.amount)}
         value={entry.billable ? null : 'Non-billable'}
-        badge={syncBadge(local) ?? (entry.isInvoiced ? INVOICED : null)}
+        badge={unsentBadge ?? (entry.isInvoiced ? INVOICED : null)}
         onPress={local.setback ? () => setDecidingId(local.id) : openForm}
       />
       {decidingId === local.id && (

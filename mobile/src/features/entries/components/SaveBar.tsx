@@ -11,17 +11,18 @@ interface Props {
   working: string;
   value: string;
   onSave: Action;
+  disabled?: boolean;
 }
 
 /** The foot of a capture form: its live amount beside Save. */
-export function SaveBar({ working, value, onSave }: Props): ReactNode {
+export function SaveBar({ working, value, onSave, disabled }: Props): ReactNode {
   return (
     <Row>
       <Column flex={5}>
         <Figure label={working} value={value} />
       </Column>
       <Column flex={4}>
-        <Button label="Save" onPress={onSave} />
+        <Button label="Save" onPress={onSave} disabled={disabled} />
       </Column>
     </Row>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/form/DateField';
@@ -13,6 +14,8 @@ import { Grid } from '@/components/layout/Grid';
 import { Group } from '@/components/layout/Group';
 import { CaseField } from '@/features/cases/components/CaseField';
 import { useEntryActions } from '@/features/entries/hooks/useEntryActions';
+import { ReceiptField } from '@/features/receipts/components/ReceiptField';
+import { useReceiptDraft } from '@/features/receipts/hooks/useReceiptDraft';
 import { useFormats } from '@/services/useFormats';
 import { useToday } from '@/services/useNow';
 import { type LocalRecord, shownFields } from '@/storage/local-record';
@@ -43,10 +46,15 @@ export function ExpenseForm({ opened, likelyCaseId }: Props): ReactNode {
       : { ...BLANK_EXPENSE, caseId: likelyCaseId, date: today },
   );
   const { control } = form;
-  const { save, remove } = useEntryActions(opened, form);
+  const { field: receiptEdited } = useController({ control, name: 'isReceiptEdited' });
+  const receipt = useReceiptDraft(opened, () => receiptEdited.onChange(true));
+  const { save, remove } = useEntryActions(opened, form, receipt.save);
 
   return (
-    <FormBody control={control} footer={<ExpenseSaveBar control={control} onSave={save} />}>
+    <FormBody
+      control={control}
+      footer={<ExpenseSaveBar control={control} onSave={save} disabled={receipt.isPicking} />}
+    >
       <CaseField control={control} name="caseId" label="Case" />
       <Grid minWidth={140}>
         <DateField control={control} name="date" label="Date" />
@@ -68,6 +76,7 @@ export function ExpenseForm({ opened, likelyCaseId }: Props): ReactNode {
         placeholder="What was it for?"
         multiline
       />
+      <ReceiptField opened={opened} draft={receipt} />
       <Group>
         <SwitchField control={control} name="billable" label="Billable" />
       </Group>

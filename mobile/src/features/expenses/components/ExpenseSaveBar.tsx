@@ -12,9 +12,10 @@ import type { ExpenseValues } from '../expense-form';
 interface Props {
   control: FormControl<ExpenseValues>;
   onSave: Action;
+  disabled: boolean;
 }
 
-export function ExpenseSaveBar({ control, onSave }: Props): ReactNode {
+export function ExpenseSaveBar({ control, onSave, disabled }: Props): ReactNode {
   const { money, number, typed } = useFormats();
   const [costText, quantityText, billable] = useWatch({
     control,
@@ -27,6 +28,7 @@ export function ExpenseSaveBar({ control, onSave }: Props): ReactNode {
       working={billable ? `${number(quantity)} × ${money(unitCost)}` : 'Non-billable'}
       value={money(expenseCost({ unitCost, quantity }))}
       onSave={onSave}
+      disabled={disabled}
     />
   );
 }

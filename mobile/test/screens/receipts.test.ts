@@ -1,0 +1,90 @@
+import { addCase, addExpense, addReceipt, finalInvoice } from '@feenote/dev/testing/builders';
+import { accepted } from '@feenote/dev/testing/people';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { killAndReopen, launch, openAs, phoneOf } from '../support/app';
+import { fill, goOffline, goOnline, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { newFirm } from '../support/server';
+
+const EXPENSES = '/timesheet?kind=expense';
+
+let admin, caseId;
+beforeEach(async () => {
+  ({ admin } = await newFirm());
+  caseId = (await addCase(admin)).id;
+});
+
+async function fillExpense() {
+  await tapThrough('Add expense', 'Category', 'Travel');
+  await fill('Amount', '42');
+}
+
+function expectOnServer(expected) {
+  return waitFor(async () => {
+    const { expenses } = await accepted(admin.get(`/cases/${caseId}/unbilled`));
+    expect(expenses).toMatchObject([expected]);
+  });
+}
+
+async function expenseWithReceipt() {
+  return addReceipt(admin, await addExpense(admin, { caseId }));
+}
+
+test('an expense added in airplane mode is pending, and syncs with its receipt on reconnecting', async () => {
+  const phone = await openAs(admin);
+  await goOffline(phone);
+  await fillExpense();
+  await tapThrough('Take photo', 'Save');
+  await see('Offline · 1 change saved on this phone');
+  killAndReopen(phone, EXPENSES);
+  await see('Pending');
+  await goOnline(phone);
+
+  await seeNo('Pending');
+  await expectOnServer({ amount: 4_200, receiptUrl: expect.any(String) });
+});
+
+test('a refused camera offers Settings, and the expense still saves', async () => {
+  const phone = await openAs(admin, { pickPhoto: async () => 'denied' });
+  await fillExpense();
+  await tapThrough('Take photo', 'Allow the camera in Settings', 'Save');
+
+  expect(phone.device.openSettings).toHaveBeenCalled();
+  await expectOnServer({ amount: 4_200, receiptUrl: null });
+});
+
+test('closing a form that holds only a photo asks first', async () => {
+  const phone = await openAs(admin);
+  await tapThrough('Add expense', 'Choose photo', 'Close');
+
+  expect(phone.device.confirm).toHaveBeenCalled();
+});
+
+test('a receipt can be replaced', async () => {
+  const { receiptUrl } = await expenseWithReceipt();
+  launch(await phoneOf(admin), EXPENSES);
+  await tapThrough('Filing fee', 'Replace or remove', 'Choose photo', 'Save');
+
+  await expectOnServer({ receiptUrl: expect.stringMatching(`^(?!${receiptUrl})`) });
+});
+
+test('the receipt of an invoiced expense opens full screen', async () => {
+  await expenseWithReceipt();
+  await finalInvoice(admin, { caseId });
+  launch(await phoneOf(admin), EXPENSES);
+  await tapThrough('Filing fee', 'View receipt');
+
+  expect(await screen.findByLabelText('Photo of the receipt')).toHaveProp('cachePolicy', 'none');
+});
+
+test('a receipt that the server refuses shows why, until it is discarded', async () => {
+  const phone = await openAs(admin, { pickPhoto: async () => Uint8Array.of(1, 2, 3) });
+  await fillExpense();
+  await tapThrough('Choose photo', 'Save');
+  killAndReopen(phone, EXPENSES);
+  await tap('Check receipt');
+  await tapThrough(/must be a JPEG, PNG or WebP photo/, 'Discard my change');
+
+  await see('Take photo');
+  expect(phone.fileNames()).toEqual([]);
+});
