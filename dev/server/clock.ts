@@ -1,4 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
+export const MOST_DAYS_AT_ONCE = 3_650;
+
+export const clockMoveSchema = z.object({
+  advanceDays: z.coerce.number().min(0).max(MOST_DAYS_AT_ONCE),
+});
 
 export interface DevClock {
   now: () => Date;

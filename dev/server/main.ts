@@ -20,5 +20,6 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 }
 
 console.log(`API              ${server.url}`);
+console.log(`Dev page         ${server.url}/dev`);
 console.log(`Admin            ${DEMO_EMAILS.admin} / ${TEST_PASSWORD}`);
 console.log(`Timekeeper       ${DEMO_EMAILS.timekeeper} / ${TEST_PASSWORD}`);

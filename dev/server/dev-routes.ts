@@ -1,0 +1,41 @@
+import type { Parts } from '@feenote/server/context';
+import type { Routes } from '@feenote/server/http/routes';
+
+import { clockMoveSchema, type DevClock } from './clock.ts';
+import { createEmptyFirm } from './empty-firm.ts';
+import { devPageRoutes } from './page/routes.tsx';
+import { addSwitches, switchChangesSchema } from './switches.ts';
+
+/** Puts the switches around the real routes, and adds everything under `/dev`. */
+export function addDevRoutes(app: Routes, parts: Parts, clock: DevClock): void {
+  const switches = addSwitches(app, parts);
+  showExpiryToPreview(app);
+
+  app.post('/dev/firms', () => createEmptyFirm(parts));
+
+  app.post('/dev/switches', {
+    schema: { body: switchChangesSchema },
+    handler: ({ body }) => {
+      switches.change(body);
+      return switches.positions;
+    },
+  });
+
+  app.post('/dev/clock', {
+    schema: { body: clockMoveSchema },
+    handler: ({ body }) => {
+      clock.advanceDays(body.advanceDays);
+      return { now: clock.now() };
+    },
+  });
+
+  app.register(devPageRoutes, { prefix: '/dev', switches, clock });
+}
+
+/** A token is refused before CORS has its turn, which a browser would report as no connection. */
+function showExpiryToPreview(app: Routes): void {
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (reply.statusCode === 401) reply.header('access-control-allow-origin', '*');
+    done();
+  });
+}

@@ -1,0 +1,53 @@
+import type { ComponentChildren, VNode } from 'preact';
+
+import { ClockForm } from './ClockForm.tsx';
+import { SwitchForms } from './SwitchForms.tsx';
+import { Page } from '../../../server/src/pages/Page.tsx';
+import type { Positions } from '../switches.ts';
+import { DEMO_EMAILS, TEST_PASSWORD } from '../test-logins.ts';
+
+export function DevPage({ positions, now }: { positions: Positions; now: Date }): VNode {
+  return (
+    <Page title="Dev page" owner="Feenote" caption="Only the dev server has this page">
+      <link rel="stylesheet" href="/dev/page.css" />
+      <h1>Dev page</h1>
+      <Section id="logins" title="Test logins">
+        <Logins />
+      </Section>
+      <Section id="switches" title="Switches">
+        <SwitchForms positions={positions} />
+      </Section>
+      <Section id="clock" title="Server clock">
+        <ClockForm now={now} />
+      </Section>
+    </Page>
+  );
+}
+
+interface SectionProps {
+  id: string;
+  title: string;
+  children: ComponentChildren;
+}
+
+function Section({ id, title, children }: SectionProps): VNode {
+  return (
+    <section id={id}>
+      <h2>{title}</h2>
+      <div class="card stack">{children}</div>
+    </section>
+  );
+}
+
+function Logins(): VNode {
+  return (
+    <dl>
+      <dt>Admin</dt>
+      <dd>{DEMO_EMAILS.admin}</dd>
+      <dt>Timekeeper</dt>
+      <dd>{DEMO_EMAILS.timekeeper}</dd>
+      <dt>Password for both</dt>
+      <dd>{TEST_PASSWORD}</dd>
+    </dl>
+  );
+}
