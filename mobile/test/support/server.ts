@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-import { newFirm as newFirmAt } from '@feenote/dev/testing/people';
+import { accepted, newFirm as newFirmAt, visitor } from '@feenote/dev/testing/people';
 
 const ROOT = path.join(__dirname, '../../..');
 
@@ -23,6 +23,14 @@ afterAll(async () => {
   serverProcess.disconnect();
   await once(serverProcess, 'exit');
 });
+
+export function setSwitches(switches) {
+  return accepted(visitor(server.url).post('/dev/switches', switches));
+}
+
+export function advanceServerClock(advanceDays) {
+  return accepted(visitor(server.url).post('/dev/clock', { advanceDays }));
+}
 
 export function newFirm() {
   return newFirmAt(server.url);

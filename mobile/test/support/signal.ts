@@ -1,12 +1,21 @@
 import { once } from 'node:events';
 import http from 'node:http';
 
+const SERVER_ERROR = JSON.stringify({ code: 'server_error', message: 'Something went wrong.' });
+
+const STRAY_ANSWERS = {
+  hotelPage: [200, 'text/html', 'Welcome'],
+  hotelSignIn: [401, 'text/html', 'Enter your room number'],
+  badGateway: [502, 'text/html', 'Bad gateway'],
+  serverError: [500, 'application/json', SERVER_ERROR],
+};
+
 /**
  * The way from one phone to the server. Its `fate` decides each request: `pass`, `loseRequest`,
- * `loseReply` or `hotelPage`. A fate that returns a promise holds the request until then.
+ * `loseReply` or one of the stray answers. A fate that returns a promise holds the request until then.
  */
 export async function startSignal(serverUrl) {
-  const signal = { url: '', fate: () => 'pass', requests: [], stop };
+  const signal = { url: '', fate: () => 'pass', requests: [], befall, hold, count, stop };
 
   const proxy = http.createServer(async (request, response) => {
     const call = `${request.method} ${request.url.split('?')[0]}`;
@@ -14,7 +23,10 @@ export async function startSignal(serverUrl) {
     const fate = await signal.fate(call);
 
     if (fate === 'loseRequest') return response.destroy();
-    if (fate === 'hotelPage') return response.setHeader('content-type', 'text/html').end('Welcome');
+    if (fate in STRAY_ANSWERS) {
+      const [status, type, body] = STRAY_ANSWERS[fate];
+      return response.writeHead(status, { 'content-type': type }).end(body);
+    }
 
     const { method, headers } = request;
     const onward = http.request(serverUrl + request.url, { method, headers }, (reply) => {
@@ -23,6 +35,26 @@ export async function startSignal(serverUrl) {
     });
     request.pipe(onward).on('error', () => response.destroy());
   });
+
+  /** Gives every such call, say `POST /sync`, this fate. The others pass. */
+  function befall(call, fate) {
+    signal.fate = (other) => (other === call ? fate : 'pass');
+  }
+
+  /** Waits for the next such call, and holds it. Returns the function that lets it go on. */
+  function hold(call) {
+    return new Promise((onHeld) => {
+      signal.fate = (other) => {
+        if (other !== call) return 'pass';
+        signal.fate = () => 'pass';
+        return new Promise((decide) => onHeld(() => decide('pass')));
+      };
+    });
+  }
+
+  function count(call) {
+    return signal.requests.filter((other) => other === call).length;
+  }
 
   function stop() {
     proxy.close();

@@ -50,7 +50,8 @@ export function withOfflineCopy<Item>(
   list: OnlineList<Item>,
   readCopy: () => Item[],
 ): OnlineList<Item> {
-  if (list.items || list.error instanceof ApiError) return list;
+  const wasRefused = list.error instanceof ApiError && list.error.status < 500;
+  if (list.items || wasRefused) return list;
   const items = readCopy();
   const mayStillArrive = items.length === 0 && !list.error;
   return mayStillArrive ? list : { ...list, items, error: null };

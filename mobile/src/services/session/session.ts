@@ -7,6 +7,7 @@ import type { Device } from '@/device/device';
 import { createApi, noContent } from '@/services/api/api';
 import { authorize } from '@/services/api/authorize';
 import { type Connection, createConnection } from '@/services/api/connection';
+import { mayClockBeAhead } from '@/services/sync/phone-clock';
 import { openEncryptedStorage, readSecret } from '@/storage/encrypted-storage';
 import { forgetAllButUnsent, forgetOldRecords } from '@/storage/forget-records';
 import { listUnsent, openRecords, type Records } from '@/storage/records';
@@ -96,7 +97,8 @@ export class Session {
       onRefreshRefused: () => void this.leave(records, describeEnd(records)),
     });
 
-    forgetOldRecords(records);
+    // No pull brings a forgotten record back, so a wrong clock must not make any look old.
+    if (!mayClockBeAhead(records)) forgetOldRecords(records);
     const parts = { api: createApi(send), records, isOnline: this.connection.isOnline };
     const account = openAccount(this.device, parts, signal);
     this.state.setState({ status: 'signedIn', account }, true);

@@ -43,9 +43,7 @@ export function withResult<Kind extends EditableKind>(
   if (change?.changeId !== result.changeId) return local;
 
   const { outcome, updatedAt, message } = result;
-  const record = result.record as ServerCopy<Kind>['record'];
-  const answered =
-    updatedAt === null ? { ...local, server: null } : withServerCopy(local, { updatedAt, record });
+  const answered = withAnsweredCopy(local, result);
 
   if (waiting) {
     const base = outcome === 'saved' ? updatedAt : change.base;
@@ -60,7 +58,10 @@ export function withServerCopy<Kind extends EditableKind>(
   local: LocalRecord<Kind>,
   { updatedAt, record }: ServerCopy<Kind>,
 ): LocalRecord<Kind> {
-  if (local.server && local.server.updatedAt >= updatedAt) return local;
+  const storedAt = local.server?.updatedAt ?? 0;
+  // A pull leaves out an entry that is too old for the phone, which a push's result still carries.
+  const isNews = record ? updatedAt >= storedAt : updatedAt > storedAt;
+  if (!isNews) return local;
   return { ...local, server: { updatedAt, record } };
 }
 
@@ -91,6 +92,17 @@ export function withoutUnsent<Kind extends EditableKind>(
 export function isGone(local: LocalRecord): boolean {
   if (serverRecord(local)) return false;
   return !local.change || (local.setback !== null && local.change.fields === null);
+}
+
+function withAnsweredCopy<Kind extends EditableKind>(
+  local: LocalRecord<Kind>,
+  result: ChangeResult,
+): LocalRecord<Kind> {
+  const record = result.record as ServerCopy<Kind>['record'];
+  // A repeated change is answered with its first stamp, but with the record as it is now.
+  const updatedAt = record?.updatedAt ?? result.updatedAt;
+  if (updatedAt === null) return { ...local, server: null };
+  return withServerCopy(local, { updatedAt, record });
 }
 
 function withChange<Kind extends EditableKind>(

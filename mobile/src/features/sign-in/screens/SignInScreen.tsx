@@ -28,7 +28,7 @@ export function SignInScreen(): ReactNode {
   const form = useSchemaForm(credentialsSchema, { email: ended?.email ?? '', password: '' });
 
   function explainOffline(error: unknown): void {
-    if (!(error instanceof UnreachableError)) throw error;
+    if (!(error instanceof UnreachableError) || error.timedOut) throw error;
     form.setError('root', { message: 'Connect to sign in' });
   }
   const signIn = useAction(() =>
