@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { Column } from '@/components/layout/Column';
 import { Grid } from '@/components/layout/Grid';
 import { Sheet } from '@/components/layout/Sheet';
 import { Text } from '@/components/Text';
@@ -11,7 +10,9 @@ import { useDevice } from '@/device/useDevice';
 import { useAccount } from '@/services/session/useAccount';
 import type { LocalRecord } from '@/storage/local-record';
 
-import { type Version, VersionCard } from './VersionCard';
+import { compareLines, type Version } from '../versions';
+import { Comparison } from './Comparison';
+import { VersionCard } from './VersionCard';
 
 interface Props {
   local: LocalRecord;
@@ -51,16 +52,7 @@ function Conflict({ local, noun, mine, theirs, onClose }: Props): ReactNode {
 
   return (
     <>
-      <Column gap="none">
-        <Text variant="heading" role="heading">{`This ${noun} changed elsewhere`}</Text>
-        <Text variant="detail" color="quiet">
-          Choose the version to keep.
-        </Text>
-      </Column>
-      <Grid>
-        <VersionCard label="On this phone" version={mine} other={theirs} />
-        <VersionCard label="On the server" version={theirs} other={mine} />
-      </Grid>
+      <Comparison title={`This ${noun} changed elsewhere`} mine={mine} theirs={theirs} />
       <Grid>
         <Button label="Keep mine" onPress={() => decide(editor.keepMine)} />
         <Button label="Keep server" variant="secondary" onPress={() => decide(editor.keepServer)} />
@@ -86,7 +78,7 @@ function Refusal({ local, noun, mine, theirs, onEdit, onClose }: Props): ReactNo
     <>
       <Text variant="heading" role="heading">{`This ${noun} was not accepted`}</Text>
       <Notice tone="bad" message={local.setback?.message ?? ''} />
-      <VersionCard label="On this phone" version={mine} other={theirs ?? mine} />
+      <VersionCard label="On this phone" lines={compareLines(mine, theirs)} />
       <Grid>
         {onEdit && <Button label="Edit" onPress={() => closeThen(onEdit)} />}
         <Button
