@@ -9,7 +9,7 @@ import type { KeyValueStorage } from '@/device/device';
 
 import { blankRecord, type LocalRecord } from './local-record';
 import { openSlot, type Slot } from './slot';
-import { openTable, type Table } from './table';
+import { openTable, type Rows, type Table } from './table';
 import type { WaitingReceipt } from './waiting-receipt';
 
 /** Raise this, and migrate in `openRecords`, whenever a stored shape changes. */
@@ -50,11 +50,18 @@ export function openRecords(storage: KeyValueStorage): Records {
   };
 }
 
+// Several banners ask on every draw, so each state of a table is scanned once.
+const changedByRows = new WeakMap<Rows<LocalRecord>, LocalRecord[]>();
+
+function changedAmong(rows: Rows<LocalRecord>): LocalRecord[] {
+  const changed = changedByRows.get(rows) ?? [...rows.values()].filter((local) => local.change);
+  changedByRows.set(rows, changed);
+  return changed;
+}
+
 /** The records with work that the server has not taken: a change, a receipt, or both. */
 export function listUnsent({ editable, receipts }: Records): LocalRecord[] {
-  const changed = EDITABLE_KINDS.flatMap((kind): LocalRecord[] =>
-    editable[kind].all().filter((local) => local.change !== null),
-  );
+  const changed = EDITABLE_KINDS.flatMap((kind) => changedAmong(editable[kind].store.getState()));
   const withOnlyReceipt = receipts
     .all()
     .map(({ expenseId }) => editable.expense.get(expenseId) ?? blankRecord('expense', expenseId))

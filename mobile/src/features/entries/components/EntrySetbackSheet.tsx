@@ -19,13 +19,14 @@ export function EntrySetbackSheet({ local, onEdit, onClose }: Props): ReactNode 
   const formats = useFormats();
   const mine = latestFields<LocalEntry['kind']>(local);
   const theirs = serverRecord<LocalEntry['kind']>(local);
+  const isOnClosedCase = theirs && pricing.cases.get(theirs.caseId)?.status === 'closed';
   return (
     <SetbackSheet
       local={local}
       noun="entry"
       mine={mine && entryInWords(mine, pricing, formats)}
       theirs={theirs && entryInWords(theirs, pricing, formats)}
-      onEdit={theirs?.invoiceId ? undefined : onEdit}
+      onEdit={theirs?.invoiceId || isOnClosedCase ? undefined : onEdit}
       onClose={onClose}
     />
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
+import { RefusedReceipts } from '@/features/receipts/components/RefusedReceipts';
 import { useMyEntries } from '@/features/entries/hooks/useMyEntries';
 import { useToday } from '@/services/useNow';
 
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactNode {
       <Greeting />
       <ScrollPage>
         <DecisionNotices />
+        <RefusedReceipts />
         <HomeTimer />
         <FirstSteps />
         <TodayCard week={week} today={today} />

@@ -15,10 +15,11 @@ export function SignOutButton(): ReactNode {
 
   async function signOut(): Promise<void> {
     const unsent = formatCount(unsentCount, 'change has', 'changes have');
-    const message =
+    const warning =
       unsentCount > 0
         ? `${unsent} not reached the server. Unsent work stays on this phone until you sign in here again.`
         : 'You will need a connection to sign in again.';
+    const message = account.records.timer.get() ? `${warning} Your timer is kept.` : warning;
     if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) {
       await session.signOut(account);
     }
