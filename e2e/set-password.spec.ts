@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 
+import { PRODUCTION_SETTINGS } from '@feenote/dev/server/production-settings';
 import { signIn } from '@feenote/dev/testing/people';
 import { expect, test } from '@playwright/test';
 
@@ -9,7 +10,7 @@ import { DATA_FOLDER, SERVER_URL } from './addresses.ts';
 function createFirm(email) {
   const firm = ['--name', 'Ashby & Tate LLP', '--time-zone', 'America/Chicago'];
   const admin = ['--admin-name', 'Avery Ashby', '--admin-email', email];
-  const env = { ...process.env, DATA_DIR: DATA_FOLDER, PUBLIC_URL: 'https://billing.example' };
+  const env = { ...process.env, ...PRODUCTION_SETTINGS, DATA_DIR: DATA_FOLDER };
   const output = execFileSync('npm', ['run', 'create-firm', '--', ...firm, ...admin], { env });
   return SERVER_URL + /\/set-password\/\S+/.exec(output.toString())[0];
 }

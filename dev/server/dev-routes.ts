@@ -1,13 +1,15 @@
 import type { Parts } from '@feenote/server/context';
 import type { Routes } from '@feenote/server/http/routes';
 
-import { clockMoveSchema, type DevClock } from './clock.ts';
+import { clockMoveSchema } from './clock.ts';
+import type { DevControls } from './dev-controls.ts';
 import { createEmptyFirm } from './empty-firm.ts';
 import { devPageRoutes } from './page/routes.tsx';
 import { addSwitches, switchChangesSchema } from './switches.ts';
 
 /** Puts the switches around the real routes, and adds everything under `/dev`. */
-export function addDevRoutes(app: Routes, parts: Parts, clock: DevClock): void {
+export function addDevRoutes(app: Routes, parts: Parts, controls: DevControls): void {
+  const { clock, mailbox, runJobs } = controls;
   const switches = addSwitches(app, parts);
   showExpiryToPreview(app);
 
@@ -23,13 +25,20 @@ export function addDevRoutes(app: Routes, parts: Parts, clock: DevClock): void {
 
   app.post('/dev/clock', {
     schema: { body: clockMoveSchema },
-    handler: ({ body }) => {
+    handler: async ({ body }) => {
       clock.advanceDays(body.advanceDays);
+      await runJobs();
       return { now: clock.now() };
     },
   });
 
-  app.register(devPageRoutes, { prefix: '/dev', switches, clock });
+  app.get('/dev/mail', async () => {
+    await runJobs();
+    const items = mailbox.received.map(({ to, subject, text }) => ({ to, subject, text }));
+    return { items, nextCursor: null };
+  });
+
+  app.register(devPageRoutes, { prefix: '/dev', switches, ...controls });
 }
 
 /** A token is refused before CORS has its turn, which a browser would report as no connection. */

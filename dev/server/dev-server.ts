@@ -8,11 +8,18 @@ import type { Parts } from '@feenote/server/context';
 import { openDatabaseIn, receiptsFolderIn } from '@feenote/server/database/data-folder';
 import { openDatabase } from '@feenote/server/database/database';
 import type { LogOptions } from '@feenote/server/http/logging';
+import { JOBS } from '@feenote/server/jobs/jobs';
+import { createJobRunner } from '@feenote/server/jobs/runner';
+import { createMailer } from '@feenote/server/mail/mailer';
+import { createVault } from '@feenote/server/vault';
 import type { FastifyInstance } from 'fastify';
 import getPort from 'get-port';
 
-import { createDevClock, type DevClock } from './clock.ts';
+import { createDevClock } from './clock.ts';
+import type { DevControls } from './dev-controls.ts';
 import { addDevRoutes } from './dev-routes.ts';
+import { PRODUCTION_SETTINGS } from './production-settings.ts';
+import { startMailbox } from './stand-ins/mailbox.ts';
 
 interface Options {
   /** Without a folder, nothing is kept. */
@@ -21,13 +28,14 @@ interface Options {
   port?: number;
   publicUrl?: string;
   log?: LogOptions;
+  /** Otherwise jobs run only on `runJobs`, which keeps a test in charge of their timing. */
+  startsJobs?: boolean;
 }
 
-export interface DevServer {
+export interface DevServer extends DevControls {
   url: string;
   app: FastifyInstance;
   parts: Parts;
-  clock: DevClock;
   stop: () => Promise<void>;
 }
 
@@ -41,17 +49,32 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
   const receiptsFolder = dataFolder
     ? receiptsFolderIn(dataFolder)
     : mkdtempSync(path.join(tmpdir(), 'feenote-receipts-'));
-  const parts = { database, receiptsFolder, clock: clock.now, publicUrl: url };
+  const mailbox = await startMailbox();
+  const parts = {
+    database,
+    receiptsFolder,
+    clock: clock.now,
+    publicUrl: url,
+    vault: createVault(PRODUCTION_SETTINGS.SECRET_KEY),
+    mailer: createMailer(mailbox.url, PRODUCTION_SETTINGS.MAIL_FROM),
+  };
 
   const app = buildApp(parts, log);
-  app.addHook('onClose', database.close);
+  const jobs = createJobRunner(JOBS, parts, app.log);
+  const controls = { clock, mailbox, runJobs: jobs.runDue };
+  app.addHook('onClose', async () => {
+    await jobs.stop();
+    await mailbox.stop();
+    database.close();
+  });
   if (!dataFolder) eraseAfterwards(app, receiptsFolder);
   // The browser preview is served from another port.
   app.register(cors, { origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, methods: '*' });
-  addDevRoutes(app, parts, clock);
+  addDevRoutes(app, parts, controls);
 
   await app.listen({ host, port });
-  return { url, app, parts, clock, stop: () => app.close() };
+  if (options.startsJobs) jobs.start();
+  return { ...controls, url, app, parts, stop: () => app.close() };
 }
 
 /** Erases a folder when the server closes, or when the process ends without closing it. */

@@ -12,6 +12,7 @@ const server = await startDevServer({
   host: HOST,
   port: Number(PORT),
   publicUrl: PUBLIC_URL,
+  startsJobs: true,
 });
 await addDemoFirmOnce(server.parts);
 

@@ -1,6 +1,8 @@
 import type { User } from '@feenote/domain/api/accounts';
 
 import type { Database } from './database/database.ts';
+import type { Mailer } from './mail/mailer.ts';
+import type { Vault } from './vault.ts';
 
 /** What an entry point builds and hands to the app. */
 export interface Parts {
@@ -10,6 +12,8 @@ export interface Parts {
   clock: () => Date;
   /** Where people reach this server, for the links that it hands out. */
   publicUrl: string;
+  vault: Vault;
+  mailer: Mailer;
 }
 
 /** Work inside one firm. Every query that takes this is scoped to that firm. */

@@ -6,17 +6,11 @@ import { z } from 'zod';
 
 import { createPasswordLink } from './accounts/password-links.ts';
 import { isEmailTaken } from './accounts/queries.ts';
-import { openDatabaseIn, receiptsFolderIn } from './database/data-folder.ts';
 import { createFirm } from './firm/create-firm.ts';
+import { openRealParts } from './real-parts.ts';
 import { parseOrExit, readSettings } from './settings.ts';
 
-const settings = readSettings();
-const parts = {
-  database: openDatabaseIn(settings.DATA_DIR),
-  receiptsFolder: receiptsFolderIn(settings.DATA_DIR),
-  clock: (): Date => new Date(),
-  publicUrl: settings.PUBLIC_URL,
-};
+const parts = openRealParts(readSettings());
 
 const optionsSchema = z.strictObject({
   name: firmFieldsSchema.shape.name,

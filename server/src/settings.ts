@@ -1,16 +1,26 @@
 import { z } from 'zod';
 
+const SECRET_KEY_ADVICE = 'Set it to 32 or more random characters: openssl rand -base64 32';
+
 const settingsSchema = z.object({
   PUBLIC_URL: z.url({
     protocol: /^https$/,
     error: 'Set it to the HTTPS address at which people reach this server.',
   }),
+  SECRET_KEY: z.string(SECRET_KEY_ADVICE).min(32, SECRET_KEY_ADVICE),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'Set it to your mail server, such as smtps://user:password@mail.example.com.',
+  }),
+  MAIL_FROM: z.email('Set it to the address that mail is sent from.'),
   DATA_DIR: z.string().default('data'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4310),
 });
 
-export function readSettings(): z.infer<typeof settingsSchema> {
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function readSettings(): Settings {
   return parseOrExit(settingsSchema, process.env);
 }
 

@@ -3,13 +3,14 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
+import { PRODUCTION_SETTINGS } from '@feenote/dev/server/production-settings';
 import { visitor } from '@feenote/dev/testing/people';
 import { onTestFinished } from 'vitest';
 
 import workspace from '../../package.json' with { type: 'json' };
 
 const ROOT = path.join(import.meta.dirname, '../..');
-const SETTINGS = { PUBLIC_URL: 'https://billing.example', HOST: '127.0.0.1', PORT: '0' };
+const SETTINGS = { ...PRODUCTION_SETTINGS, HOST: '127.0.0.1', PORT: '0' };
 
 export async function runScript(name, settings, options = []) {
   const child = spawnScript(name, settings, options);

@@ -1,18 +1,29 @@
 import type { ComponentChildren, VNode } from 'preact';
 
 import { ClockForm } from './ClockForm.tsx';
+import { MailList } from './MailList.tsx';
 import { SwitchForms } from './SwitchForms.tsx';
 import { Page } from '../../../server/src/pages/Page.tsx';
+import type { ReceivedMail } from '../stand-ins/mailbox.ts';
 import type { Positions } from '../switches.ts';
 import { DEMO_EMAILS, TEST_PASSWORD } from '../test-logins.ts';
 
-export function DevPage({ positions, now }: { positions: Positions; now: Date }): VNode {
+interface Props {
+  positions: Positions;
+  now: Date;
+  mail: ReceivedMail[];
+}
+
+export function DevPage({ positions, now, mail }: Props): VNode {
   return (
     <Page title="Dev page" owner="Feenote" caption="Only the dev server has this page">
       <link rel="stylesheet" href="/dev/page.css" />
       <h1>Dev page</h1>
       <Section id="logins" title="Test logins">
         <Logins />
+      </Section>
+      <Section id="mail" title="Mailbox">
+        <MailList received={mail} />
       </Section>
       <Section id="switches" title="Switches">
         <SwitchForms positions={positions} />

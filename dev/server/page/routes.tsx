@@ -1,24 +1,39 @@
+import { notFound } from '@feenote/server/http/refusal';
 import type { Routes } from '@feenote/server/http/routes';
 import { sendPage } from '@feenote/server/pages/send-page';
+import { z } from 'zod';
 
 import { DevPage } from './DevPage.tsx';
 import { hostPages } from '../../../server/src/pages/host-pages.tsx';
-import { clockMoveSchema, type DevClock } from '../clock.ts';
+import { clockMoveSchema } from '../clock.ts';
+import type { DevControls } from '../dev-controls.ts';
 import { switchChangesSchema, type Switches } from '../switches.ts';
 
-interface Controls {
+interface Controls extends DevControls {
   switches: Switches;
-  clock: DevClock;
 }
 
-export function devPageRoutes(routes: Routes, { switches, clock }: Controls): void {
+export function devPageRoutes(routes: Routes, controls: Controls): void {
+  const { switches, clock, mailbox, runJobs } = controls;
   hostPages(routes);
 
   routes.get('/', (_request, reply) =>
-    sendPage(reply, <DevPage positions={switches.positions} now={clock.now()} />),
+    sendPage(
+      reply,
+      <DevPage positions={switches.positions} now={clock.now()} mail={mailbox.received} />,
+    ),
   );
 
   routes.get('/page.css', (_request, reply) => reply.sendFile('page.css', import.meta.dirname));
+
+  routes.get('/mail/:position', {
+    schema: { params: z.object({ position: z.coerce.number() }) },
+    handler: ({ params }, reply) => {
+      const mail = mailbox.received[params.position];
+      if (!mail) throw notFound('mail');
+      return reply.type('text/html; charset=utf-8').send(mail.html);
+    },
+  });
 
   routes.post('/forms/switches', {
     schema: { body: switchChangesSchema },
@@ -30,8 +45,9 @@ export function devPageRoutes(routes: Routes, { switches, clock }: Controls): vo
 
   routes.post('/forms/clock', {
     schema: { body: clockMoveSchema },
-    handler: ({ body }, reply) => {
+    handler: async ({ body }, reply) => {
       clock.advanceDays(body.advanceDays);
+      await runJobs();
       return reply.redirect('/dev#clock', 303);
     },
   });

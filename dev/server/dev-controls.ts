@@ -1,0 +1,10 @@
+import type { DevClock } from './clock.ts';
+import type { Mailbox } from './stand-ins/mailbox.ts';
+
+/** What tests and the dev page can reach, and the server cannot. */
+export interface DevControls {
+  clock: DevClock;
+  mailbox: Mailbox;
+  /** Settles once the jobs now due have run. */
+  runJobs: () => Promise<void>;
+}

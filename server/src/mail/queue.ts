@@ -1,0 +1,53 @@
+import type { FirmContext, Parts } from '../context.ts';
+import { newId } from '../database/ids.ts';
+import { getFirm } from '../firm/queries.ts';
+import { retryAt } from '../jobs/back-off.ts';
+import type { FirmLetter, Letter } from './letter.ts';
+
+export interface QueuedMail {
+  id: string;
+  /** A sealed `FirmLetter`. */
+  letter: string;
+  attempts: number;
+}
+
+/** Call it in the transaction of the change that the mail tells of. */
+export function queueMail(
+  context: FirmContext,
+  concerns: { userId?: string; clientId?: string },
+  letter: Letter,
+): void {
+  const { database, clock, vault, firmId } = context;
+  const firm = getFirm(context);
+  const firmLetter: FirmLetter = { ...letter, firmName: firm.name, replyTo: firm.email };
+  database.run(
+    `INSERT INTO mail_queue (id, firmId, userId, clientId, letter, dueAt)
+     VALUES (:id, :firmId, :userId, :clientId, :letter, :now)`,
+    {
+      id: newId(),
+      firmId,
+      userId: concerns.userId,
+      clientId: concerns.clientId,
+      letter: vault.seal(firmLetter),
+      now: clock().toISOString(),
+    },
+  );
+}
+
+export function findDueMail({ database, clock }: Parts): QueuedMail | undefined {
+  return database.get<QueuedMail>(
+    'SELECT id, letter, attempts FROM mail_queue WHERE dueAt <= :now ORDER BY dueAt LIMIT 1',
+    { now: clock().toISOString() },
+  );
+}
+
+export function postponeMail({ database, clock }: Parts, { id, attempts }: QueuedMail): void {
+  database.run('UPDATE mail_queue SET attempts = attempts + 1, dueAt = :dueAt WHERE id = :id', {
+    id,
+    dueAt: retryAt(clock(), attempts),
+  });
+}
+
+export function removeMail({ database }: Parts, id: string): void {
+  database.run('DELETE FROM mail_queue WHERE id = :id', { id });
+}
