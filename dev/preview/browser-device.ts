@@ -3,6 +3,7 @@ import type { Device, NamedFile } from '@/device/device';
 import { pickBrowserPhoto } from './browser-photos';
 import { openBrowserFolder, openBrowserStorage } from './browser-storage';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserWebView } from './BrowserWebView';
 import { isOn, SWITCH_EVENT } from './switches';
 
 const secrets = openBrowserStorage('secrets');
@@ -27,9 +28,11 @@ export const browserDevice: Device = {
       listener(navigator.onLine && !isOn('airplaneMode')),
     ),
   watchForeground: (listener) => listenTo(['focus'], listener),
+  isInFront: () => !document.hidden,
   pickPhoto: pickBrowserPhoto,
   openSettings: () => Promise.resolve(window.alert('Use the switches beside the phone.')),
   shareFile: download,
+  shareText: (text) => Promise.resolve(window.prompt('Copy this to share it.', text)),
   openLink: (url) => Promise.resolve(window.open(url)),
   confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
   setAppearance: (appearance) => {
@@ -37,6 +40,7 @@ export const browserDevice: Device = {
       appearance === 'system' ? 'light dark' : appearance;
   },
   DatePicker: BrowserDatePicker,
+  WebView: BrowserWebView,
 };
 
 function listenTo(events: string[], listener: () => void): () => void {

@@ -15,6 +15,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's text box grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The web's switch ignores the app's color for its knob, and is smaller than a phone's. */
 div:has(> input[role='switch']) {
   scale: 1.25;

@@ -1,6 +1,6 @@
 import type { Day } from '@feenote/domain/days';
 import type { DecimalMark } from '@feenote/domain/typing/read-number';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import type { Appearance } from '@/theme/colors';
 
@@ -16,17 +16,20 @@ export interface Device {
   watchNetwork: (listener: (isConnected: boolean) => void) => () => void;
   /** Reports each return to the foreground, until the returned function is called. */
   watchForeground: (listener: () => void) => () => void;
+  isInFront: () => boolean;
   /** Leaves no copy of the photo behind. Only the camera needs a permission. */
   pickPhoto: (source: PhotoSource) => Promise<PickedPhoto>;
   /** Opens the app's page in the phone's settings, where a permission can be given. */
   openSettings: () => Promise<void>;
   shareFile: (file: NamedFile) => Promise<void>;
+  shareText: (text: string) => Promise<unknown>;
   /** Hands an address to whichever app takes it, such as the mail app or the dialer. */
   openLink: (url: string) => Promise<unknown>;
   confirm: (question: Question) => Promise<boolean>;
   /** Makes the system's own dialogs, pickers and keyboard follow the app's appearance. */
   setAppearance: (appearance: Appearance) => void;
   DatePicker: ComponentType<DatePickerProps>;
+  WebView: ComponentType<WebViewProps>;
 }
 
 export interface Region {
@@ -81,4 +84,14 @@ export interface DatePickerProps {
   day: Day;
   onPick: (day: Day) => void;
   onCancel: () => void;
+}
+
+/** Shows a site, and hands the files that it offers to the phone. */
+export interface WebViewProps {
+  url: string;
+  /** Called before each page loads. Returns whether it may. */
+  onNavigate: (url: string) => boolean;
+  onDownloadFailure: () => void;
+  renderLoading: () => ReactElement;
+  renderFailure: (reload: () => void) => ReactElement;
 }

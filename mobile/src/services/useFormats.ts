@@ -14,6 +14,8 @@ export interface ScreenFormats extends Formats {
   namedDay: (day: Day, today: Day) => string;
   /** `Jan 1 – Jan 7` */
   period: (start: Day, end: Day) => string;
+  /** `2:05 PM`, on the phone's clock. */
+  time: (instant: string) => string;
   /** `$200.00 / h` */
   rate: (amount: number) => string;
   /** Reads and writes the text of number fields. */
@@ -37,6 +39,7 @@ function cachedFormats(region: Region, currency: string): ScreenFormats {
 
 function createScreenFormats(region: Region, currency: string): ScreenFormats {
   const formats = createFormats(region.locale, currency);
+  const times = new Intl.DateTimeFormat(region.locale, { hour: 'numeric', minute: '2-digit' });
 
   function shortDay(day: Day): string {
     const isThisYear = day.slice(0, 4) === localDay(new Date()).slice(0, 4);
@@ -54,6 +57,7 @@ function createScreenFormats(region: Region, currency: string): ScreenFormats {
     namedDay,
     period: (start, end) =>
       start === end ? shortDay(end) : `${shortDay(start)} – ${shortDay(end)}`,
+    time: (instant) => times.format(new Date(instant)),
     rate: (amount) => `${formats.money(amount)} / h`,
     typed: createTypedNumbers(region.decimalMark, currency),
   };

@@ -24,3 +24,13 @@ export function stopClock() {
 export function passMinutes(minutes) {
   jest.setSystemTime(Date.now() + minutes * 60_000);
 }
+
+/** Intervals run as usual, and `passSeconds` can hurry them along. */
+export function controlIntervals() {
+  const others = LEFT_REAL.filter((name) => !name.endsWith('Interval'));
+  jest.useFakeTimers({ doNotFake: [...others, 'Date'], advanceTimers: true });
+}
+
+export function passSeconds(seconds) {
+  jest.advanceTimersByTime(seconds * 1_000);
+}

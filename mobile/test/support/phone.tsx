@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { photo } from '@feenote/dev/testing/builders';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { server } from './server';
 import { startSignal } from './signal';
@@ -32,13 +32,16 @@ export async function newPhone(overrides = {}) {
     randomBytes: (count) => Uint8Array.from(randomBytes(count)),
     watchNetwork: (listener) => listen(network, listener),
     watchForeground: (listener) => listen(foreground, listener),
+    isInFront: () => true,
     pickPhoto: jest.fn(async () => photo()),
     openSettings: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
+    shareText: jest.fn(async () => {}),
     openLink: jest.fn(async () => {}),
     confirm: jest.fn(async () => true),
     setAppearance: jest.fn(),
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
+    WebView: (props) => <View aria-label="Web view" {...props} />,
     ...overrides,
   };
 

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { themedStyles, useTheme } from '@/theme/theme';
+import { useTheme } from '@/theme/theme';
 
 import type { FormControl } from './field-props';
 import { FormError } from './FormError';
+import { BottomBar } from '../layout/BottomBar';
 import { usePageStyles } from '../layout/page-styles';
 
 interface Props<Values extends FieldValues> {
@@ -22,7 +23,6 @@ export function FormBody<Values extends FieldValues>({
   footer,
   children,
 }: Props<Values>): ReactNode {
-  const styles = useStyles();
   const page = usePageStyles();
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
@@ -37,25 +37,11 @@ export function FormBody<Values extends FieldValues>({
         <View style={[page.margins, page.gaps]}>{children}</View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
-          style={[styles.footer, { paddingBottom: insets.bottom + space.medium }]}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
+        <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           <FormError control={control} />
           {footer}
-        </View>
+        </BottomBar>
       </KeyboardStickyView>
     </>
   );
 }
-
-const useStyles = themedStyles(({ colors, space }) => ({
-  footer: {
-    gap: space.medium,
-    paddingHorizontal: space.edge,
-    paddingTop: space.medium,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.bar,
-  },
-}));

@@ -8,6 +8,8 @@ import { useFieldStyles } from './field-styles';
 export interface InputProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
   ref?: Ref<TextInput>;
   isInvalid?: boolean;
+  /** With `multiline`: starts as one line, and scrolls once it has a few. */
+  grows?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   onBlur?: () => void;
@@ -17,7 +19,15 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'onBlur'> {
 
 /** A text box that is not tied to a form. */
 export function Input(props: InputProps): ReactNode {
-  const { as: Control = TextInput, isInvalid, leading, trailing, onBlur, ...inputProps } = props;
+  const {
+    as: Control = TextInput,
+    isInvalid,
+    grows,
+    leading,
+    trailing,
+    onBlur,
+    ...inputProps
+  } = props;
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -26,7 +36,12 @@ export function Input(props: InputProps): ReactNode {
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
       {leading}
       <Control
-        style={[styles.content, styles.text, props.multiline && styles.multiline]}
+        style={[
+          styles.content,
+          styles.text,
+          props.multiline && styles.multiline,
+          grows && styles.growing,
+        ]}
         placeholderTextColor={colors.quiet}
         cursorColor={colors.accent}
         maxFontSizeMultiplier={2}

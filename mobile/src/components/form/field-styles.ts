@@ -22,4 +22,5 @@ export const useFieldStyles = themedStyles(({ colors, radius, size, space, typog
     color: colors.text,
   },
   multiline: { minHeight: 92, textAlignVertical: 'top' },
+  growing: { minHeight: 0, maxHeight: 132 },
 }));

@@ -13,10 +13,12 @@ interface Props {
   action?: ReactNode;
   /** A form closes, where other screens go back. */
   closes?: boolean;
+  /** For a screen that may have none behind it. */
+  onLeave?: () => void;
 }
 
 /** A large title on a tab's first screen, and a bar with the way back on the others. */
-export function Header({ title, action, closes }: Props): ReactNode {
+export function Header({ title, action, closes, onLeave }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const isFirstScreen = useIsFirstScreen();
@@ -38,7 +40,7 @@ export function Header({ title, action, closes }: Props): ReactNode {
         <IconButton
           icon={closes ? 'close' : 'chevron-back'}
           label={closes ? 'Close' : 'Back'}
-          onPress={() => navigation.goBack()}
+          onPress={onLeave ?? (() => navigation.goBack())}
         />
       </View>
       <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>

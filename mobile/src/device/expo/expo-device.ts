@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { Appearance } from 'react-native';
+import { Appearance, AppState, Share } from 'react-native';
 import { z } from 'zod';
 
 import type { Device, Region } from '../device';
@@ -13,6 +13,7 @@ import { pickPhoto } from './pick-photo';
 import { shareFile } from './share-file';
 import { openStorage, secrets } from './storage';
 import { watchForeground, watchNetwork } from './watchers';
+import { WebView } from './WebView';
 
 const extraSchema = z.object({ apiUrl: z.url('Build the app with API_URL set to its server.') });
 
@@ -26,14 +27,17 @@ export function createExpoDevice(): Device {
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
     watchNetwork,
     watchForeground,
+    isInFront: () => AppState.currentState === 'active',
     pickPhoto,
     openSettings,
     shareFile,
+    shareText: (message) => Share.share({ message }),
     openLink: openURL,
     confirm,
     setAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     DatePicker,
+    WebView,
   };
 }
 

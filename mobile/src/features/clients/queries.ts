@@ -21,5 +21,9 @@ export function useClients(search: string): OnlineList<Client | ClientBasics> {
 }
 
 export function useClient(id: string): UseQueryResult<Client> {
-  return useOnlineRecord(`/clients/${encodeURIComponent(id)}`, clientSchema);
+  return useOnlineRecord(clientUrl(id), clientSchema);
+}
+
+export function clientUrl(id: string): string {
+  return `/clients/${encodeURIComponent(id)}`;
 }

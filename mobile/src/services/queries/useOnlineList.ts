@@ -6,6 +6,8 @@ import type { z } from 'zod';
 import { ApiError } from '@/services/api/errors';
 import { useAccount } from '@/services/session/useAccount';
 
+import { useRefreshInterval } from './useRefreshInterval';
+
 const TYPING_PAUSE_MS = 200;
 
 export interface OnlineList<Item> {
@@ -25,6 +27,7 @@ export function useOnlineList<Item>(
 ): OnlineList<Item> {
   const { api } = useAccount();
   const [search] = useDebounce(filter.search, TYPING_PAUSE_MS);
+  const refetchInterval = useRefreshInterval(url);
   const query = useInfiniteQuery({
     queryKey: [url, { ...filter, search }],
     queryFn: ({ pageParam }) =>
@@ -32,14 +35,21 @@ export function useOnlineList<Item>(
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
+    refetchInterval,
   });
+
+  async function loadNextPage(): Promise<void> {
+    // A query makes one request at a time, so a refresh that is under way goes first.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
 
   return {
     items: query.data?.pages.flatMap((page) => page.items),
     error: query.error,
     hasMore: query.hasNextPage,
     loadMore: () => {
-      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+      if (query.hasNextPage) void loadNextPage();
     },
     retry: query.isFetchNextPageError ? () => query.fetchNextPage() : () => query.refetch(),
   };

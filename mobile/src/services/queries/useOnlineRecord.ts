@@ -3,6 +3,8 @@ import type { z } from 'zod';
 
 import { useAccount } from '@/services/session/useAccount';
 
+import { useRefreshInterval } from './useRefreshInterval';
+
 interface Options {
   /** Keeps no answer for next time. For a form, which takes its first values only once. */
   mustBeFresh?: boolean;
@@ -15,9 +17,10 @@ export function useOnlineRecord<Value>(
   { mustBeFresh }: Options = {},
 ): UseQueryResult<Value> {
   const { api } = useAccount();
+  const refetchInterval = useRefreshInterval(url);
   return useQuery({
     queryKey: [url],
     queryFn: () => api.get(url, schema),
-    ...(mustBeFresh && { gcTime: 0 }),
+    ...(mustBeFresh ? { gcTime: 0 } : { refetchInterval }),
   });
 }

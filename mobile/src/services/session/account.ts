@@ -1,9 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Device } from '@/device/device';
 import type { Api } from '@/services/api/api';
 import { newId } from '@/services/ids';
+import { createQueryClient } from '@/services/queries/query-client';
 import { openReceipts, type Receipts } from '@/services/receipts/receipts';
 import { createEditor, type Editor } from '@/services/sync/editor';
 import type { Rounds } from '@/services/sync/rounds';
@@ -84,10 +85,4 @@ function watchForChances(device: Device, account: Account): (() => void)[] {
     device.watchNetwork(onNetwork),
     isOnline.subscribe(onReachability),
   ];
-}
-
-function createQueryClient(): QueryClient {
-  // A failure shows at once, with a way to retry, instead of pausing until the network returns.
-  const options = { networkMode: 'always', retry: false } as const;
-  return new QueryClient({ defaultOptions: { queries: options } });
 }

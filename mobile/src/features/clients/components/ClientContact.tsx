@@ -1,23 +1,18 @@
 import type { Client } from '@feenote/domain/api/clients';
 import type { ReactNode } from 'react';
 
-import { showToast } from '@/components/feedback/show-toast';
 import { IconTile } from '@/components/IconTile';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/layout/ListRow';
-import { useDevice } from '@/device/useDevice';
+import { useOpenLink } from '@/components/useOpenLink';
 
 export function ClientContact({
   client: { email, phone, address },
 }: {
   client: Client;
 }): ReactNode {
-  const { openLink } = useDevice();
+  const open = useOpenLink();
   if (!email && !phone && !address) return null;
-
-  function open(url: string): void {
-    openLink(url).catch(() => showToast('No app on this phone can open that.', 'bad'));
-  }
 
   const [street = '', ...otherLines] = address?.split('\n') ?? [];
   return (

@@ -7,6 +7,7 @@ import { FormBody } from '@/components/form/FormBody';
 import { TextField } from '@/components/form/TextField';
 import { Section } from '@/components/layout/Section';
 
+import { EmailChangeNotice } from './EmailChangeNotice';
 import { useClientForm } from '../hooks/useClientForm';
 
 export function ClientForm({ client }: { client?: Client }): ReactNode {
@@ -32,6 +33,7 @@ export function ClientForm({ client }: { client?: Client }): ReactNode {
       />
       <Section title="Contact (optional)">
         <EmailField control={control} name="email" label="E-mail" />
+        {client && <EmailChangeNotice client={client} control={control} />}
         <TextField control={control} name="phone" label="Phone" inputMode="tel" />
         <TextField
           control={control}

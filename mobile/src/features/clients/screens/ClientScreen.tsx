@@ -11,6 +11,7 @@ import { InvoiceGroup } from '@/features/invoices/components/InvoiceGroup';
 
 import { ClientCases } from '../components/ClientCases';
 import { ClientContact } from '../components/ClientContact';
+import { ClientPortal } from '../components/ClientPortal';
 import { ClientSummary } from '../components/ClientSummary';
 import { useClient } from '../queries';
 
@@ -27,6 +28,7 @@ export function ClientScreen(): ReactNode {
             <>
               <ClientSummary client={client} />
               <ClientContact client={client} />
+              <ClientPortal client={client} onEdit={edit} />
               <ClientCases clientId={client.id} />
               <Section title="Invoices">
                 <InvoiceGroup filter={{ clientId: client.id }} />

@@ -49,7 +49,7 @@ function useVoidItem(invoice: Invoice): MenuItem {
   const { confirm } = useDevice();
   const change = useOnlineChange();
   const item = { icon: 'ban-outline', label: 'Void invoice' } as const;
-  if (!canVoid(invoice)) return { ...item, note: 'Delete its payments first.' };
+  if (!canVoid(invoice)) return { ...item, note: 'Refund or delete its payments first.' };
   const note = 'Its time and expenses can be billed again.';
 
   async function action(): Promise<void> {

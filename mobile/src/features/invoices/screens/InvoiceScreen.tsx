@@ -5,6 +5,7 @@ import { Loaded } from '@/components/feedback/Loaded';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
+import { DisputeNotice } from '@/features/payments/components/DisputeNotice';
 import { InvoicePayments } from '@/features/payments/components/InvoicePayments';
 
 import { BalanceCard } from '../components/BalanceCard';
@@ -28,6 +29,7 @@ export function InvoiceScreen(): ReactNode {
           {(invoice) => (
             <>
               <BalanceCard invoice={invoice} />
+              <DisputeNotice invoice={invoice} />
               <ExcessNotice invoice={invoice} />
               <InvoiceActions invoice={invoice} />
               <InvoicePayments invoice={invoice} />

@@ -1,5 +1,5 @@
 import type { Invoice } from '@feenote/domain/api/invoices';
-import { type Payment, PAYMENT_METHOD_NAMES } from '@feenote/domain/api/payments';
+import { type Payment, paymentName } from '@feenote/domain/api/payments';
 import { type ReactNode, useState } from 'react';
 
 import { joinDetails } from '@/components/join-details';
@@ -8,6 +8,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Section } from '@/components/layout/Section';
 import { useFormats } from '@/services/useFormats';
 
+import { disputeBadge } from '../dispute-badge';
 import { PaymentMenu } from './PaymentMenu';
 import { PaymentTile } from './PaymentTile';
 
@@ -21,15 +22,21 @@ export function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
         {invoice.payments.map((payment) => (
           <ListRow
             key={payment.id}
-            leading={<PaymentTile method={payment.method} />}
-            title={PAYMENT_METHOD_NAMES[payment.method]}
-            subtitle={joinDetails(shortDay(payment.date), payment.reference)}
+            leading={<PaymentTile payment={payment} />}
+            title={paymentName(payment)}
+            subtitle={joinDetails(shortDay(payment.date), sourceOf(payment))}
             amount={money(payment.amount)}
-            onPress={() => setChosen(payment)}
+            badge={disputeBadge(payment)}
+            onPress={payment.reversal ? undefined : () => setChosen(payment)}
           />
         ))}
       </Group>
       {chosen && <PaymentMenu payment={chosen} onClose={() => setChosen(null)} />}
     </Section>
   );
+}
+
+function sourceOf({ origin, reversal, reference }: Payment): string {
+  if (origin !== 'stripe') return reference;
+  return reversal ? 'back to the card' : 'through the portal';
 }

@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '@feenote/domain/api/payments';
+import type { Payment, PaymentMethod } from '@feenote/domain/api/payments';
 import type { ReactNode } from 'react';
 
 import type { IconName } from '@/components/Icon';
@@ -12,6 +12,8 @@ const ICONS: Record<PaymentMethod, IconName> = {
   online: 'globe-outline',
 };
 
-export function PaymentTile({ method }: { method: PaymentMethod }): ReactNode {
-  return <IconTile icon={ICONS[method]} tone="good" />;
+export function PaymentTile({ payment }: { payment: Payment }): ReactNode {
+  if (payment.reversal === 'refund') return <IconTile icon="arrow-undo-outline" tone="quiet" />;
+  if (payment.reversal === 'dispute') return <IconTile icon="alert-circle-outline" tone="bad" />;
+  return <IconTile icon={ICONS[payment.method]} tone="good" />;
 }

@@ -1,4 +1,4 @@
-import { type Payment, PAYMENT_METHOD_NAMES, paymentSchema } from '@feenote/domain/api/payments';
+import { type Payment, paymentName, paymentSchema } from '@feenote/domain/api/payments';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -12,6 +12,7 @@ import { useOnlineList } from '@/services/queries/useOnlineList';
 import { useFormats } from '@/services/useFormats';
 
 import { PaymentTile } from '../components/PaymentTile';
+import { disputeBadge } from '../dispute-badge';
 
 export function PaymentsScreen(): ReactNode {
   const payments = useOnlineList('/payments', paymentSchema);
@@ -25,7 +26,7 @@ export function PaymentsScreen(): ReactNode {
           <EmptyState
             icon="cash-outline"
             title="No payments yet"
-            message="Open a final invoice to record its payment."
+            message="Open a final invoice to record its payment. Those made in the portal appear by themselves."
           />
         }
       />
@@ -37,11 +38,12 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const { money, shortDay } = useFormats();
   return (
     <ListRow
-      leading={<PaymentTile method={payment.method} />}
+      leading={<PaymentTile payment={payment} />}
       title={payment.clientName}
-      subtitle={joinDetails(payment.invoiceNumber, PAYMENT_METHOD_NAMES[payment.method])}
+      subtitle={joinDetails(payment.invoiceNumber, paymentName(payment))}
       amount={money(payment.amount)}
       value={shortDay(payment.date)}
+      badge={disputeBadge(payment)}
       onPress={() => router.navigate(`/invoices/${payment.invoiceId}`)}
     />
   );

@@ -22,6 +22,12 @@ export function FirmSection(): ReactNode {
           subtitle="Currency, numbers, terms and tax"
           href="/billing-form"
         />
+        <LinkRow
+          icon="link-outline"
+          title="Integrations"
+          subtitle="Online payments"
+          href="/settings/integrations"
+        />
       </Group>
     </Section>
   );

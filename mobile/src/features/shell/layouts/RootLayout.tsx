@@ -60,6 +60,7 @@ function RootStack(): ReactNode {
       <Stack.Protected guard={status === 'signedOut'}>
         <Stack.Screen name="(signed-out)/sign-in" />
       </Stack.Protected>
+      <Stack.Screen name="portal/invite/[token]" />
     </Stack>
   );
 }

@@ -36,6 +36,9 @@ function TabsAndModals(): ReactNode {
         <Stack.Screen name="(modals)/invoice-builder" />
         <Stack.Screen name="(modals)/letterhead-form" />
         <Stack.Screen name="(modals)/payment-form" />
+        <Stack.Screen name="(modals)/refund-form" />
+        <Stack.Screen name="(modals)/stripe-form" />
+        <Stack.Screen name="thread" options={{ presentation: 'card', animation: 'default' }} />
       </Stack.Protected>
     </Stack>
   );

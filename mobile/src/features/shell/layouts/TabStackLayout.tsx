@@ -15,7 +15,9 @@ export function TabStackLayout({ segment }: { segment: string }): ReactNode {
         <Stack.Screen name="invoices/index" />
         <Stack.Screen name="invoices/[id]/index" />
         <Stack.Screen name="invoices/[id]/lines" />
+        <Stack.Screen name="messages" />
         <Stack.Screen name="payments" />
+        <Stack.Screen name="settings/integrations" />
       </Stack.Protected>
     </Stack>
   );

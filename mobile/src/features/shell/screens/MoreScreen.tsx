@@ -5,6 +5,7 @@ import { Header } from '@/components/layout/Header';
 import { LinkRow } from '@/components/layout/LinkRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
+import { MessagesLink } from '@/features/messages/components/MessagesLink';
 import { useIsAdmin } from '@/services/session/useAccount';
 
 /** The screens that this person's role may see, but that have no tab of their own. */
@@ -19,6 +20,7 @@ export function MoreScreen(): ReactNode {
             <LinkRow icon="briefcase-outline" title="Cases" href="/cases" />
             <LinkRow icon="time-outline" title="Timesheet" href="/timesheet" />
             <LinkRow icon="cash-outline" title="Payments" href="/payments" />
+            <MessagesLink />
           </Group>
         )}
         <Group>

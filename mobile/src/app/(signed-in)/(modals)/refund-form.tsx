@@ -1,0 +1,1 @@
+export { RefundFormScreen as default } from '@/features/payments/screens/RefundFormScreen';

@@ -1,0 +1,1 @@
+export { StripeFormScreen as default } from '@/features/integrations/screens/StripeFormScreen';

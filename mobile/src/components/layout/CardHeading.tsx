@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { Badge, type BadgeProps } from '../Badge';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
+import { Text } from '../Text';
+import { Column } from './Column';
+import { Row } from './Row';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  badge: BadgeProps;
+}
+
+/** Opens a card that is about one thing and its state. */
+export function CardHeading({ icon, title, subtitle, badge }: Props): ReactNode {
+  return (
+    <Row gap="medium">
+      <IconTile icon={icon} />
+      <Column gap="none" flex={1}>
+        <Row spread>
+          <Text variant="strong">{title}</Text>
+          <Badge {...badge} />
+        </Row>
+        <Text variant="caption" color="quiet">
+          {subtitle}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,7 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export function createQueryClient(): QueryClient {
+  // A failure shows at once, with a way to retry, instead of pausing until the network returns.
+  const options = { networkMode: 'always', retry: false } as const;
+  return new QueryClient({ defaultOptions: { queries: options } });
+}

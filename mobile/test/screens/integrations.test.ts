@@ -1,0 +1,56 @@
+import { connectStripe } from '@feenote/dev/testing/online-payments';
+
+import { openAs } from '../support/app';
+import { fill, see, tap, tapThrough } from '../support/gestures';
+import { newFirm } from '../support/server';
+
+let admin;
+beforeEach(async () => {
+  ({ admin } = await newFirm());
+});
+
+async function openIntegrations() {
+  const phone = await openAs(admin);
+  await tapThrough('More', 'Settings', 'Integrations');
+  return phone;
+}
+
+async function connectWith(key) {
+  await openIntegrations();
+  await tap('Connect Stripe');
+  await fill('Restricted key', key);
+  await tap('Connect');
+}
+
+test('a pasted key connects Stripe, in the server’s test mode', async () => {
+  await connectWith(' rk_test_pasted ');
+
+  await see('Connected');
+  await see('Test mode');
+});
+
+test('a refused key shows the reason', async () => {
+  const { data } = await admin.post('/integrations/payments/connect', { apiKey: 'rk_live_real' });
+  await admin.delete('/integrations/payments');
+  await connectWith('rk_live_real');
+
+  await see(data.message);
+});
+
+test('Sync now shows when it ran', async () => {
+  await connectStripe(admin);
+  await openIntegrations();
+  await tap('Sync now');
+
+  await see('Up to date with Stripe');
+  await see('Just now');
+});
+
+test('disconnecting asks first', async () => {
+  await connectStripe(admin);
+  const { device } = await openIntegrations();
+  await tap('Disconnect');
+
+  await see('Not connected');
+  expect(device.confirm.mock.lastCall[0].title).toBe('Disconnect Stripe?');
+});
