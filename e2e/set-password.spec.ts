@@ -5,6 +5,7 @@ import { PRODUCTION_SETTINGS } from '@feenote/dev/server/production-settings';
 import { signIn } from '@feenote/dev/testing/people';
 import { expect, test } from '@playwright/test';
 
+import { expectAccessible } from './accessibility.ts';
 import { DATA_FOLDER, SERVER_URL } from './addresses.ts';
 
 function createFirm(email) {
@@ -23,4 +24,13 @@ test('a new firm’s admin sets a password on the hosted page, and can sign in',
   await page.getByRole('heading', { name: 'Your password is set' }).waitFor();
 
   expect((await signIn(SERVER_URL, login)).role).toBe('admin');
+});
+
+test('the set-password pages are accessible', async ({ page }) => {
+  await page.goto(createFirm(`${randomUUID()}@firm.example`));
+  await expectAccessible(page, 'Set your password');
+
+  await page.getByLabel('New password').fill('four plain words here');
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await expectAccessible(page, 'Your password is set');
 });

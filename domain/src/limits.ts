@@ -15,4 +15,7 @@ export const LIMITS = {
   changesInPush: 500,
   receiptBytes: 10 * 1024 * 1024,
   receiptMegapixels: 25,
+  portalLinksInHour: 5,
+  portalMessagesInHour: 60,
+  portalActionsInHour: 60,
 } as const;

@@ -8,7 +8,13 @@
   --quiet-tint: #e6eaf0;
   --accent: #1c56be;
   --on-accent: #ffffff;
+  --accent-tint: #eaf1fd;
+  --good: #157339;
+  --good-tint: #e1f7e9;
+  --caution: #9a4a08;
+  --caution-tint: #fef2d5;
   --bad: #b42020;
+  --bad-tint: #fde7e7;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -21,7 +27,13 @@
     --quiet-tint: #1d2840;
     --accent: #6aa9f7;
     --on-accent: #080c16;
+    --accent-tint: #172a48;
+    --good: #55dc8a;
+    --good-tint: #12301f;
+    --caution: #f7c04a;
+    --caution-tint: #352a10;
     --bad: #f88585;
+    --bad-tint: #3a1a1d;
   }
 }
 
@@ -109,7 +121,7 @@ strong {
   font-weight: 500;
 }
 
-.field input {
+.field :is(input, textarea) {
   width: 100%;
   min-height: 3rem;
   padding: 0.75rem;
@@ -125,7 +137,7 @@ strong {
   background: var(--quiet-tint);
 }
 
-.field input[aria-invalid='true'] {
+.field [aria-invalid='true'] {
   border-color: var(--bad);
 }
 
@@ -133,6 +145,7 @@ strong {
   display: flex;
   align-items: center;
   justify-content: center;
+  gap: 0.5rem;
   min-height: 3rem;
   padding: 0.5rem 1rem;
   border: 0;
@@ -143,6 +156,17 @@ strong {
   font-weight: 600;
   text-decoration: none;
   cursor: pointer;
+}
+
+.button.outlined {
+  border: 1px solid var(--border);
+  background: var(--card);
+  color: var(--text);
+}
+
+.button.bare {
+  background: none;
+  color: var(--accent);
 }
 
 .button:active {

@@ -15,9 +15,15 @@ import { firmRoutes } from './firm/routes.ts';
 import { answerError, answerUnknownRoute } from './http/error-answers.ts';
 import { type LogOptions, privateLogger } from './http/logging.ts';
 import type { Routes } from './http/routes.ts';
+import { integrationRoutes } from './integrations/routes.ts';
 import { invoiceRoutes } from './invoices/routes.ts';
+import { messageRoutes } from './messages/routes.ts';
+import { webhookRoutes } from './online-payments/webhook-routes.ts';
+import { guardPages } from './pages/guard-pages.ts';
 import { hostPages } from './pages/host-pages.tsx';
 import { paymentRoutes } from './payments/routes.ts';
+import { portalPageRoutes } from './portal/page-routes.tsx';
+import { portalInviteRoutes, portalOriginRoutes } from './portal/routes.ts';
 import { receiptRoutes } from './receipts/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
 
@@ -34,6 +40,7 @@ export function buildApp(parts: Parts, log: LogOptions): FastifyInstance {
   });
   app.register(openApi, parts);
   app.register(signedInApi, parts);
+  app.register(webhookRoutes, parts);
   app.register(pages, parts);
   return app;
 }
@@ -41,6 +48,7 @@ export function buildApp(parts: Parts, log: LogOptions): FastifyInstance {
 function openApi(routes: Routes, parts: Parts): void {
   routes.get('/health', () => ({ status: 'ok' }));
   signInRoutes(routes, parts);
+  portalOriginRoutes(routes, parts);
 }
 
 function signedInApi(routes: Routes, parts: Parts): void {
@@ -54,10 +62,15 @@ function signedInApi(routes: Routes, parts: Parts): void {
   invoiceRoutes(routes);
   documentRoutes(routes);
   paymentRoutes(routes);
+  portalInviteRoutes(routes);
+  messageRoutes(routes);
+  integrationRoutes(routes);
   activityRoutes(routes);
 }
 
 function pages(routes: Routes, parts: Parts): void {
   hostPages(routes);
+  guardPages(routes, parts);
   passwordPageRoutes(routes, parts);
+  routes.register(portalPageRoutes, { parts, prefix: '/portal' });
 }

@@ -12,6 +12,7 @@ export const clientSchema = clientBasicsSchema.extend({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   address: z.string().nullable(),
+  portalEnabled: z.boolean(),
   balance: z.number(),
   createdAt: z.string(),
 });
@@ -33,4 +34,7 @@ export const newClientSchema = clientFieldsSchema
   .extend({ id: idSchema.optional() });
 export type NewClient = z.infer<typeof newClientSchema>;
 
-export const clientChangesSchema = clientFieldsSchema.partial();
+export const clientChangesSchema = clientFieldsSchema
+  .extend({ portalEnabled: z.boolean() })
+  .partial();
+export type ClientChanges = z.infer<typeof clientChangesSchema>;

@@ -2,7 +2,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import type { Parts } from '../context.ts';
 import { fingerprint } from './secrets.ts';
-import { Refusal } from '../http/refusal.ts';
+import { tooOften } from '../http/refusal.ts';
 
 const MAXIMUM_ATTEMPTS = 10;
 const WINDOW_MINUTES = 15;
@@ -20,7 +20,7 @@ export function countAttempt({ database, clock }: Parts, email: string): void {
     );
     if (count >= MAXIMUM_ATTEMPTS) {
       const message = `Too many attempts. Try again in ${WINDOW_MINUTES} minutes.`;
-      throw new Refusal(429, 'too_many_attempts', message);
+      throw tooOften('too_many_attempts', message);
     }
     database.run('INSERT INTO password_attempts (emailHash, at) VALUES (:emailHash, :at)', attempt);
   });

@@ -39,6 +39,11 @@ export function listUsers({ database, firmId }: FirmContext, { cursor }: PageQue
   return toPage(rows.map(toUser), 'name');
 }
 
+export function listActiveAdmins({ database, firmId }: FirmContext): User[] {
+  const sql = `${SELECT_USERS} WHERE firmId = :firmId AND role = 'admin' AND active = 1`;
+  return database.all<UserRow>(sql, { firmId }).map(toUser);
+}
+
 /** An address signs in to one firm, so this looks across all of them. */
 export function findLogin({ database }: Parts, email: string): Login | undefined {
   return database.get<Login>(

@@ -4,22 +4,26 @@ import { searchable } from '@feenote/domain/search';
 
 import type { FirmContext } from '../context.ts';
 import { allOf, holdsWords, wordsParameter } from '../database/conditions.ts';
-import { cursorParameters, PAGE_LIMIT, toPage } from '../database/paging.ts';
+import { cursorParameters, mapPage, PAGE_LIMIT, toPage } from '../database/paging.ts';
 import { notFound } from '../http/refusal.ts';
 import { IS_UNPAID } from '../invoices/conditions.ts';
 
+export type StoredClient = ClientFields & Pick<Client, 'portalEnabled'>;
+
+type ClientRow = Omit<Client, 'portalEnabled'> & { portalEnabled: number; searchText: string };
+
 const SELECT_CLIENTS = `
-  SELECT id, name, code, email, phone, address, createdAt, searchText,
+  SELECT id, name, code, email, phone, address, portalEnabled, createdAt, searchText,
     (SELECT total(total - paid) FROM invoices WHERE clientId = clients.id AND ${IS_UNPAID}) AS balance
   FROM clients`;
 
 export function getClient({ database, firmId }: FirmContext, id: string): Client {
-  const client = database.get<Client>(`${SELECT_CLIENTS} WHERE firmId = :firmId AND id = :id`, {
+  const row = database.get<ClientRow>(`${SELECT_CLIENTS} WHERE firmId = :firmId AND id = :id`, {
     firmId,
     id,
   });
-  if (!client) throw notFound('client');
-  return client;
+  if (!row) throw notFound('client');
+  return toClient(row);
 }
 
 export function findClientBasics(
@@ -39,11 +43,11 @@ export function listClients(
     search && holdsWords('clients', search),
     cursor && '(searchText, id) > (:cursorKey, :cursorId)',
   );
-  const rows = database.all<Client & { searchText: string }>(
+  const rows = database.all<ClientRow>(
     `${SELECT_CLIENTS} WHERE ${where} ORDER BY searchText, id ${PAGE_LIMIT}`,
     { firmId, ...wordsParameter(search), ...cursorParameters(cursor) },
   );
-  return toPage(rows, 'searchText');
+  return mapPage(toPage(rows, 'searchText'), toClient);
 }
 
 export function isCodeTaken({ database, firmId }: FirmContext, id: string, code: string): boolean {
@@ -56,19 +60,26 @@ export function isCodeTaken({ database, firmId }: FirmContext, id: string, code:
 export function upsertClient(
   { database, clock, firmId }: FirmContext,
   id: string,
-  client: ClientFields,
+  client: StoredClient,
 ): void {
   const searchText = searchable(client.name, client.code);
+  const portalEnabled = Number(client.portalEnabled);
   database.run(
-    `INSERT INTO clients (id, firmId, name, code, email, phone, address, searchText, createdAt)
-     VALUES (:id, :firmId, :name, :code, :email, :phone, :address, :searchText, :now)
+    `INSERT INTO clients
+       (id, firmId, name, code, email, phone, address, portalEnabled, searchText, createdAt)
+     VALUES
+       (:id, :firmId, :name, :code, :email, :phone, :address, :portalEnabled, :searchText, :now)
      ON CONFLICT (id) DO UPDATE SET name = :name, code = :code, email = :email, phone = :phone,
-       address = :address, searchText = :searchText
+       address = :address, portalEnabled = :portalEnabled, searchText = :searchText
      WHERE firmId = :firmId`,
-    { ...client, id, firmId, searchText, now: clock().toISOString() },
+    { ...client, id, firmId, portalEnabled, searchText, now: clock().toISOString() },
   );
 }
 
 export function deleteClientRow({ database, firmId }: FirmContext, id: string): void {
   database.run('DELETE FROM clients WHERE firmId = :firmId AND id = :id', { firmId, id });
+}
+
+function toClient(row: ClientRow): Client {
+  return { ...row, portalEnabled: row.portalEnabled === 1 };
 }

@@ -6,7 +6,11 @@ const PAGE_SIZE = 50;
 const CURSOR = /^(?<cursorId>[\da-f-]{36})(?<cursorKey>.*)$/s;
 
 /** One row more than a page, which shows whether another page follows. */
-export const PAGE_LIMIT = `LIMIT ${PAGE_SIZE + 1}`;
+export function pageLimit(size: number): string {
+  return `LIMIT ${size + 1}`;
+}
+
+export const PAGE_LIMIT = pageLimit(PAGE_SIZE);
 
 /** The sort key and id of the previous page's last row, as `:cursorKey` and `:cursorId`. */
 export function cursorParameters(cursor: string | undefined): object {
@@ -19,10 +23,11 @@ export function cursorParameters(cursor: string | undefined): object {
 export function toPage<Key extends string, Row extends Record<Key | 'id', string>>(
   rows: Row[],
   sortKey: Key,
+  size = PAGE_SIZE,
 ): Page<Row> {
-  const items = rows.slice(0, PAGE_SIZE);
+  const items = rows.slice(0, size);
   const last = items.at(-1);
-  if (!last || rows.length <= PAGE_SIZE) return { items, nextCursor: null };
+  if (!last || rows.length <= size) return { items, nextCursor: null };
   return { items, nextCursor: Buffer.from(`${last.id}${last[sortKey]}`).toString('base64url') };
 }
 

@@ -32,6 +32,10 @@ export function wrongState(code: string, message: string): Refusal {
   return new Refusal(409, code, message);
 }
 
+export function tooOften(code: string, message: string): Refusal {
+  return new Refusal(429, code, message);
+}
+
 /** A value breaks a business rule. A form shows the message under that field. */
 export function brokenRule(field: string, message: string): Refusal {
   return new Refusal(422, 'broken_rule', message, { [field]: message });

@@ -6,10 +6,14 @@ interface Props {
   /** Whose page this is: the firm's name, wherever it is known. */
   owner: string;
   caption?: string;
+  /** A file in `public/` with styles beyond those that all pages share. */
+  styleSheet?: string;
+  tabs?: VNode;
+  footer?: VNode;
   children: ComponentChildren;
 }
 
-export function Page({ title, owner, caption, children }: Props): VNode {
+export function Page({ title, owner, caption, styleSheet, tabs, footer, children }: Props): VNode {
   return (
     <html lang="en">
       <head>
@@ -20,6 +24,7 @@ export function Page({ title, owner, caption, children }: Props): VNode {
         <link rel="icon" href="/assets/icon.svg" />
         <link rel="stylesheet" href="/fonts/index.css" />
         <link rel="stylesheet" href="/assets/pages.css" />
+        {styleSheet && <link rel="stylesheet" href={`/assets/${styleSheet}`} />}
       </head>
       <body>
         <header class="masthead">
@@ -31,7 +36,9 @@ export function Page({ title, owner, caption, children }: Props): VNode {
             {caption && <p class="quiet">{caption}</p>}
           </div>
         </header>
+        {tabs}
         <main class="stack">{children}</main>
+        {footer && <footer>{footer}</footer>}
       </body>
     </html>
   );

@@ -1,0 +1,248 @@
+.stack {
+  gap: 0.75rem;
+}
+
+h2 {
+  font-size: 1rem;
+  font-weight: 600;
+}
+
+footer {
+  margin-top: 0.75rem;
+}
+
+/* Read by screen readers alone. */
+.unseen {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
+
+.icon {
+  flex: none;
+  width: 1.25em;
+  height: 1.25em;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.75;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  vertical-align: text-bottom;
+}
+
+/* Text */
+
+.label {
+  margin-bottom: 0.25rem;
+  color: var(--quiet);
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+
+.figure {
+  font-size: 2rem;
+  font-weight: 700;
+  font-variant-numeric: tabular-nums;
+  letter-spacing: -0.02em;
+  line-height: 1.25;
+}
+
+.detail {
+  margin-top: 0.25rem;
+  color: var(--quiet);
+  font-size: 0.875rem;
+}
+
+.written {
+  font-size: 0.9375rem;
+  white-space: pre-wrap;
+}
+
+.footnote {
+  color: var(--quiet);
+  font-size: 0.75rem;
+  font-weight: 500;
+  text-align: center;
+}
+
+.empty {
+  padding: 2rem 1rem;
+  text-align: center;
+}
+
+/* Tabs */
+
+.tabs {
+  display: flex;
+  flex-wrap: wrap;
+  margin-bottom: 0.75rem;
+  border-radius: 0.75rem;
+  background: var(--quiet-tint);
+}
+
+.tabs a {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 0.5rem;
+  min-height: 2.75rem;
+  border: 3px solid transparent;
+  border-radius: 0.75rem;
+  color: var(--quiet);
+  font-size: 0.875rem;
+  font-weight: 600;
+  text-decoration: none;
+  white-space: nowrap;
+}
+
+.tabs a[aria-current],
+.count {
+  background: var(--accent) padding-box;
+  color: var(--on-accent);
+}
+
+.tabs a:active,
+a.row:active {
+  opacity: 0.7;
+}
+
+/* Badges and notices */
+
+.badge,
+.count {
+  flex: none;
+  padding: 0.125rem 0.5rem;
+  border-radius: 1rem;
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+
+.notice {
+  padding: 0.75rem 1rem;
+  border-radius: 1rem;
+}
+
+.notice p {
+  font-size: 0.875rem;
+}
+
+.notice .button {
+  margin-block: 0.75rem 0.25rem;
+}
+
+.tone-accent {
+  background: var(--accent-tint);
+  color: var(--accent);
+}
+
+.tone-good {
+  background: var(--good-tint);
+  color: var(--good);
+}
+
+.tone-caution {
+  background: var(--caution-tint);
+  color: var(--caution);
+}
+
+.tone-bad {
+  background: var(--bad-tint);
+  color: var(--bad);
+}
+
+.tone-quiet {
+  background: var(--quiet-tint);
+  color: var(--quiet);
+}
+
+/* Invoices */
+
+.row {
+  display: flex;
+  align-items: start;
+  justify-content: space-between;
+  gap: 0.75rem;
+  color: inherit;
+  text-decoration: none;
+}
+
+.row-end {
+  display: grid;
+  flex: none;
+  justify-items: end;
+  gap: 0.25rem;
+  max-width: 65%;
+  font-variant-numeric: tabular-nums;
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.75rem;
+}
+
+.actions form,
+.waiting {
+  flex: auto;
+}
+
+.waiting {
+  display: grid;
+  place-items: center;
+  padding: 0.75rem;
+  border-radius: 0.75rem;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.facts {
+  display: grid;
+  gap: 0.5rem;
+  padding-top: 0.75rem;
+  border-top: 1px solid var(--border);
+  font-size: 0.9375rem;
+}
+
+/* Messages */
+
+.thread {
+  display: grid;
+  gap: 0.75rem;
+  padding: 0.25rem 0;
+}
+
+.thread li {
+  display: grid;
+  justify-items: start;
+  gap: 0.25rem;
+  scroll-margin-top: 40vh;
+}
+
+.thread .from-client {
+  justify-items: end;
+}
+
+.thread time {
+  padding-inline: 0.25rem;
+  color: var(--quiet);
+  font-size: 0.75rem;
+}
+
+.bubble {
+  max-width: 85%;
+  padding: 0.5rem 0.75rem;
+  border: 1px solid var(--border);
+  border-radius: 1rem 1rem 1rem 0.25rem;
+  background: var(--card);
+}
+
+.from-client .bubble {
+  border-color: var(--accent);
+  border-radius: 1rem 1rem 0.25rem;
+  background: var(--accent);
+  color: var(--on-accent);
+}

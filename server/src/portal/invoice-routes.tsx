@@ -1,0 +1,93 @@
+import type { RateLimitOptions } from '@fastify/rate-limit';
+import { pageQuerySchema } from '@feenote/domain/api/pages';
+import { LIMITS } from '@feenote/domain/limits';
+import type { FastifyError } from 'fastify';
+
+import { InvoicePage } from './pages/InvoicePage.tsx';
+import { InvoicesPage } from './pages/InvoicesPage.tsx';
+import { Notice } from './pages/Notice.tsx';
+import { PaymentOutcome } from './pages/PaymentOutcome.tsx';
+import { invoicePath } from './paths.ts';
+import { getPortalInvoice, listPortalInvoices } from './queries.ts';
+import { exportPdf } from '../documents/export-invoice.ts';
+import { explainError } from '../http/error-answers.ts';
+import { tooOften } from '../http/refusal.ts';
+import { idParams, type Routes } from '../http/routes.ts';
+import { sendDownload } from '../http/send-download.ts';
+import { settleInvoice, startCheckout } from '../online-payments/portal-checkout.ts';
+import { sendPage } from '../pages/send-page.ts';
+
+// For the routes that draw a PDF or call Stripe. Each keeps its own count.
+const rateLimit: RateLimitOptions = {
+  hook: 'preHandler',
+  max: LIMITS.portalActionsInHour,
+  timeWindow: '1 hour',
+  keyGenerator: ({ visit }) => visit.client.id,
+  errorResponseBuilder: (_request, { max, after }) =>
+    tooOften('too_often', `You can do that ${max} times an hour. Try again in ${after}.`),
+};
+
+export function invoiceRoutes(routes: Routes): void {
+  readingRoutes(routes);
+  payingRoutes(routes);
+}
+
+function readingRoutes(routes: Routes): void {
+  routes.get('/', {
+    schema: { querystring: pageQuerySchema },
+    handler: ({ visit, query }, reply) =>
+      sendPage(reply, <InvoicesPage visit={visit} page={listPortalInvoices(visit, query)} />),
+  });
+
+  routes.get('/invoices/:id', {
+    schema: { params: idParams },
+    handler: ({ visit, params }, reply) =>
+      sendPage(reply, <InvoicePage visit={visit} invoice={getPortalInvoice(visit, params.id)} />),
+  });
+
+  routes.get('/invoices/:id/pdf', {
+    config: { rateLimit },
+    schema: { params: idParams },
+    handler: async ({ visit, params }, reply) =>
+      sendDownload(reply, await exportPdf(visit, getPortalInvoice(visit, params.id).id)),
+  });
+}
+
+function payingRoutes(routes: Routes): void {
+  routes.post('/invoices/:id/pay', {
+    config: { rateLimit },
+    schema: { params: idParams },
+    handler: async (request, reply) => {
+      const { visit, params } = request;
+      const { href } = new URL(invoicePath(getPortalInvoice(visit, params.id)), visit.publicUrl);
+      const addresses = { returnUrl: `${href}/return`, cancelUrl: href };
+      try {
+        return reply.redirect(await startCheckout(visit, params.id, addresses), 303);
+      } catch (error) {
+        const { status, message } = explainError(error as FastifyError, request);
+        return sendPage(
+          reply.code(status),
+          <InvoicePage visit={visit} invoice={getPortalInvoice(visit, params.id)}>
+            <Notice tone="caution" title="No payment was started" text={message} />
+          </InvoicePage>,
+        );
+      }
+    },
+  });
+
+  // Arriving here proves nothing. The page shows what is recorded after Stripe has been asked.
+  routes.get('/invoices/:id/return', {
+    config: { rateLimit },
+    schema: { params: idParams },
+    handler: async ({ visit, params }, reply) => {
+      await settleInvoice(visit, getPortalInvoice(visit, params.id).id);
+      const invoice = getPortalInvoice(visit, params.id);
+      return sendPage(
+        reply,
+        <InvoicePage visit={visit} invoice={invoice}>
+          <PaymentOutcome visit={visit} invoice={invoice} />
+        </InvoicePage>,
+      );
+    },
+  });
+}

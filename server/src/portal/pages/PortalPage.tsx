@@ -1,0 +1,69 @@
+import type { ComponentChildren, VNode } from 'preact';
+
+import { Form } from './Form.tsx';
+import { countUnread } from '../../messages/queries.ts';
+import { Page } from '../../pages/Page.tsx';
+import { invoicesPath, latestMessagePath, signOutPath } from '../paths.ts';
+import type { Visit } from '../visit.ts';
+
+interface Tab {
+  name: 'Invoices' | 'Messages';
+  path: string;
+  unread?: number;
+}
+
+interface Props {
+  visit: Visit;
+  tab: Tab['name'];
+  title?: string;
+  children: ComponentChildren;
+}
+
+/** The frame of every page that a signed-in client sees. */
+export function PortalPage({ visit, tab, title = tab, children }: Props): VNode {
+  const { firm, client } = visit;
+  return (
+    <Page
+      title={title}
+      owner={firm.name}
+      caption={`Client portal · ${client.name}`}
+      styleSheet="portal.css"
+      tabs={<Tabs tabs={tabsOf(visit)} current={tab} />}
+      footer={
+        <Form visit={visit} action={signOutPath(client.id)}>
+          <button class="button bare">Sign out</button>
+        </Form>
+      }
+    >
+      <h1 class="unseen">{title}</h1>
+      {children}
+    </Page>
+  );
+}
+
+function tabsOf(visit: Visit): Tab[] {
+  const clientId = visit.client.id;
+  const unread = countUnread(visit, { clientId, sender: 'firm' });
+  return [
+    { name: 'Invoices', path: invoicesPath(clientId) },
+    { name: 'Messages', path: latestMessagePath(clientId), unread },
+  ];
+}
+
+function Tabs({ tabs, current }: { tabs: Tab[]; current: Tab['name'] }): VNode {
+  return (
+    <nav class="tabs" aria-label="Portal">
+      {tabs.map(({ name, path, unread = 0 }) => (
+        <a key={name} href={path} aria-current={name === current ? 'page' : undefined}>
+          {name}
+          {unread > 0 && (
+            <span class="count">
+              {unread}
+              <span class="unseen"> unread</span>
+            </span>
+          )}
+        </a>
+      ))}
+    </nav>
+  );
+}

@@ -1,0 +1,7 @@
+import type { VNode } from 'preact';
+
+import { Notice } from './Notice.tsx';
+
+export function TestMode(): VNode {
+  return <Notice tone="caution" title="Test mode" text="Card payments here move no real money." />;
+}
