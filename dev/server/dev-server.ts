@@ -20,6 +20,7 @@ import type { DevControls } from './dev-controls.ts';
 import { addDevRoutes } from './dev-routes.ts';
 import { PRODUCTION_SETTINGS } from './production-settings.ts';
 import { startMailbox } from './stand-ins/mailbox.ts';
+import { startStripe } from './stand-ins/stripe/stand-in.ts';
 
 interface Options {
   /** Without a folder, nothing is kept. */
@@ -50,20 +51,27 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
     ? receiptsFolderIn(dataFolder)
     : mkdtempSync(path.join(tmpdir(), 'feenote-receipts-'));
   const mailbox = await startMailbox();
-  const parts = {
+  const stripe = await startStripe({ clock: clock.now, dataFolder, publicUrl: url, devPort: port });
+  const parts: Parts = {
     database,
     receiptsFolder,
     clock: clock.now,
     publicUrl: url,
     vault: createVault(PRODUCTION_SETTINGS.SECRET_KEY),
     mailer: createMailer(mailbox.url, PRODUCTION_SETTINGS.MAIL_FROM),
+    stripe: { address: stripe.address, checkoutOrigin: new URL(url).origin, testMode: true },
   };
 
   const app = buildApp(parts, log);
   const jobs = createJobRunner(JOBS, parts, app.log);
-  const controls = { clock, mailbox, runJobs: jobs.runDue };
+  const controls = { clock, mailbox, stripe, runJobs: jobs.runDue };
+  app.addHook('preClose', async () => {
+    stripe.faults.mend();
+    await stripe.webhooks.setMode('drop');
+  });
   app.addHook('onClose', async () => {
     await jobs.stop();
+    await stripe.stop();
     await mailbox.stop();
     database.close();
   });

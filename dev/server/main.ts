@@ -14,7 +14,7 @@ const server = await startDevServer({
   publicUrl: PUBLIC_URL,
   startsJobs: true,
 });
-await addDemoFirmOnce(server.parts);
+await addDemoFirmOnce(server);
 
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => void server.stop());

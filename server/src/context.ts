@@ -1,4 +1,5 @@
 import type { User } from '@feenote/domain/api/accounts';
+import type Stripe from 'stripe';
 
 import type { Database } from './database/database.ts';
 import type { Mailer } from './mail/mailer.ts';
@@ -14,6 +15,14 @@ export interface Parts {
   publicUrl: string;
   vault: Vault;
   mailer: Mailer;
+  stripe: {
+    /** Where Stripe's API is. */
+    address: Pick<Stripe.StripeConfig, 'host' | 'port' | 'protocol'>;
+    /** Where clients are sent to pay. */
+    checkoutOrigin: string;
+    /** Whether firms connect test keys. A server takes those or live ones, never both. */
+    testMode: boolean;
+  };
 }
 
 /** Work inside one firm. Every query that takes this is scoped to that firm. */

@@ -13,5 +13,10 @@ export function openRealParts(settings: Settings): Parts {
     publicUrl: settings.PUBLIC_URL,
     vault: createVault(settings.SECRET_KEY),
     mailer: createMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    stripe: {
+      address: { host: 'api.stripe.com' },
+      checkoutOrigin: 'https://checkout.stripe.com',
+      testMode: settings.STRIPE_MODE === 'test',
+    },
   };
 }

@@ -13,6 +13,7 @@ const settingsSchema = z.object({
     error: 'Set it to your mail server, such as smtps://user:password@mail.example.com.',
   }),
   MAIL_FROM: z.email('Set it to the address that mail is sent from.'),
+  STRIPE_MODE: z.enum(['live', 'test'], 'Set it to live or test.').default('live'),
   DATA_DIR: z.string().default('data'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4310),

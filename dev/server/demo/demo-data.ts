@@ -1,6 +1,7 @@
 import type { NewCase } from '@feenote/domain/api/cases';
 import type { NewClient } from '@feenote/domain/api/clients';
 import type { FirmChanges } from '@feenote/domain/api/firm';
+import type { Message } from '@feenote/domain/api/messages';
 import type { NewPayment } from '@feenote/domain/api/payments';
 
 export type Person = 'dana' | 'omar' | 'priya';
@@ -12,6 +13,7 @@ export interface DemoInvoice {
   discount?: number;
   /** Without an amount, the whole balance. */
   payment?: Pick<NewPayment, 'method' | 'reference'> & { daysAgo: number; amount?: number };
+  paidOnlineDaysAgo?: number;
 }
 
 export interface DemoCase {
@@ -20,6 +22,8 @@ export interface DemoCase {
   expenses: [daysAgo: number, category: string, text: string, cost: number, quantity?: number][];
   invoices: DemoInvoice[];
 }
+
+export type DemoThread = [daysAgo: number, sender: Message['sender'], body: string][];
 
 export const DEMO_LETTERHEAD: FirmChanges = {
   address: '410 Harbor Street, Suite 900\nPortland, ME 04101',
@@ -32,7 +36,7 @@ export const DEMO_LETTERHEAD: FirmChanges = {
   nextInvoiceNo: 1038,
 };
 
-export const DEMO_CLIENTS: { fields: NewClient; cases: DemoCase[] }[] = [
+export const DEMO_CLIENTS: { fields: NewClient; thread?: DemoThread; cases: DemoCase[] }[] = [
   {
     fields: {
       name: 'Norvik Marine',
@@ -41,6 +45,11 @@ export const DEMO_CLIENTS: { fields: NewClient; cases: DemoCase[] }[] = [
       phone: '(207) 555-0118',
       address: '18 Commercial Wharf\nPortland, ME 04101',
     },
+    thread: [
+      [3, 'client', 'Could we pay the latest invoice in two parts?'],
+      [2, 'firm', 'Of course. Send $1,000 now, and the rest by the due date.'],
+      [1, 'client', 'Thank you. The first part went out by bank transfer today.'],
+    ],
     cases: [
       {
         fields: {
@@ -147,7 +156,7 @@ export const DEMO_CLIENTS: { fields: NewClient; cases: DemoCase[] }[] = [
           [4, 'dana', 60, 'Signing meeting'],
         ],
         expenses: [],
-        invoices: [{ daysAgo: 35, payment: { daysAgo: 20, method: 'card', reference: '' } }],
+        invoices: [{ daysAgo: 35, paidOnlineDaysAgo: 20 }],
       },
       {
         fields: {

@@ -5,7 +5,11 @@ import { addClient } from '@feenote/server/clients/save-client';
 import type { Parts, UserContext } from '@feenote/server/context';
 import { createFirm } from '@feenote/server/firm/create-firm';
 import { editFirm } from '@feenote/server/firm/edit-firm';
+import { connectStripe } from '@feenote/server/online-payments/connect-stripe';
 
+import type { DevServer } from '../dev-server.ts';
+import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
+import { converse, payOnline } from './demo-portal.ts';
 import { localTimeZone } from '../empty-firm.ts';
 import { DEMO_EMAILS, giveTestLogin } from '../test-logins.ts';
 import { DEMO_CLIENTS, DEMO_LETTERHEAD } from './demo-data.ts';
@@ -14,10 +18,11 @@ import { backdated, bill, captureWork, type Team } from './demo-work.ts';
 const FOUNDED_DAYS_AGO = 80;
 
 /** Builds the firm through the server's own actions, so that it obeys every rule. */
-export async function addDemoFirmOnce(parts: Parts): Promise<void> {
+export async function addDemoFirmOnce({ parts, stripe }: DevServer): Promise<void> {
   if (isEmailTaken(parts, DEMO_EMAILS.admin)) return;
   const team = foundFirm(parts);
-  fillBooks(team);
+  await connectStripe(team.dana, 'rk_test_demo');
+  await fillBooks(team, stripe);
   for (const { user } of Object.values(team)) {
     await giveTestLogin(backdated(parts, FOUNDED_DAYS_AGO), user);
   }
@@ -43,10 +48,11 @@ function foundFirm(parts: Parts): Team {
   };
 }
 
-function fillBooks(team: Team): void {
+async function fillBooks(team: Team, stripe: StripeStandIn): Promise<void> {
   const founder = backdated(team.dana, FOUNDED_DAYS_AGO);
   const invoices = DEMO_CLIENTS.flatMap((client) => {
     const clientId = addClient(founder, client.fields).id;
+    if (client.thread) converse(team.dana, clientId, client.thread);
     return client.cases.flatMap((demoCase) => {
       const caseId = addCase(founder, { ...demoCase.fields, clientId }).id;
       captureWork(team, caseId, demoCase);
@@ -56,5 +62,8 @@ function fillBooks(team: Team): void {
 
   // Oldest first, so that the numbers follow the dates.
   invoices.sort((first, second) => second.daysAgo - first.daysAgo);
-  for (const invoice of invoices) bill(team.dana, invoice.caseId, invoice);
+  for (const { caseId, paidOnlineDaysAgo, ...invoice } of invoices) {
+    const invoiceId = bill(team.dana, caseId, invoice);
+    if (paidOnlineDaysAgo) await payOnline(team.dana, stripe, invoiceId, paidOnlineDaysAgo);
+  }
 }

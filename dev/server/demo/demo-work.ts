@@ -29,7 +29,8 @@ export function captureWork(team: Team, caseId: string, { time, expenses }: Demo
   }
 }
 
-export function bill(admin: UserContext, caseId: string, invoice: DemoInvoice): void {
+/** Returns the invoice's id. */
+export function bill(admin: UserContext, caseId: string, invoice: DemoInvoice): string {
   const biller = backdated(admin, invoice.daysAgo);
   const today = firmToday(biller);
   const { timeEntries, expenses } = viewUnbilled(biller, caseId, { to: today });
@@ -42,14 +43,15 @@ export function bill(admin: UserContext, caseId: string, invoice: DemoInvoice): 
     expenseIds: expenses.map((expense) => expense.id),
     discount: invoice.discount ?? 0,
   });
-  if (invoice.isDraft) return;
+  if (invoice.isDraft) return draft.id;
 
   finalizeInvoice(biller, draft.id);
-  if (!invoice.payment) return;
+  if (!invoice.payment) return draft.id;
 
   const { daysAgo, amount = draft.total, ...payment } = invoice.payment;
   const cashier = backdated(admin, daysAgo);
   recordPayment(cashier, draft.id, { ...payment, amount, date: firmToday(cashier) });
+  return draft.id;
 }
 
 function capture(author: UserContext, kind: EditableKind, fields: object): void {

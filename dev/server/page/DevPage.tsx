@@ -2,9 +2,11 @@ import type { ComponentChildren, VNode } from 'preact';
 
 import { ClockForm } from './ClockForm.tsx';
 import { MailList } from './MailList.tsx';
+import { StripeForms } from './StripeForms.tsx';
 import { SwitchForms } from './SwitchForms.tsx';
 import { Page } from '../../../server/src/pages/Page.tsx';
 import type { ReceivedMail } from '../stand-ins/mailbox.ts';
+import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
 import type { Positions } from '../switches.ts';
 import { DEMO_EMAILS, TEST_PASSWORD } from '../test-logins.ts';
 
@@ -12,9 +14,10 @@ interface Props {
   positions: Positions;
   now: Date;
   mail: ReceivedMail[];
+  stripe: StripeStandIn;
 }
 
-export function DevPage({ positions, now, mail }: Props): VNode {
+export function DevPage({ positions, now, mail, stripe }: Props): VNode {
   return (
     <Page title="Dev page" owner="Feenote" caption="Only the dev server has this page">
       <link rel="stylesheet" href="/dev/page.css" />
@@ -27,6 +30,9 @@ export function DevPage({ positions, now, mail }: Props): VNode {
       </Section>
       <Section id="switches" title="Switches">
         <SwitchForms positions={positions} />
+      </Section>
+      <Section id="stripe" title="Stripe stand-in">
+        <StripeForms stripe={stripe} />
       </Section>
       <Section id="clock" title="Server clock">
         <ClockForm now={now} />

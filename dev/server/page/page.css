@@ -55,3 +55,13 @@ dd + dt {
 .done:not(:target) {
   display: none;
 }
+
+.control.wide {
+  grid-template-columns: 1fr;
+}
+
+.choices {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(5.75rem, 1fr));
+  gap: 0.5rem;
+}

@@ -4,9 +4,11 @@ import { sendPage } from '@feenote/server/pages/send-page';
 import { z } from 'zod';
 
 import { DevPage } from './DevPage.tsx';
+import { stripeFormRoutes } from './stripe-form-routes.ts';
 import { hostPages } from '../../../server/src/pages/host-pages.tsx';
 import { clockMoveSchema } from '../clock.ts';
 import type { DevControls } from '../dev-controls.ts';
+import { checkoutRoutes } from '../stand-ins/stripe/checkout-routes.tsx';
 import { switchChangesSchema, type Switches } from '../switches.ts';
 
 interface Controls extends DevControls {
@@ -14,13 +16,20 @@ interface Controls extends DevControls {
 }
 
 export function devPageRoutes(routes: Routes, controls: Controls): void {
-  const { switches, clock, mailbox, runJobs } = controls;
+  const { switches, clock, mailbox, stripe, runJobs } = controls;
   hostPages(routes);
+  checkoutRoutes(routes, stripe);
+  stripeFormRoutes(routes, stripe);
 
   routes.get('/', (_request, reply) =>
     sendPage(
       reply,
-      <DevPage positions={switches.positions} now={clock.now()} mail={mailbox.received} />,
+      <DevPage
+        positions={switches.positions}
+        now={clock.now()}
+        mail={mailbox.received}
+        stripe={stripe}
+      />,
     ),
   );
 

@@ -20,10 +20,20 @@ export const paymentSchema = z.object({
   invoiceId: z.string(),
   invoiceNumber: z.string(),
   clientName: z.string(),
+  /** Negative where money went back: see `reversal`. */
   amount: z.number(),
   date: z.string(),
   method: z.enum(PAYMENT_METHODS),
   reference: z.string(),
+  /** Who recorded it. Only a manual payment can be deleted. */
+  origin: z.enum(['manual', 'stripe', 'books']),
+  providerId: z.string().nullable(),
+  /** The payment that this negative one takes money back from. */
+  reversesId: z.string().nullable(),
+  reversal: z.enum(['refund', 'dispute']).nullable(),
+  /** What may still be refunded from the app. */
+  refundable: z.number(),
+  dispute: z.enum(['open', 'won', 'lost']).nullable(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
@@ -35,3 +45,13 @@ export const newPaymentSchema = z.object({
   reference: line(LIMITS.name).default(''),
 });
 export type NewPayment = z.infer<typeof newPaymentSchema>;
+
+export const newRefundSchema = newPaymentSchema.pick({ id: true, amount: true });
+export type NewRefund = z.infer<typeof newRefundSchema>;
+
+const REVERSAL_NAMES = { refund: 'Refund', dispute: 'Chargeback' };
+
+/** What a row of payments is called, in the app, the portal and documents. */
+export function paymentName({ method, reversal }: Pick<Payment, 'method' | 'reversal'>): string {
+  return reversal ? REVERSAL_NAMES[reversal] : PAYMENT_METHOD_NAMES[method];
+}

@@ -6,6 +6,9 @@ import { allOf } from '../database/conditions.ts';
 import { newId } from '../database/ids.ts';
 import { cursorParameters, PAGE_LIMIT, toPage } from '../database/paging.ts';
 
+// Hidden even from the person who acted, once they are no longer an admin.
+const ADMIN_MATTERS = `('invoice', 'payment', 'message', 'integration')`;
+
 /** Stores ids alone, so that erasing a person or a client leaves no name behind here. */
 export function logActivity(
   { database, clock, firmId, user }: FirmContext,
@@ -27,7 +30,7 @@ export function listActivity(
 ): Page<Activity> {
   const where = allOf(
     'firmId = :firmId',
-    user.role !== 'admin' && `userId = :userId AND entityType NOT IN ('invoice', 'payment')`,
+    user.role !== 'admin' && `userId = :userId AND entityType NOT IN ${ADMIN_MATTERS}`,
     cursor && '(at, id) < (:cursorKey, :cursorId)',
   );
   const rows = database.all<Activity>(

@@ -1,5 +1,5 @@
 import type { Invoice } from '@feenote/domain/api/invoices';
-import { PAYMENT_METHOD_NAMES } from '@feenote/domain/api/payments';
+import { paymentName } from '@feenote/domain/api/payments';
 import { createFormats, type Formats } from '@feenote/domain/formats';
 import { compact } from 'es-toolkit';
 
@@ -48,7 +48,7 @@ function letterhead(firm: Particulars['firm']): Party {
 
 function totalsOf(invoice: Invoice, { day, money, number }: Formats): Figure[] {
   const payments = invoice.payments.map((payment) => ({
-    label: `${PAYMENT_METHOD_NAMES[payment.method]}, ${day(payment.date)}`,
+    label: `${paymentName(payment)}, ${day(payment.date)}`,
     value: money(-payment.amount),
   }));
   return compact([

@@ -27,7 +27,7 @@ const SELECT_INVOICES = `
   SELECT invoices.id, caseId, cases.title AS caseTitle, invoices.clientId,
     clients.name AS clientName, invoices.status, number, issueDate, dueDate, periodStart, periodEnd,
     subtotal, discount, taxPct, tax, total, paid, notes, showHours, invoices.createdAt,
-    (SELECT max(date) FROM payments WHERE invoiceId = invoices.id) AS lastPaymentDate
+    (SELECT max(date) FROM payments WHERE invoiceId = invoices.id AND amount > 0) AS lastPaymentDate
   FROM invoices
   JOIN cases ON cases.id = caseId
   JOIN clients ON clients.id = invoices.clientId`;

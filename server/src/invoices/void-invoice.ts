@@ -7,6 +7,7 @@ import { getInvoice } from './queries.ts';
 import { updateStanding } from './write-queries.ts';
 import { freeEntries } from '../entries/invoice-links.ts';
 import { wrongState } from '../http/refusal.ts';
+import { flagOpenCheckout } from '../online-payments/check-schedule.ts';
 
 /** Keeps the number, and frees the entries and any flat fee to be billed again. */
 export function voidInvoice(context: UserContext, id: string): Invoice {
@@ -17,11 +18,12 @@ export function voidInvoice(context: UserContext, id: string): Invoice {
       throw wrongState('draft', 'A draft cannot be voided. Delete it instead.');
     }
     if (!canVoid(invoice)) {
-      throw wrongState('paid', 'Delete this invoice’s payments before you void it.');
+      throw wrongState('paid', 'Delete or refund this invoice’s payments before you void it.');
     }
 
     updateStanding(context, { ...invoice, status: 'void' });
     freeEntries(context, id);
+    flagOpenCheckout(context, id);
     logActivity(context, 'voided', 'invoice', id);
     return getInvoice(context, id);
   });

@@ -1,49 +1,62 @@
 import type { FastifyBaseLogger } from 'fastify';
-import pLimit from 'p-limit';
 
 import type { Parts } from '../context.ts';
 
-/** Does whatever work its table says is due. Since that is all it knows, a restart loses none. */
-export type Job = (parts: Parts, log: FastifyBaseLogger) => Promise<void>;
+interface Task {
+  /** Two tasks of one name never overlap. */
+  name: string;
+  run: () => Promise<void>;
+}
+
+/** Lists whatever work its table says is due. Since that is all it knows, a restart loses none. */
+export type Job = (parts: Parts, log: FastifyBaseLogger) => Task[];
 
 export interface JobRunner {
   /** From now on, runs each job every second. */
   start: () => void;
   /** Runs the jobs once more, in their order. */
   runDue: () => Promise<void>;
-  /** Settles once the runs under way have ended. */
+  /** Settles once the tasks under way have ended. */
   stop: () => Promise<void>;
 }
 
 const TICK_MS = 1_000;
 
-/** A job never overlaps itself, and a slow one holds up no other. */
+/** Tasks run side by side, so a slow one holds up no other. */
 export function createJobRunner(jobs: Job[], parts: Parts, log: FastifyBaseLogger): JobRunner {
-  const lanes = jobs.map((job) => ({ job, inTurn: pLimit(1) }));
+  const underWay = new Map<string, Promise<void>>();
   let timer: NodeJS.Timeout | undefined;
 
-  function run({ job, inTurn }: (typeof lanes)[number]): Promise<void> {
-    return inTurn(job, parts, log).catch((error: unknown) =>
-      log.error(error, `${job.name} failed`),
-    );
+  function startTask({ name, run }: Task): void {
+    if (underWay.has(name)) return;
+    const ended = run()
+      .catch((error: unknown) => log.error(error, `The task "${name}" failed`))
+      .finally(() => underWay.delete(name));
+    underWay.set(name, ended);
   }
 
-  function runIdle(): void {
-    for (const lane of lanes) {
-      if (lane.inTurn.activeCount === 0) void run(lane);
+  function startJob(job: Job): void {
+    try {
+      job(parts, log).forEach(startTask);
+    } catch (error) {
+      log.error(error, `The job "${job.name}" failed`);
     }
   }
 
   return {
     start: () => {
-      timer = setInterval(runIdle, TICK_MS);
+      timer = setInterval(() => jobs.forEach(startJob), TICK_MS);
     },
     runDue: async () => {
-      for (const lane of lanes) await run(lane);
+      await Promise.all(underWay.values());
+      for (const job of jobs) {
+        startJob(job);
+        await Promise.all(underWay.values());
+      }
     },
     stop: async () => {
       clearInterval(timer);
-      await Promise.all(lanes.map(({ inTurn }) => inTurn(() => undefined)));
+      await Promise.all(underWay.values());
     },
   };
 }

@@ -1,3 +1,4 @@
+import { listActiveAdmins } from '../accounts/queries.ts';
 import type { FirmContext, Parts } from '../context.ts';
 import { newId } from '../database/ids.ts';
 import { getFirm } from '../firm/queries.ts';
@@ -32,6 +33,16 @@ export function queueMail(
       now: clock().toISOString(),
     },
   );
+}
+
+export function queueMailToAdmins(
+  context: FirmContext,
+  concerns: { clientId?: string },
+  letter: Omit<Letter, 'to'>,
+): void {
+  for (const { id, email } of listActiveAdmins(context)) {
+    queueMail(context, { ...concerns, userId: id }, { ...letter, to: email });
+  }
 }
 
 export function findDueMail({ database, clock }: Parts): QueuedMail | undefined {

@@ -20,7 +20,7 @@ export function recordPayment(
     const invoice = getInvoiceSummary(context, invoiceId);
     if (!isRepeatedCreate(context, 'payments', id)) {
       checkCanTake(context, invoice, fields.amount);
-      insertPayment(context, { ...fields, id, invoiceId });
+      insertPayment(context, { ...fields, id, invoiceId, origin: 'manual' });
       recountInvoice(context, invoiceId);
       logActivity(context, 'created', 'payment', id);
     }

@@ -1,11 +1,13 @@
+import { invoiceSchema } from '@feenote/domain/api/invoices';
 import { pageOf, pageQuerySchema } from '@feenote/domain/api/pages';
-import { newPaymentSchema, paymentSchema } from '@feenote/domain/api/payments';
+import { newPaymentSchema, newRefundSchema, paymentSchema } from '@feenote/domain/api/payments';
 
 import { deletePayment } from './delete-payment.ts';
 import { getPayment, listPayments } from './queries.ts';
 import { recordPayment } from './record-payment.ts';
 import { adminOnly } from '../accounts/guards.ts';
 import { idParams, type Routes } from '../http/routes.ts';
+import { refundPayment } from '../online-payments/refund-payment.ts';
 
 export function paymentRoutes(routes: Routes): void {
   routes.get('/payments', {
@@ -24,6 +26,12 @@ export function paymentRoutes(routes: Routes): void {
     onRequest: adminOnly,
     schema: { params: idParams, body: newPaymentSchema, response: { 200: paymentSchema } },
     handler: ({ caller, params, body }) => recordPayment(caller, params.id, body),
+  });
+
+  routes.post('/payments/:id/refund', {
+    onRequest: adminOnly,
+    schema: { params: idParams, body: newRefundSchema, response: { 200: invoiceSchema } },
+    handler: ({ caller, params, body }) => refundPayment(caller, params.id, body),
   });
 
   routes.delete('/payments/:id', {

@@ -1,0 +1,66 @@
+import formBodies from '@fastify/formbody';
+import type { Parts } from '@feenote/server/context';
+import Fastify from 'fastify';
+import qs from 'qs';
+
+import { apiRoutes } from './api-routes.ts';
+import { ApiError } from './errors.ts';
+import { addFaults, type Faults } from './faults.ts';
+import { replayRepeats } from './idempotency.ts';
+import { requireKey } from './keys.ts';
+import { openState, randomId } from './state.ts';
+import { createWebhooks } from './webhooks.ts';
+import type { World } from './world.ts';
+
+interface Options extends Pick<World, 'clock' | 'publicUrl'> {
+  /** Without a folder, nothing is kept. */
+  dataFolder?: string;
+  /** Where webhooks go. */
+  devPort: number;
+}
+
+/** As much of Stripe's API as Feenote calls, on a loopback port of its own. */
+export interface StripeStandIn extends World {
+  address: Parts['stripe']['address'];
+  faults: Faults;
+  stop: () => Promise<void>;
+}
+
+export async function startStripe({
+  clock,
+  publicUrl,
+  dataFolder,
+  devPort,
+}: Options): Promise<StripeStandIn> {
+  const { state, save } = openState(dataFolder);
+  const webhooks = createWebhooks(state, clock, devPort);
+  const world = { state, save, clock, webhooks, publicUrl };
+
+  const api = Fastify({
+    forceCloseConnections: true,
+    routerOptions: { querystringParser: qs.parse },
+  });
+  api.register(formBodies, { parser: qs.parse });
+  api.setErrorHandler((error: Error, _request, reply) => {
+    const { statusCode, body } =
+      error instanceof ApiError ? error : new ApiError(500, error.message, { type: 'api_error' });
+    return reply.code(statusCode).send(body);
+  });
+  const faults = addFaults(api);
+  requireKey(api, state);
+  replayRepeats(api, world);
+  api.addHook('onSend', (request, reply, _body, done) => {
+    reply.header('request-id', randomId('req'));
+    if (request.method !== 'GET') save();
+    done();
+  });
+  apiRoutes(api, world);
+
+  const { hostname, port } = new URL(await api.listen({ host: '127.0.0.1', port: 0 }));
+  return {
+    ...world,
+    faults,
+    address: { host: hostname, port, protocol: 'http' },
+    stop: () => api.close(),
+  };
+}

@@ -1,0 +1,81 @@
+import type { InvoiceSummary } from '@feenote/domain/api/invoices';
+import type { Payment } from '@feenote/domain/api/payments';
+import { createFormats, type Formats } from '@feenote/domain/formats';
+
+import { getClient } from '../clients/queries.ts';
+import type { FirmContext } from '../context.ts';
+import { getFirm } from '../firm/queries.ts';
+import { getInvoiceSummary } from '../invoices/queries.ts';
+import { queueMail, queueMailToAdmins } from '../mail/queue.ts';
+
+const DISPUTE_NEWS = {
+  open: {
+    headline: 'Payment disputed',
+    detail: 'is disputed. Answer in your Stripe Dashboard before the deadline shown there.',
+  },
+  won: { headline: 'Dispute won', detail: 'is no longer disputed. You keep the money.' },
+  lost: {
+    headline: 'Dispute lost',
+    detail: 'was charged back. The invoice shows what is owed now.',
+  },
+};
+
+export function mailReceipt(context: FirmContext, payment: Payment): void {
+  const invoice = getInvoiceSummary(context, payment.invoiceId);
+  const { id: clientId, email } = getClient(context, invoice.clientId);
+  if (!email) return;
+
+  const formats = formatsOf(context);
+  const letter = {
+    to: email,
+    subject: `Receipt for invoice ${payment.invoiceNumber}`,
+    paragraphs: [
+      `Thank you. We received your payment of ${formats.money(payment.amount)} for invoice ` +
+        `${payment.invoiceNumber} on ${formats.day(payment.date)}.`,
+      standingOf(invoice, formats),
+    ],
+    footnote: context.stripe.testMode
+      ? 'This was a test payment. No money was moved.'
+      : `Payment reference: ${payment.providerId}`,
+  };
+  queueMail(context, { clientId }, letter);
+}
+
+export function mailDisputeNews(
+  context: FirmContext,
+  payment: Payment,
+  outcome: keyof typeof DISPUTE_NEWS,
+): void {
+  const { headline, detail } = DISPUTE_NEWS[outcome];
+  const amount = formatsOf(context).money(payment.amount);
+  const text = `The card payment of ${amount} for invoice ${payment.invoiceNumber} ${detail}`;
+  tellAdmins(context, `${headline}: invoice ${payment.invoiceNumber}`, [text]);
+}
+
+export function mailRefundFailed(context: FirmContext, refund: Payment): void {
+  const amount = formatsOf(context).money(-refund.amount);
+  tellAdmins(context, `Refund failed: invoice ${refund.invoiceNumber}`, [
+    `The refund of ${amount} for invoice ${refund.invoiceNumber} did not reach the client.`,
+    'The money is back in your Stripe account, and the invoice counts it as paid again.',
+  ]);
+}
+
+export function mailConnectionBlocked(context: FirmContext, reason: string): void {
+  tellAdmins(context, 'Clients cannot pay by card', [
+    reason,
+    'Once that is mended, open Settings > Integrations in Feenote, and sync or connect again.',
+  ]);
+}
+
+function tellAdmins(context: FirmContext, subject: string, paragraphs: string[]): void {
+  queueMailToAdmins(context, {}, { subject, paragraphs });
+}
+
+function standingOf({ balance, excess }: InvoiceSummary, { money }: Formats): string {
+  if (excess > 0) return `You have paid ${money(excess)} more than is owed on this invoice.`;
+  return balance > 0 ? `${money(balance)} remains to be paid.` : 'The invoice is paid in full.';
+}
+
+function formatsOf(context: FirmContext): Formats {
+  return createFormats('en-US', getFirm(context).currency);
+}
