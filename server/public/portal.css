@@ -61,6 +61,10 @@ footer {
   white-space: pre-wrap;
 }
 
+.unbroken {
+  display: inline-block;
+}
+
 .footnote {
   color: var(--quiet);
   font-size: 0.75rem;
@@ -71,6 +75,7 @@ footer {
 .empty {
   padding: 2rem 1rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 /* Tabs */
@@ -185,9 +190,13 @@ a.row:active {
   gap: 0.75rem;
 }
 
-.actions form,
-.waiting {
+/* Side by side, the second takes all spare room. Once they wrap, each fills its row. */
+.actions > :not(:only-child) {
   flex: auto;
+}
+
+.actions > :nth-child(2) {
+  flex-grow: 999;
 }
 
 .waiting {

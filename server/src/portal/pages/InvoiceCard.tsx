@@ -1,5 +1,4 @@
 import { invoiceTiming } from '@feenote/domain/billing/invoice-words';
-import { compact } from 'es-toolkit';
 import type { VNode } from 'preact';
 
 import { InvoiceActions } from './InvoiceActions.tsx';
@@ -9,13 +8,17 @@ import type { PortalInvoice } from '../queries.ts';
 import type { Visit } from '../visit.ts';
 
 export function InvoiceCard({ visit, invoice }: { visit: Visit; invoice: PortalInvoice }): VNode {
-  const details = compact([invoice.caseTitle, invoiceTiming(invoice, visit.formats)]);
+  const timing = invoiceTiming(invoice, visit.formats);
   return (
     <article class="card stack">
       <a class="row" href={invoicePath(invoice)}>
         <div>
           <h2>{invoice.number}</h2>
-          <p class="detail">{details.join(' · ')}</p>
+          <p class="detail">
+            {invoice.caseTitle}
+            {timing && ' · '}
+            <span class="unbroken">{timing}</span>
+          </p>
         </div>
         <div class="row-end">
           <strong>{visit.formats.money(invoice.total)}</strong>

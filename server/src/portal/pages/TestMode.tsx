@@ -3,5 +3,5 @@ import type { VNode } from 'preact';
 import { Notice } from './Notice.tsx';
 
 export function TestMode(): VNode {
-  return <Notice tone="caution" title="Test mode" text="Card payments here move no real money." />;
+  return <Notice tone="caution" title="Test mode" text="No real card is charged here." />;
 }
