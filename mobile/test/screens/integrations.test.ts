@@ -29,12 +29,11 @@ test('a pasted key connects Stripe, in the server’s test mode', async () => {
   await see('Test mode');
 });
 
-test('a refused key shows the reason', async () => {
-  const { data } = await admin.post('/integrations/payments/connect', { apiKey: 'rk_live_real' });
-  await admin.delete('/integrations/payments');
+test('a refused key keeps the form open, with the reason', async () => {
   await connectWith('rk_live_real');
 
-  await see(data.message);
+  await see(/takes test keys only/);
+  await see('Restricted key');
 });
 
 test('Sync now shows when it ran', async () => {

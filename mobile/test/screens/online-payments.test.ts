@@ -4,7 +4,7 @@ import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
 import { openAs } from '../support/app';
 import { controlIntervals, passSeconds } from '../support/clock';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { newFirm } from '../support/server';
+import { newFirm, setDispute } from '../support/server';
 
 let admin, invoice;
 beforeEach(async () => {
@@ -86,7 +86,7 @@ describe('an online payment', () => {
     signal.fate = () => 'pass';
     await tap('Send refund');
 
-    await see('Refund sent');
+    await see('$50.00 refunded');
     expect((await admin.get(`/invoices/${invoice.id}`)).data.paid).toBe(14_800);
   });
 
@@ -100,4 +100,14 @@ describe('an online payment', () => {
     await see('−$148.00');
     await seeNo('$148.00 is not owed');
   });
+});
+
+test.each([
+  ['needs_response', 'A card payment is disputed'],
+  ['lost', 'Chargeback'],
+])('a dispute with the status %s reads as “%s”', async (status, words) => {
+  await setDispute(await payOnline(admin, invoice), status);
+  await openInvoice();
+
+  await see(words);
 });

@@ -35,3 +35,7 @@ export function advanceServerClock(advanceDays) {
 export function newFirm() {
   return newFirmAt(server.url);
 }
+
+export function setDispute({ providerId }, action) {
+  return accepted(visitor(server.url).post(`/dev/forms/stripe/payments/${providerId}`, { action }));
+}

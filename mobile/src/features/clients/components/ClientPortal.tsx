@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/layout/Card';
 import { CardHeading } from '@/components/layout/CardHeading';
+import { Column } from '@/components/layout/Column';
 import { Grid } from '@/components/layout/Grid';
 import { Section } from '@/components/layout/Section';
 import { TextButton } from '@/components/TextButton';
@@ -33,28 +34,30 @@ export function ClientPortal({
       aside={portalEnabled && <TextButton label="Turn off" onPress={turnOff} />}
     >
       <Card>
-        <CardHeading
-          icon="globe-outline"
-          title="Portal access"
-          subtitle={email ? 'To see invoices, pay and write' : 'Needs an e-mail address'}
-          badge={portalEnabled ? ON : OFF}
-        />
-        <Grid minWidth={150}>
-          <Button
-            label="Messages"
-            variant="secondary"
-            onPress={() => router.navigate(threadHref(id))}
+        <Column>
+          <CardHeading
+            icon="globe-outline"
+            title="Portal access"
+            subtitle={email ? 'To see invoices, pay and write' : 'Needs an e-mail address'}
+            badge={portalEnabled ? ON : OFF}
           />
-          {email ? (
+          <Grid minWidth={150}>
             <Button
-              label={portalEnabled ? 'Send a new link' : 'Invite to portal'}
-              variant={portalEnabled ? 'secondary' : 'primary'}
-              onPress={() => invite().then(setSent)}
+              label="Messages"
+              variant="secondary"
+              onPress={() => router.navigate(threadHref(id))}
             />
-          ) : (
-            <Button label="Add e-mail" variant="secondary" onPress={onEdit} />
-          )}
-        </Grid>
+            {email ? (
+              <Button
+                label={portalEnabled ? 'Send a new link' : 'Invite to portal'}
+                variant={portalEnabled ? 'secondary' : 'primary'}
+                onPress={() => invite().then(setSent)}
+              />
+            ) : (
+              <Button label="Add e-mail" variant="secondary" onPress={onEdit} />
+            )}
+          </Grid>
+        </Column>
       </Card>
       {sent && <InviteSheet client={client} invite={sent} onClose={() => setSent(null)} />}
     </Section>

@@ -14,11 +14,14 @@ import { StripeKeySteps } from '../components/StripeKeySteps';
 
 export function StripeFormScreen(): ReactNode {
   const change = useOnlineChange();
-  const { control, submit, finish } = useModalForm(stripeKeySchema, { apiKey: '' });
+  const { control, submit, setError, finish } = useModalForm(stripeKeySchema, { apiKey: '' });
 
   async function connect(key: { apiKey: string }): Promise<void> {
-    await change((api) => api.post('/integrations/payments/connect', integrationSchema, key));
-    finish('Stripe connected');
+    const { provider, lastError } = await change((api) =>
+      api.post('/integrations/payments/connect', integrationSchema, key),
+    );
+    if (!provider && lastError) setError('apiKey', { message: lastError }, { shouldFocus: true });
+    else finish('Stripe connected');
   }
 
   return (

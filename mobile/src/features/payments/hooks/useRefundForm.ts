@@ -44,10 +44,12 @@ export function useRefundForm(invoice: Invoice, payment: Payment): RefundForm {
 
   async function refund({ amount }: NewRefund): Promise<void> {
     if (!(await confirm(questionFor(amount)))) return;
-    await change((api) =>
+    const { payments } = await change((api) =>
       api.post(`/payments/${payment.id}/refund`, invoiceSchema, { id, amount }),
     );
-    form.finish('Refund sent');
+    // If an earlier try went through, its amount stands, whatever has been typed since.
+    const left = payments.find((other) => other.id === payment.id)?.refundable ?? 0;
+    form.finish(`${money(refundable - left)} refunded`);
   }
 
   return { control: form.control, refund: () => form.submit(refund) };
