@@ -8,9 +8,9 @@ import { editFirm } from '@feenote/server/firm/edit-firm';
 import { connectStripe } from '@feenote/server/online-payments/connect-stripe';
 
 import type { DevServer } from '../dev-server.ts';
-import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
 import { converse, payOnline } from './demo-portal.ts';
 import { localTimeZone } from '../empty-firm.ts';
+import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
 import { DEMO_EMAILS, giveTestLogin } from '../test-logins.ts';
 import { DEMO_CLIENTS, DEMO_LETTERHEAD } from './demo-data.ts';
 import { backdated, bill, captureWork, type Team } from './demo-work.ts';

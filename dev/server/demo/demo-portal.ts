@@ -1,14 +1,14 @@
 import { enablePortal } from '@feenote/server/clients/save-client';
+import type { UserContext } from '@feenote/server/context';
 import { markRead } from '@feenote/server/messages/queries';
 import { sendMessage } from '@feenote/server/messages/send-message';
-import type { UserContext } from '@feenote/server/context';
 import { settleInvoice, startCheckout } from '@feenote/server/online-payments/portal-checkout';
 import { subDays } from 'date-fns/subDays';
 
-import { paySession, sessionAt } from '../stand-ins/stripe/sessions.ts';
-import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
 import type { DemoThread } from './demo-data.ts';
 import { backdated } from './demo-work.ts';
+import { paySession, sessionAt } from '../stand-ins/stripe/sessions.ts';
+import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
 
 /** Leaves the last message unread. */
 export function converse(admin: UserContext, clientId: string, thread: DemoThread): void {

@@ -1,7 +1,7 @@
+import type { Job } from './runner.ts';
 import { deliverMail } from '../mail/deliver-mail.ts';
 import { listFirmsToCheck } from '../online-payments/check-schedule.ts';
 import { runDueChecks } from '../online-payments/sync-stripe.ts';
-import type { Job } from './runner.ts';
 
 // A task for each firm, so that one firm's hung call delays no other firm.
 const onlinePayments: Job = (parts) =>

@@ -1,9 +1,9 @@
 import { listActiveAdmins } from '../accounts/queries.ts';
 import type { FirmContext, Parts } from '../context.ts';
+import type { FirmLetter, Letter } from './letter.ts';
 import { newId } from '../database/ids.ts';
 import { getFirm } from '../firm/queries.ts';
 import { retryAt } from '../jobs/back-off.ts';
-import type { FirmLetter, Letter } from './letter.ts';
 
 export interface QueuedMail {
   id: string;
