@@ -86,7 +86,7 @@ describe('an online payment', () => {
     signal.fate = () => 'pass';
     await tap('Send refund');
 
-    await see('$50.00 refunded');
+    await see('$50.00 of $198.00 refunded');
     expect((await admin.get(`/invoices/${invoice.id}`)).data.paid).toBe(14_800);
   });
 

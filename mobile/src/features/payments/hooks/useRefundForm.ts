@@ -21,8 +21,10 @@ export function useRefundForm(invoice: Invoice, payment: Payment): RefundForm {
   const { money, typed } = useFormats();
   const change = useOnlineChange();
   const id = useNewId();
+  const latest = { refundable: payment.refundable, paid: invoice.paid };
+  const [atFirstTry, setAtFirstTry] = useState<typeof latest | null>(null);
   // A try whose answer was lost may have moved these figures, and its retry is the same refund.
-  const [{ refundable, paid }] = useState({ refundable: payment.refundable, paid: invoice.paid });
+  const { refundable, paid } = atFirstTry ?? latest;
   const amountSchema = newRefundSchema.shape.amount.max(
     refundable,
     `At most ${money(refundable)} can be refunded.`,
@@ -44,12 +46,13 @@ export function useRefundForm(invoice: Invoice, payment: Payment): RefundForm {
 
   async function refund({ amount }: NewRefund): Promise<void> {
     if (!(await confirm(questionFor(amount)))) return;
+    setAtFirstTry({ refundable, paid });
     const { payments } = await change((api) =>
       api.post(`/payments/${payment.id}/refund`, invoiceSchema, { id, amount }),
     );
     // If an earlier try went through, its amount stands, whatever has been typed since.
     const left = payments.find((other) => other.id === payment.id)?.refundable ?? 0;
-    form.finish(`${money(refundable - left)} refunded`);
+    form.finish(`${money(payment.amount - left)} of ${money(payment.amount)} refunded`);
   }
 
   return { control: form.control, refund: () => form.submit(refund) };
