@@ -28,6 +28,7 @@ test('the preview goes from signing in to a paid invoice', async ({ page }) => {
   await addCase(admin);
   const tap = (name) => page.getByRole('button', { name, exact: true }).click();
 
+  page.on('dialog', (question) => question.accept());
   await page.goto(host.listeningOrigin);
   await page.getByLabel('E-mail').fill(admin.email);
   await page.getByLabel('Password', { exact: true }).fill(admin.password);

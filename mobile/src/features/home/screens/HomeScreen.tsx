@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
-import { RefusedReceipts } from '@/features/receipts/components/RefusedReceipts';
 import { useMyEntries } from '@/features/entries/hooks/useMyEntries';
+import { RefusedReceipts } from '@/features/receipts/components/RefusedReceipts';
 import { useToday } from '@/services/useNow';
 
 import { DecisionNotices } from '../components/DecisionNotices';
