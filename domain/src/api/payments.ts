@@ -7,7 +7,7 @@ import { amountSchema, daySchema, idSchema } from './values.ts';
 const PAYMENT_METHODS = ['check', 'bank', 'card', 'cash', 'online'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
-export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = {
+const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = {
   check: 'Check',
   bank: 'Bank transfer',
   card: 'Card',

@@ -2,9 +2,8 @@ import type { Client } from '@feenote/domain/api/clients';
 import { subDays } from 'date-fns/subDays';
 
 import { hasUnreadAnnouncedSince, type Side } from './queries.ts';
-import { listActiveAdmins } from '../accounts/queries.ts';
 import type { FirmContext } from '../context.ts';
-import { queueMail } from '../mail/queue.ts';
+import { queueMailToAdmins } from '../mail/queue.ts';
 import { mailLink } from '../portal/mail-link.ts';
 
 /** One notice stands for all that follows it, until the thread is read or a day has passed. */
@@ -30,7 +29,5 @@ function tellAdmins(context: FirmContext, client: Client): void {
       'Open Messages in Feenote to read it and reply.',
     ],
   };
-  for (const admin of listActiveAdmins(context)) {
-    queueMail(context, { userId: admin.id, clientId: client.id }, { ...notice, to: admin.email });
-  }
+  queueMailToAdmins(context, { clientId: client.id }, notice);
 }
