@@ -1,16 +1,15 @@
-import formBodies from '@fastify/formbody';
 import type { Parts } from '@feenote/server/context';
-import Fastify from 'fastify';
-import qs from 'qs';
 
 import { apiRoutes } from './api-routes.ts';
 import { ApiError } from './errors.ts';
 import { addFaults, type Faults } from './faults.ts';
 import { replayRepeats } from './idempotency.ts';
 import { requireKey } from './keys.ts';
-import { openState, randomId } from './state.ts';
+import { emptyState, randomId } from './state.ts';
 import { createWebhooks } from './webhooks.ts';
 import type { World } from './world.ts';
+import { keepState } from '../kept-state.ts';
+import { createLoopbackApi, listenOnLoopback } from '../loopback.ts';
 
 interface Options extends Pick<World, 'clock' | 'publicUrl'> {
   /** Without a folder, nothing is kept. */
@@ -32,15 +31,11 @@ export async function startStripe({
   dataFolder,
   devPort,
 }: Options): Promise<StripeStandIn> {
-  const { state, save } = openState(dataFolder);
+  const { state, save } = keepState(dataFolder, 'stripe', emptyState());
   const webhooks = createWebhooks(state, clock, devPort);
   const world = { state, save, clock, webhooks, publicUrl };
 
-  const api = Fastify({
-    forceCloseConnections: true,
-    routerOptions: { querystringParser: qs.parse },
-  });
-  api.register(formBodies, { parser: qs.parse });
+  const api = createLoopbackApi();
   api.setErrorHandler((error: Error, _request, reply) => {
     const { statusCode, body } =
       error instanceof ApiError ? error : new ApiError(500, error.message, { type: 'api_error' });
@@ -56,7 +51,7 @@ export async function startStripe({
   });
   apiRoutes(api, world);
 
-  const { hostname, port } = new URL(await api.listen({ host: '127.0.0.1', port: 0 }));
+  const { hostname, port } = new URL(await listenOnLoopback(api));
   return {
     ...world,
     faults,

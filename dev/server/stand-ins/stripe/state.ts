@@ -1,6 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { getUnixTime } from 'date-fns/getUnixTime';
 
@@ -61,13 +59,6 @@ export interface State {
   replies: Record<string, { request: string; status: number; body: string; at: string }>;
 }
 
-export function openState(dataFolder: string | undefined): { state: State; save: () => void } {
-  if (!dataFolder) return { state: emptyState(), save: () => undefined };
-  const file = path.join(dataFolder, 'stripe-stand-in.json');
-  const state = existsSync(file) ? (JSON.parse(readFileSync(file, 'utf8')) as State) : emptyState();
-  return { state, save: () => writeFileSync(file, JSON.stringify(state)) };
-}
-
 export function randomId(prefix: string): string {
   return `${prefix}_${randomBytes(12).toString('hex')}`;
 }
@@ -93,7 +84,7 @@ export function ownedBy<Item extends Owner>(owner: Owner, items: Item[]): Item[]
   return items.filter((item) => item.account === owner.account && item.livemode === owner.livemode);
 }
 
-function emptyState(): State {
+export function emptyState(): State {
   return {
     sessions: [],
     refunds: [],
