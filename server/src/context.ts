@@ -1,6 +1,8 @@
+import type { BooksProviderId } from '@feenote/domain/api/accounting';
 import type { User } from '@feenote/domain/api/accounts';
 import type Stripe from 'stripe';
 
+import type { Provider } from './accounting/providers/provider.ts';
 import type { Database } from './database/database.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { Vault } from './vault.ts';
@@ -23,6 +25,8 @@ export interface Parts {
     /** Whether firms connect test keys. A server takes those or live ones, never both. */
     testMode: boolean;
   };
+  /** The accounting providers whose app credentials the operator has set. */
+  books: Partial<Record<BooksProviderId, Provider>>;
 }
 
 /** Work inside one firm. Every query that takes this is scoped to that firm. */

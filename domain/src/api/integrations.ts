@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { booksProviderSchema } from './accounting.ts';
 import { line } from './text.ts';
 
 export const integrationKindSchema = z.enum(['accounting', 'payments']);
@@ -9,7 +10,7 @@ export const integrationSchema = z.object({
   kind: integrationKindSchema,
   status: z.enum(['disconnected', 'connected', 'error']),
   /** Null unless the firm has a connection, working or not. */
-  provider: z.enum(['stripe']).nullable(),
+  provider: z.enum(['stripe', ...booksProviderSchema.options]).nullable(),
   accountName: z.string().nullable(),
   /** Whether the server's operator has set this kind to use test accounts. */
   testMode: z.boolean(),

@@ -53,6 +53,8 @@ export const invoiceSummarySchema = z.object({
   excess: z.number(),
   notes: z.string(),
   showHours: z.boolean(),
+  /** Its id in the firm's books, once it is there. */
+  accountingRef: z.string().nullable(),
 });
 export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
 
