@@ -1,5 +1,6 @@
 import { toMinorUnits } from '@feenote/domain/currency';
 import type { Day } from '@feenote/domain/days';
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 import { explainRefusal } from './refusals.ts';
@@ -30,7 +31,11 @@ export function amountOf(faceValue: number, currency: string): number {
 }
 
 export async function readBody<Body>(response: Response, schema: z.ZodType<Body>): Promise<Body> {
-  const body: unknown = await response.json().catch(() => undefined);
+  const text = await response.text().catch(() => '');
+  const [, body] = attempt((): unknown => JSON.parse(text));
+  if (response.status === 400 && text.includes('used with a different request')) {
+    throw new BooksError('later', 'Xero still remembers an earlier attempt at this record.');
+  }
   if (!response.ok) throw failureOf(response.status, body);
   return checked(body, schema);
 }
@@ -70,9 +75,6 @@ function failureOf(status: number, body: unknown): BooksError {
   if (status === 404) return new BooksError('person', 'Xero no longer has this record.');
 
   const { Message = `Error ${status}`, Elements = [] } = failureSchema.parse(body);
-  if (Message.includes('used with a different request')) {
-    return new BooksError('later', 'Xero still remembers an earlier attempt at this record.');
-  }
   const messages = Elements.flatMap(messagesOf);
   return explainRefusal(messages.length > 0 ? messages : [Message]);
 }
