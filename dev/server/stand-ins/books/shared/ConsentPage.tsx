@@ -4,7 +4,11 @@ import { Page } from '../../../../../server/src/pages/Page.tsx';
 
 export function ConsentPage({ providerName }: { providerName: string }): VNode {
   return (
-    <Page title="Connect" owner={`${providerName} stand-in`} caption="No real books are opened here">
+    <Page
+      title="Connect"
+      owner={`${providerName} stand-in`}
+      caption="No real books are opened here"
+    >
       <link rel="stylesheet" href="/dev/page.css" />
       <form class="card stack" method="post">
         <div>
