@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import cors from '@fastify/cors';
+import { createQuickBooks } from '@feenote/server/accounting/providers/quickbooks/quickbooks';
+import { createXero } from '@feenote/server/accounting/providers/xero/xero';
 import { buildApp } from '@feenote/server/app';
 import type { Parts } from '@feenote/server/context';
 import { openDatabaseIn, receiptsFolderIn } from '@feenote/server/database/data-folder';
@@ -13,12 +15,13 @@ import { createJobRunner } from '@feenote/server/jobs/runner';
 import { createMailer } from '@feenote/server/mail/mailer';
 import { createVault } from '@feenote/server/vault';
 import type { FastifyInstance } from 'fastify';
-import getPort from 'get-port';
 
 import { createDevClock } from './clock.ts';
 import type { DevControls } from './dev-controls.ts';
 import { addDevRoutes } from './dev-routes.ts';
+import { holdPort } from './hold-port.ts';
 import { PRODUCTION_SETTINGS } from './production-settings.ts';
+import { startBooks } from './stand-ins/books/start-books.ts';
 import { startMailbox } from './stand-ins/mailbox.ts';
 import { startStripe } from './stand-ins/stripe/stand-in.ts';
 
@@ -43,7 +46,7 @@ export interface DevServer extends DevControls {
 /** The real server on stand-in parts, with the `/dev` routes around it. */
 export async function startDevServer(options: Options = {}): Promise<DevServer> {
   const { dataFolder, host = '127.0.0.1', log = { level: 'error' } } = options;
-  const port = options.port || (await getPort({ host }));
+  const { port, release } = await holdPort(host, options.port);
   const url = options.publicUrl ?? `http://127.0.0.1:${port}`;
   const clock = createDevClock();
   const database = dataFolder ? openDatabaseIn(dataFolder) : openDatabase(':memory:');
@@ -52,6 +55,7 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
     : mkdtempSync(path.join(tmpdir(), 'feenote-receipts-'));
   const mailbox = await startMailbox();
   const stripe = await startStripe({ clock: clock.now, dataFolder, publicUrl: url, devPort: port });
+  const books = await startBooks({ now: clock.now, dataFolder, publicUrl: url });
   const parts: Parts = {
     database,
     receiptsFolder,
@@ -60,11 +64,12 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
     vault: createVault(PRODUCTION_SETTINGS.SECRET_KEY),
     mailer: createMailer(mailbox.url, PRODUCTION_SETTINGS.MAIL_FROM),
     stripe: { address: stripe.address, checkoutOrigin: new URL(url).origin, testMode: true },
+    books: { quickbooks: createQuickBooks(books.quickbooks.app), xero: createXero(books.xero.app) },
   };
 
   const app = buildApp(parts, log);
   const jobs = createJobRunner(JOBS, parts, app.log);
-  const controls = { clock, mailbox, stripe, runJobs: jobs.runDue };
+  const controls = { clock, mailbox, stripe, books, runJobs: jobs.runDue };
   app.addHook('preClose', async () => {
     stripe.faults.mend();
     await stripe.webhooks.setMode('drop');
@@ -72,6 +77,8 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
   app.addHook('onClose', async () => {
     await jobs.stop();
     await stripe.stop();
+    await books.quickbooks.stop();
+    await books.xero.stop();
     await mailbox.stop();
     database.close();
   });
@@ -80,6 +87,8 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
   app.register(cors, { origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, methods: '*' });
   addDevRoutes(app, parts, controls);
 
+  await app.ready();
+  release();
   await app.listen({ host, port });
   if (options.startsJobs) jobs.start();
   return { ...controls, url, app, parts, stop: () => app.close() };

@@ -1,10 +1,14 @@
+import { BOOKS_NAMES, booksProviderSchema } from '@feenote/domain/api/accounting';
 import type { ComponentChildren, VNode } from 'preact';
 
+import type { Fates } from './books-form-routes.ts';
+import { BooksForms } from './BooksForms.tsx';
 import { ClockForm } from './ClockForm.tsx';
 import { MailList } from './MailList.tsx';
 import { StripeForms } from './StripeForms.tsx';
 import { SwitchForms } from './SwitchForms.tsx';
 import { Page } from '../../../server/src/pages/Page.tsx';
+import type { BooksStandIns } from '../stand-ins/books/start-books.ts';
 import type { ReceivedMail } from '../stand-ins/mailbox.ts';
 import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
 import type { Positions } from '../switches.ts';
@@ -15,9 +19,11 @@ interface Props {
   now: Date;
   mail: ReceivedMail[];
   stripe: StripeStandIn;
+  books: BooksStandIns;
+  fates: Fates;
 }
 
-export function DevPage({ positions, now, mail, stripe }: Props): VNode {
+export function DevPage({ positions, now, mail, stripe, books, fates }: Props): VNode {
   return (
     <Page title="Dev page" owner="Feenote" caption="Only the dev server has this page">
       <link rel="stylesheet" href="/dev/page.css" />
@@ -34,6 +40,11 @@ export function DevPage({ positions, now, mail, stripe }: Props): VNode {
       <Section id="stripe" title="Stripe stand-in">
         <StripeForms stripe={stripe} />
       </Section>
+      {booksProviderSchema.options.map((provider) => (
+        <Section key={provider} id={provider} title={`${BOOKS_NAMES[provider]} stand-in`}>
+          <BooksForms provider={provider} standIn={books[provider]} fate={fates[provider]} />
+        </Section>
+      ))}
       <Section id="clock" title="Server clock">
         <ClockForm now={now} />
       </Section>

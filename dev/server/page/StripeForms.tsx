@@ -1,11 +1,12 @@
 import type { VNode } from 'preact';
 
+import { ChoiceForm } from './ChoiceForm.tsx';
 import type { PaymentAction } from './stripe-form-routes.ts';
 import { amountLeft, findDispute } from '../stand-ins/stripe/charges.ts';
 import { priceOf } from '../stand-ins/stripe/CheckoutPage.tsx';
 import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
 import type { Session } from '../stand-ins/stripe/state.ts';
-import { DELIVERY_MODES, type DeliveryMode } from '../stand-ins/stripe/webhooks.ts';
+import type { DeliveryMode } from '../stand-ins/stripe/webhooks.ts';
 
 const PAYMENTS_SHOWN = 10;
 
@@ -28,35 +29,19 @@ export function StripeForms({ stripe }: { stripe: StripeStandIn }): VNode {
   const paid = stripe.state.sessions.filter((session) => session.payment_status === 'paid');
   return (
     <>
-      <WebhookModes current={stripe.webhooks.mode()} />
+      <ChoiceForm
+        title="Webhooks"
+        action="/dev/forms/stripe/webhooks"
+        name="mode"
+        labels={MODE_NAMES}
+        current={stripe.webhooks.mode()}
+      >
+        Delay and Reorder hold them until you choose Deliver.
+      </ChoiceForm>
       {paid.slice(0, PAYMENTS_SHOWN).map((session) => (
         <PaymentForm key={session.id} stripe={stripe} session={session} />
       ))}
     </>
-  );
-}
-
-function WebhookModes({ current }: { current: DeliveryMode }): VNode {
-  return (
-    <form class="control wide" method="post" action="/dev/forms/stripe/webhooks">
-      <div>
-        <strong>Webhooks</strong>
-        <p class="quiet">Delay and Reorder hold them until you choose Deliver.</p>
-      </div>
-      <div class="choices">
-        {DELIVERY_MODES.map((mode) => (
-          <button
-            key={mode}
-            class={mode === current ? 'button' : 'button plain'}
-            name="mode"
-            value={mode}
-            aria-pressed={mode === current}
-          >
-            {MODE_NAMES[mode]}
-          </button>
-        ))}
-      </div>
-    </form>
   );
 }
 

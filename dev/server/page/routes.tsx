@@ -3,6 +3,8 @@ import type { Routes } from '@feenote/server/http/routes';
 import { sendPage } from '@feenote/server/pages/send-page';
 import { z } from 'zod';
 
+import { companyFormRoutes, fateFormRoutes } from './books-form-routes.ts';
+import { consentPages } from './consent-pages.ts';
 import { DevPage } from './DevPage.tsx';
 import { stripeFormRoutes } from './stripe-form-routes.ts';
 import { hostPages } from '../../../server/src/pages/host-pages.tsx';
@@ -16,10 +18,13 @@ interface Controls extends DevControls {
 }
 
 export function devPageRoutes(routes: Routes, controls: Controls): void {
-  const { switches, clock, mailbox, stripe, runJobs } = controls;
+  const { switches, clock, mailbox, stripe, books, runJobs } = controls;
   hostPages(routes);
   checkoutRoutes(routes, stripe);
   stripeFormRoutes(routes, stripe);
+  consentPages(routes, books);
+  companyFormRoutes(routes, controls);
+  const fates = fateFormRoutes(routes, controls);
 
   routes.get('/', (_request, reply) =>
     sendPage(
@@ -29,6 +34,8 @@ export function devPageRoutes(routes: Routes, controls: Controls): void {
         now={clock.now()}
         mail={mailbox.received}
         stripe={stripe}
+        books={books}
+        fates={fates}
       />,
     ),
   );
