@@ -26,7 +26,7 @@ type InvoiceRow = Omit<InvoiceSummary, 'showHours' | 'balance' | 'excess' | 'day
 const SELECT_INVOICES = `
   SELECT invoices.id, caseId, cases.title AS caseTitle, invoices.clientId,
     clients.name AS clientName, invoices.status, number, issueDate, dueDate, periodStart, periodEnd,
-    subtotal, discount, taxPct, tax, total, paid, notes, showHours, accountingRef,
+    subtotal, discount, taxPct, tax, total, paid, notes, showHours, invoices.accountingRef,
     invoices.createdAt,
     (SELECT max(date) FROM payments WHERE invoiceId = invoices.id AND amount > 0) AS lastPaymentDate
   FROM invoices
