@@ -4,16 +4,18 @@ import type { Routes } from '@feenote/server/http/routes';
 import { clockMoveSchema } from './clock.ts';
 import type { DevControls } from './dev-controls.ts';
 import { createEmptyFirm } from './empty-firm.ts';
+import { firmBooksRoutes } from './firm-books-routes.ts';
 import { devPageRoutes } from './page/routes.tsx';
 import { addSwitches, switchChangesSchema } from './switches.ts';
 
 /** Puts the switches around the real routes, and adds everything under `/dev`. */
 export function addDevRoutes(app: Routes, parts: Parts, controls: DevControls): void {
-  const { clock, mailbox, runJobs } = controls;
+  const { clock, mailbox, books, runJobs } = controls;
   const switches = addSwitches(app, parts);
   showExpiryToPreview(app);
 
   app.post('/dev/firms', () => createEmptyFirm(parts));
+  firmBooksRoutes(app, parts, books);
 
   app.post('/dev/switches', {
     schema: { body: switchChangesSchema },

@@ -5,9 +5,11 @@ import { addClient } from '@feenote/server/clients/save-client';
 import type { Parts, UserContext } from '@feenote/server/context';
 import { createFirm } from '@feenote/server/firm/create-firm';
 import { editFirm } from '@feenote/server/firm/edit-firm';
+import { firmToday } from '@feenote/server/firm/today';
 import { connectStripe } from '@feenote/server/online-payments/connect-stripe';
 
 import type { DevServer } from '../dev-server.ts';
+import { syncWithQuickBooks } from './demo-books.ts';
 import { converse, payOnline } from './demo-portal.ts';
 import { localTimeZone } from '../empty-firm.ts';
 import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
@@ -18,7 +20,8 @@ import { backdated, bill, captureWork, type Team } from './demo-work.ts';
 const FOUNDED_DAYS_AGO = 80;
 
 /** Builds the firm through the server's own actions, so that it obeys every rule. */
-export async function addDemoFirmOnce({ parts, stripe }: DevServer): Promise<void> {
+export async function addDemoFirmOnce(server: DevServer): Promise<void> {
+  const { parts, stripe } = server;
   if (isEmailTaken(parts, DEMO_EMAILS.admin)) return;
   const team = foundFirm(parts);
   await connectStripe(team.dana, 'rk_test_demo');
@@ -26,6 +29,7 @@ export async function addDemoFirmOnce({ parts, stripe }: DevServer): Promise<voi
   for (const { user } of Object.values(team)) {
     await giveTestLogin(backdated(parts, FOUNDED_DAYS_AGO), user);
   }
+  await syncWithQuickBooks(team.dana, server, firmToday(backdated(team.dana, FOUNDED_DAYS_AGO)));
 }
 
 function foundFirm(parts: Parts): Team {
