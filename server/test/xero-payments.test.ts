@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
-import { test as baseTest, ourInvoice, ourPayment } from './xero-fixtures.ts';
+import { ourInvoice, ourPayment, test as baseTest } from './xero-fixtures.ts';
 import { newId } from '../src/database/ids.ts';
 
 const test = baseTest

@@ -53,13 +53,16 @@ test.for([
   expect(await linesInXero(api, await send({ taxPct }), 'TaxType')).toEqual([taxType]);
 });
 
-test('with no tax code, only the taxed invoice is held', async ({ books, setup, customerId }) => {
-  const mapping = await books.prepare({ ...setup, taxCodeId: null });
-  const invoices = [10, 0].map((taxPct) => ourInvoice({ customerId, taxPct }));
-  const [taxed, untaxed] = await books.createInvoices(invoices, mapping, 'request');
-  expect(taxed.message).toContain('Choose a tax code');
-  expect(untaxed.number).toBe(invoices[1].number);
-});
+test.for([null, 'NONE'])(
+  'with the tax code %s, only a taxed invoice is held',
+  async (taxCodeId, { books, setup, customerId }) => {
+    const mapping = await books.prepare({ ...setup, taxCodeId });
+    const invoices = [7, 0].map((taxPct) => ourInvoice({ customerId, taxPct }));
+    const [taxed, untaxed] = await books.createInvoices(invoices, mapping, 'request');
+    expect(taxed.message).toContain('Choose a tax code');
+    expect(untaxed.number).toBe(invoices[1].number);
+  },
+);
 
 test('the tax on the lines always adds up to ours', () => {
   forEverySpread(({ amounts, discount, taxPct, taxes }) => {

@@ -37,9 +37,10 @@ export function invoiceBody(invoice: OurInvoice, mapping: XeroMapping, currency:
 }
 
 /** A rate of the invoice's own percentage where the books have one, or else the admin's choice. */
-function taxTypeFor({ taxPct }: OurInvoice, { taxRates }: XeroMapping): string | undefined {
+export function taxTypeFor({ taxPct }: OurInvoice, { taxRates }: XeroMapping): string | undefined {
   const rate = taxRates.find(({ percent }) => percent === taxPct) ?? taxRates[0];
-  return rate?.id;
+  // Under a rate of zero, a taxed sale would be reported as exempt.
+  return rate?.percent ? rate.id : undefined;
 }
 
 /** Xero has no date on a line, and no discount on a whole invoice. */

@@ -2,7 +2,7 @@ import { chunk, partition } from 'es-toolkit';
 import { z } from 'zod';
 
 import { type Api, create, list, listEveryPage, update } from './api.ts';
-import { invoiceBody } from './invoice-body.ts';
+import { invoiceBody, taxTypeFor } from './invoice-body.ts';
 import { splitMarker } from './markers.ts';
 import { amountOf } from './replies.ts';
 import { mappingSchema } from './setup.ts';
@@ -13,7 +13,7 @@ import type { BooksInvoice, OurInvoice } from '../records.ts';
 /** Keeps a query under 2,000 characters. */
 const VALUES_IN_FILTER = 50;
 
-const NO_TAX_RATE = 'This invoice has tax. Choose a tax code in the set-up, then retry.';
+const NO_TAX_RATE = 'This invoice has tax. Choose a tax code for it in the set-up, then retry.';
 
 const ENDED_STATES: Record<string, BooksInvoice['state']> = {
   VOIDED: 'voided',
@@ -62,7 +62,7 @@ export async function createInvoices(
   requestId: string,
 ): Outcomes<BooksInvoice> {
   const mapping = mappingSchema.parse(storedMapping);
-  const sendable = invoices.filter(({ tax }) => tax === 0 || mapping.taxRates.length > 0);
+  const sendable = invoices.filter((invoice) => invoice.tax === 0 || taxTypeFor(invoice, mapping));
   const bodies = sendable.map((invoice) => invoiceBody(invoice, mapping, api.currency));
   const outcomes = await create(api, INVOICES, bodies, requestId);
   return invoices.map((invoice) => {

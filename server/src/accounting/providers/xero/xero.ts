@@ -26,8 +26,8 @@ export function createXero(app: ProviderApp): Provider {
   return {
     app,
     scope: SCOPES.join(' '),
-    // Xero allows 60 calls a minute by its own clock, and a Starter app only 1,000 a day.
-    limits: { callsPerSecond: 5, callsPerMinute: 55, batchSize: 50, pullEveryMinutes: 15 },
+    // Xero has no limit by the second. Pulls are few, since a Starter app gets 1,000 calls a day.
+    limits: { callsPerSecond: 60, callsPerMinute: 60, batchSize: 50, pullEveryMinutes: 15 },
     listCompanies: (call) => listOrganisations(app, call),
     revoke: (call, tenantId, refreshToken) => disconnect(app, call, tenantId, refreshToken),
     open: (call, tenantId, currency) => booksAt(openApi(app, call, tenantId, currency)),
