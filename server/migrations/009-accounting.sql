@@ -74,7 +74,7 @@ CREATE TABLE books_payments (
   enteredIn TEXT NOT NULL CHECK (enteredIn IN ('feenote', 'books', 'both')),
   PRIMARY KEY (invoiceId, firmId, booksId)
 ) STRICT;
-CREATE INDEX books_payments_by_books_id ON books_payments (booksId, firmId);
+CREATE INDEX books_payments_by_books_id ON books_payments (firmId, booksId);
 
 -- What waits for a person. An answered row is kept, so that the question is not asked again.
 CREATE TABLE books_problems (

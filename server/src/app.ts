@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
+import { accountingRoutes, consentCallbackRoutes } from './accounting/routes.ts';
 import { requireSignIn } from './accounts/guards.ts';
 import { passwordPageRoutes } from './accounts/password-page-routes.tsx';
 import { accountRoutes } from './accounts/routes.ts';
@@ -65,6 +66,7 @@ function signedInApi(routes: Routes, parts: Parts): void {
   portalInviteRoutes(routes);
   messageRoutes(routes);
   integrationRoutes(routes);
+  accountingRoutes(routes);
   activityRoutes(routes);
 }
 
@@ -72,5 +74,6 @@ function pages(routes: Routes, parts: Parts): void {
   hostPages(routes);
   guardPages(routes, parts);
   passwordPageRoutes(routes, parts);
+  consentCallbackRoutes(routes, parts);
   routes.register(portalPageRoutes, { parts, prefix: '/portal' });
 }

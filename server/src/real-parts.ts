@@ -1,3 +1,4 @@
+import { offeredProviders } from './accounting/providers/offered-providers.ts';
 import type { Parts } from './context.ts';
 import { openDatabaseIn, receiptsFolderIn } from './database/data-folder.ts';
 import { createMailer } from './mail/mailer.ts';
@@ -18,5 +19,6 @@ export function openRealParts(settings: Settings): Parts {
       checkoutOrigin: 'https://checkout.stripe.com',
       testMode: settings.STRIPE_MODE === 'test',
     },
+    books: offeredProviders(settings),
   };
 }

@@ -14,6 +14,11 @@ const settingsSchema = z.object({
   }),
   MAIL_FROM: z.email('Set it to the address that mail is sent from.'),
   STRIPE_MODE: z.enum(['live', 'test'], 'Set it to live or test.').default('live'),
+  QUICKBOOKS_CLIENT_ID: z.string().trim().optional(),
+  QUICKBOOKS_CLIENT_SECRET: z.string().trim().optional(),
+  QUICKBOOKS_MODE: z.enum(['live', 'sandbox'], 'Set it to live or sandbox.').default('live'),
+  XERO_CLIENT_ID: z.string().trim().optional(),
+  XERO_CLIENT_SECRET: z.string().trim().optional(),
   DATA_DIR: z.string().default('data'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4310),
@@ -22,7 +27,17 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export function readSettings(): Settings {
-  return parseOrExit(settingsSchema, process.env);
+  return parseOrExit(settingsSchema.superRefine(checkApps), process.env);
+}
+
+/** Half of an app's credentials is a slip, which would otherwise just hide that provider. */
+function checkApps(settings: Settings, issues: z.RefinementCtx): void {
+  for (const app of ['QUICKBOOKS', 'XERO'] as const) {
+    const [id, secret] = [`${app}_CLIENT_ID`, `${app}_CLIENT_SECRET`] as const;
+    if (Boolean(settings[id]) !== Boolean(settings[secret])) {
+      issues.addIssue(`Set both ${id} and ${secret}, or neither.`);
+    }
+  }
 }
 
 /** Checks what an operator gave, and stops with the reasons rather than a stack trace. */

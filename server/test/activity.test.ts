@@ -15,8 +15,8 @@ async function loggedBy(admin, action) {
   return added.map((row) => `${row.action} ${row.entityType}`);
 }
 
-test.for(ROUTES)('$route logs what it changes', async (row, { admin }) => {
-  const request = await requestFor(row, admin);
+test.for(ROUTES)('$route logs what it changes', async (row, { server, admin }) => {
+  const request = await requestFor(row, admin, server);
 
   expect(await loggedBy(admin, () => accepted(admin.request(request)))).toEqual(
     row.logs ? [row.logs] : [],

@@ -7,8 +7,8 @@ const ODD_VALUES = [null, true, -1, 0.5, 1e300, '', '\u0000', [], [null], {}];
 
 test.for(ROUTES.filter((row) => row.body))(
   '$route survives any value in any field',
-  async (row, { admin }) => {
-    const request = await requestFor(row, admin);
+  async (row, { server, admin }) => {
+    const request = await requestFor(row, admin, server);
     const bodies = Object.keys(request.data).flatMap((field) =>
       ODD_VALUES.map((value) => ({ ...request.data, [field]: value })),
     );

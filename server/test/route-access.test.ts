@@ -22,17 +22,20 @@ test('every route has a row in the table', async ({ server }) => {
   expect(served.filter((route) => !route.startsWith('HEAD')).sort()).toEqual(listed.sort());
 });
 
-test.for(ROUTES)('$route is for $role signed in', async (row, { admin, timekeeper, guest }) => {
-  const request = await requestFor(row, admin);
+test.for(ROUTES)(
+  '$route is for $role signed in',
+  async (row, { server, admin, timekeeper, guest }) => {
+    const request = await requestFor(row, admin, server);
 
-  expect((await guest.request(request)).status).toBe(401);
-  expect((await timekeeper.request(request)).status).toBeOneOf(ANSWERS_TO_TIMEKEEPER[row.role]);
-});
+    expect((await guest.request(request)).status).toBe(401);
+    expect((await timekeeper.request(request)).status).toBeOneOf(ANSWERS_TO_TIMEKEEPER[row.role]);
+  },
+);
 
 test.for(ABOUT_A_RECORD)(
   '$route is a 404 for another firm’s id',
-  async (row, { admin, otherFirm }) => {
-    const request = await requestFor(row, admin);
+  async (row, { server, admin, otherFirm }) => {
+    const request = await requestFor(row, admin, server);
 
     expect((await otherFirm.admin.request(request)).status).toBe(404);
     expect((await admin.request(request)).status).toBeOneOf([200, 204]);
@@ -41,8 +44,8 @@ test.for(ABOUT_A_RECORD)(
 
 test.for(FIRM_WIDE_READS)(
   '$route shows nothing of another firm',
-  async (row, { admin, otherFirm }) => {
-    const request = await requestFor(row, admin);
+  async (row, { server, admin, otherFirm }) => {
+    const request = await requestFor(row, admin, server);
     const before = await accepted(admin.request(request));
     await pay(otherFirm.admin, await finalInvoice(otherFirm.admin), { amount: 100 });
     await otherFirm.admin.patch('/me', { name: 'Renamed' });

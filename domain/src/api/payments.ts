@@ -52,6 +52,8 @@ export type NewRefund = z.infer<typeof newRefundSchema>;
 const REVERSAL_NAMES = { refund: 'Refund', dispute: 'Chargeback' };
 
 /** What a row of payments is called, in the app, the portal and documents. */
-export function paymentName({ method, reversal }: Pick<Payment, 'method' | 'reversal'>): string {
-  return reversal ? REVERSAL_NAMES[reversal] : PAYMENT_METHOD_NAMES[method];
+export function paymentName(payment: Pick<Payment, 'method' | 'reversal' | 'origin'>): string {
+  if (payment.reversal) return REVERSAL_NAMES[payment.reversal];
+  // The books do not say how it was paid.
+  return payment.origin === 'books' ? 'Payment' : PAYMENT_METHOD_NAMES[payment.method];
 }

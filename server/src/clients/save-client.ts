@@ -1,6 +1,7 @@
 import type { Client, ClientChanges, NewClient } from '@feenote/domain/api/clients';
 
 import { getClient, isCodeTaken, type StoredClient, upsertClient } from './queries.ts';
+import { queueClient } from '../accounting/queue/enqueue.ts';
 import { logActivity } from '../activity/queries.ts';
 import { listCaseIdsOfClient } from '../cases/queries.ts';
 import type { UserContext } from '../context.ts';
@@ -49,4 +50,5 @@ function saveClient(context: UserContext, id: string, fields: StoredClient): voi
   }
   upsertClient(context, id, fields);
   stampEdit(context, 'client', id);
+  queueClient(context, id);
 }

@@ -5,6 +5,7 @@ import { logActivity } from '../activity/queries.ts';
 import type { UserContext } from '../context.ts';
 import { getFirm, hasIssuedInvoices, hasStoredAmounts, updateFirm } from './queries.ts';
 import { brokenRule } from '../http/refusal.ts';
+import { findConnection } from '../integrations/queries.ts';
 import { stampEdit } from '../sync/versions.ts';
 
 export function editFirm(context: UserContext, changes: FirmChanges): Firm {
@@ -27,6 +28,12 @@ export function editFirm(context: UserContext, changes: FirmChanges): Firm {
 function checkCurrencyChange(context: UserContext, saved: Firm, firm: Firm): void {
   if (hasIssuedInvoices(context)) {
     throw brokenRule('currency', 'The currency cannot change once an invoice is final.');
+  }
+  if (findConnection(context, 'accounting')) {
+    throw brokenRule(
+      'currency',
+      `Your books are kept in ${saved.currency}. Disconnect them first.`,
+    );
   }
   // Amounts are stored in the smallest unit, so other decimals would change their face value.
   if (decimalsOf(firm.currency) !== decimalsOf(saved.currency) && hasStoredAmounts(context)) {

@@ -1,5 +1,7 @@
 import type { IntegrationKind } from '@feenote/domain/api/integrations';
 
+import { disconnectBooks } from '../accounting/connection/disconnect-books.ts';
+import { syncBooksNow } from '../accounting/sync/run-sync.ts';
 import type { Parts, UserContext } from '../context.ts';
 import { disconnectStripe } from '../online-payments/disconnect-stripe.ts';
 import { syncStripe } from '../online-payments/sync-stripe.ts';
@@ -12,8 +14,8 @@ interface Connector {
   disconnect: (context: UserContext) => Promise<void>;
 }
 
-/** A kind without a connector is always disconnected. */
-export const CONNECTORS: Partial<Record<IntegrationKind, Connector>> = {
+export const CONNECTORS: Record<IntegrationKind, Connector> = {
+  accounting: { isInTestMode: () => false, sync: syncBooksNow, disconnect: disconnectBooks },
   payments: {
     isInTestMode: (parts) => parts.stripe.testMode,
     sync: syncStripe,

@@ -6,8 +6,9 @@ import { newId } from '../database/ids.ts';
 interface NewConnection {
   kind: IntegrationKind;
   provider: NonNullable<Integration['provider']>;
-  accountId: string;
-  accountName: string;
+  /** Null until the admin has chosen, where a consent covers several accounts. */
+  accountId: string | null;
+  accountName: string | null;
   testMode: boolean;
   /** Sealed by the vault. */
   credentials: string;
@@ -18,12 +19,13 @@ export interface Connection extends NewConnection, Pick<Integration, 'lastSyncAt
   blocked: boolean;
   failures: number;
   syncAt: string;
+  pausedUntil: string | null;
 }
 
 type Row = Omit<Connection, 'testMode' | 'blocked'> & { testMode: number; blocked: number };
 
 const OF_KIND = 'firmId = :firmId AND kind = :kind';
-const STILL_CONNECTED = `${OF_KIND} AND connectionId = :connectionId`;
+export const STILL_CONNECTED = `${OF_KIND} AND connectionId = :connectionId`;
 
 export function findConnection(
   { database, firmId }: FirmContext,
@@ -31,7 +33,7 @@ export function findConnection(
 ): Connection | undefined {
   const row = database.get<Row>(
     `SELECT kind, connectionId, provider, accountId, accountName, testMode, credentials, lastSyncAt,
-       lastError, blocked, failures, syncAt
+       lastError, blocked, failures, syncAt, pausedUntil
      FROM integrations WHERE ${OF_KIND} AND connectionId IS NOT NULL`,
     { firmId, kind },
   );

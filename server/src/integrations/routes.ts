@@ -37,7 +37,7 @@ export function integrationRoutes(routes: Routes): void {
     onRequest: adminOnly,
     schema: { params: kindParams, response: { 200: integrationSchema } },
     handler: async ({ caller, params }) => {
-      await CONNECTORS[params.kind]?.sync(caller);
+      await CONNECTORS[params.kind].sync(caller);
       return viewIntegration(caller, params.kind);
     },
   });
@@ -46,7 +46,7 @@ export function integrationRoutes(routes: Routes): void {
     onRequest: adminOnly,
     schema: { params: kindParams },
     handler: async ({ caller, params }, reply) => {
-      await CONNECTORS[params.kind]?.disconnect(caller);
+      await CONNECTORS[params.kind].disconnect(caller);
       return reply.code(204).send();
     },
   });

@@ -5,7 +5,7 @@ import { CONNECTORS } from './connectors.ts';
 import { findConnection, findLastError } from './queries.ts';
 
 export function viewIntegration(context: FirmContext, kind: IntegrationKind): Integration {
-  const testMode = CONNECTORS[kind]?.isInTestMode(context) ?? false;
+  const testMode = CONNECTORS[kind].isInTestMode(context);
   const connection = findConnection(context, kind);
   const isOfOtherMode = connection && connection.testMode !== testMode;
   const lastError = isOfOtherMode ? modeChanged(testMode) : findLastError(context, kind);

@@ -5,6 +5,7 @@ import { issuedStatus } from '@feenote/domain/billing/invoice-state';
 
 import { buildLines } from './draft-lines.ts';
 import { type DraftLine, freezeTimekeepers, listLines } from './line-queries.ts';
+import { queueInvoice } from '../accounting/queue/enqueue.ts';
 import { logActivity } from '../activity/queries.ts';
 import { getCase } from '../cases/case-views.ts';
 import type { UserContext } from '../context.ts';
@@ -64,6 +65,7 @@ function issue(context: UserContext, draft: Invoice): void {
   });
   freezeTimekeepers(context, draft.id);
   lockEntries(context, draft.id);
+  queueInvoice(context, draft.id);
   logActivity(context, 'finalized', 'invoice', draft.id);
 }
 

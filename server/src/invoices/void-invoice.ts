@@ -1,6 +1,7 @@
 import type { Invoice } from '@feenote/domain/api/invoices';
 import { canVoid } from '@feenote/domain/billing/invoice-state';
 
+import { queueInvoice } from '../accounting/queue/enqueue.ts';
 import { logActivity } from '../activity/queries.ts';
 import type { UserContext } from '../context.ts';
 import { getInvoice } from './queries.ts';
@@ -24,6 +25,7 @@ export function voidInvoice(context: UserContext, id: string): Invoice {
     updateStanding(context, { ...invoice, status: 'void' });
     freeEntries(context, id);
     flagOpenCheckout(context, id);
+    queueInvoice(context, id);
     logActivity(context, 'voided', 'invoice', id);
     return getInvoice(context, id);
   });

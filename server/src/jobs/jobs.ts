@@ -1,4 +1,6 @@
 import type { Job } from './runner.ts';
+import { listFirmsToSync } from '../accounting/queue/queries.ts';
+import { runSync } from '../accounting/sync/run-sync.ts';
 import { deliverMail } from '../mail/deliver-mail.ts';
 import { listFirmsToCheck } from '../online-payments/check-schedule.ts';
 import { runDueChecks } from '../online-payments/sync-stripe.ts';
@@ -10,7 +12,13 @@ const onlinePayments: Job = (parts) =>
     run: () => runDueChecks({ ...parts, firmId }),
   }));
 
+const accounting: Job = (parts) =>
+  listFirmsToSync(parts).map((firmId) => ({
+    name: `accounting of ${firmId}`,
+    run: (stopping) => runSync({ ...parts, firmId }, stopping),
+  }));
+
 const mail: Job = (parts, log) => [{ name: 'mail', run: () => deliverMail(parts, log) }];
 
-// Mail comes last, since the others queue some.
-export const JOBS: Job[] = [onlinePayments, mail];
+// Each may queue work for those after it.
+export const JOBS: Job[] = [onlinePayments, accounting, mail];

@@ -5,7 +5,8 @@ import type { Parts } from '../context.ts';
 interface Task {
   /** Two tasks of one name never overlap. */
   name: string;
-  run: () => Promise<void>;
+  /** A long task ends early once the runner is stopping. */
+  run: (stopping: AbortSignal) => Promise<void>;
 }
 
 /** Lists whatever work its table says is due. Since that is all it knows, a restart loses none. */
@@ -25,11 +26,12 @@ const TICK_MS = 1_000;
 /** Tasks run side by side, so a slow one holds up no other. */
 export function createJobRunner(jobs: Job[], parts: Parts, log: FastifyBaseLogger): JobRunner {
   const underWay = new Map<string, Promise<void>>();
+  const stopping = new AbortController();
   let timer: NodeJS.Timeout | undefined;
 
   function startTask({ name, run }: Task): void {
     if (underWay.has(name)) return;
-    const ended = run()
+    const ended = run(stopping.signal)
       .catch((error: unknown) => log.error(error, `The task "${name}" failed`))
       .finally(() => underWay.delete(name));
     underWay.set(name, ended);
@@ -56,6 +58,7 @@ export function createJobRunner(jobs: Job[], parts: Parts, log: FastifyBaseLogge
     },
     stop: async () => {
       clearInterval(timer);
+      stopping.abort();
       await Promise.all(underWay.values());
     },
   };

@@ -2,7 +2,7 @@ import { logActivity } from '../activity/queries.ts';
 import type { Parts, UserContext } from '../context.ts';
 import type { Credentials } from './connection.ts';
 import { leaveAccount } from './disconnect-stripe.ts';
-import { inTurn } from './in-turn.ts';
+import { inTurn } from '../jobs/in-turn.ts';
 import { createSdk, getAccount, tryPermissions } from './stripe/calls.ts';
 import { checkCanCharge } from './stripe/outcomes.ts';
 import { keepProblem, StripeProblem } from './stripe/problem.ts';

@@ -12,16 +12,19 @@ export interface Credentials {
   webhookSecret: string;
 }
 
+type StripeConnection = Connection & { accountId: string };
+
 /** Work on the firm's Stripe account. */
 export interface StripeContext extends FirmContext {
-  connection: Connection;
+  connection: StripeConnection;
   sdk: Stripe;
 }
 
 /** A connection made in the server's other mode lies idle, so a test card settles nothing real. */
-export function findStripeConnection(context: FirmContext): Connection | undefined {
+export function findStripeConnection(context: FirmContext): StripeConnection | undefined {
   const connection = findConnection(context, 'payments');
-  return connection?.testMode === context.stripe.testMode ? connection : undefined;
+  if (!connection?.accountId || connection.testMode !== context.stripe.testMode) return undefined;
+  return { ...connection, accountId: connection.accountId };
 }
 
 export function openCredentials({ vault }: FirmContext, connection: Connection): Credentials {

@@ -2,7 +2,7 @@ import { logActivity } from '../activity/queries.ts';
 import type { UserContext } from '../context.ts';
 import { type Checkout, listCheckoutsUnderWay } from './checkout-queries.ts';
 import { type StripeContext, tryStripe } from './connection.ts';
-import { inTurn } from './in-turn.ts';
+import { inTurn } from '../jobs/in-turn.ts';
 import { settleCheckout } from './settle-checkout.ts';
 import { checkoutStatus } from './stripe/outcomes.ts';
 import { keepProblem } from './stripe/problem.ts';

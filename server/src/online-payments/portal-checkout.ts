@@ -5,7 +5,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { FirmContext } from '../context.ts';
 import { findCheckoutUnderWay } from './checkout-queries.ts';
 import { findStripeConnection, type StripeContext, withStripe } from './connection.ts';
-import { inTurn } from './in-turn.ts';
+import { inTurn } from '../jobs/in-turn.ts';
 import { openCheckout, type WaysBack } from './open-checkout.ts';
 import { settleBriefly, settleCheckout } from './settle-checkout.ts';
 import { isChargeable } from './stripe/amounts.ts';

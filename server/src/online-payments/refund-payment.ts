@@ -6,7 +6,7 @@ import type { FirmContext, UserContext } from '../context.ts';
 import { flagCheckout } from './check-schedule.ts';
 import { findCheckoutOf } from './checkout-queries.ts';
 import { type StripeContext, withStripe } from './connection.ts';
-import { inTurn } from './in-turn.ts';
+import { inTurn } from '../jobs/in-turn.ts';
 import { recordRefund } from './ledger.ts';
 import { toStripeAmount } from './stripe/amounts.ts';
 import { createRefund, listRefunds } from './stripe/calls.ts';

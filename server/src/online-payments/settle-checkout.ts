@@ -1,12 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 
 import type { FirmContext } from '../context.ts';
 import { bookNextCheck, cancelNextCheck } from './check-schedule.ts';
 import { type Checkout, getCheckout, updateCheckout } from './checkout-queries.ts';
 import { type StripeContext, tryStripe } from './connection.ts';
-import { inTurn } from './in-turn.ts';
+import { inTurn } from '../jobs/in-turn.ts';
 import { recordCharge, recordDisputes, recordRefund } from './ledger.ts';
 import { toStripeAmount } from './stripe/amounts.ts';
 import { expireSession, getSession, listDisputes, listRefunds } from './stripe/calls.ts';
@@ -15,9 +13,8 @@ import { keepProblem, StripeProblem } from './stripe/problem.ts';
 import type { Session } from './stripe/replies.ts';
 import { getFirm } from '../firm/queries.ts';
 import { getInvoiceSummary } from '../invoices/queries.ts';
+import { waitBriefly } from '../jobs/wait-briefly.ts';
 import { findProviderPayment } from '../payments/queries.ts';
-
-const PATIENCE_MS = 5_000;
 
 /**
  * The one way in which a checkout reaches the books, whatever prompted it: ask Stripe how things
@@ -53,7 +50,7 @@ export function trySettling(
 
 /** For a request that a payer is waiting on. If Stripe is slow, the work goes on without them. */
 export async function settleBriefly(context: FirmContext, checkout: Checkout): Promise<void> {
-  await Promise.race([trySettling(context, checkout), sleep(PATIENCE_MS, null, { ref: false })]);
+  await waitBriefly(trySettling(context, checkout));
 }
 
 function isOutdated(context: FirmContext, { invoiceId, amount }: Checkout): boolean {

@@ -1,6 +1,7 @@
 import { totalAmount } from '@feenote/domain/billing/amounts';
 import { issuedStatus } from '@feenote/domain/billing/invoice-state';
 
+import { queueInvoice } from '../accounting/queue/enqueue.ts';
 import type { FirmContext } from '../context.ts';
 import { listPaymentsOfInvoice } from './queries.ts';
 import { getInvoiceSummary } from '../invoices/queries.ts';
@@ -14,4 +15,5 @@ export function recountInvoice(context: FirmContext, id: string): void {
   const status = invoice.status === 'void' ? 'void' : issuedStatus(invoice.total, paid);
   updateStanding(context, { id, paid, status });
   flagOpenCheckout(context, id);
+  queueInvoice(context, id);
 }

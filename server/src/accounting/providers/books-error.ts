@@ -15,3 +15,16 @@ export class BooksError extends Error {
     super(message);
   }
 }
+
+/** For a `catch`: hands a failure with the books back as a value, and throws anything else. */
+export function keepBooksError(error: unknown): BooksError {
+  if (error instanceof BooksError) return error;
+  throw error;
+}
+
+/** Like `keepBooksError`, but only for what the books refused. Any other failure ends the batch. */
+export function keepRefusal(error: unknown): BooksError {
+  const failure = keepBooksError(error);
+  if (failure.needs !== 'person') throw failure;
+  return failure;
+}

@@ -4,7 +4,7 @@ const mutexes = new Map<string, Mutex>();
 
 /**
  * Runs the work on one invoice, or one firm's connection, a piece at a time. Otherwise two taps
- * could open two checkouts, and an older answer from Stripe could overwrite a newer one.
+ * could do a thing twice, and a provider's older answer could overwrite a newer one.
  */
 export async function inTurn<Result>(id: string, work: () => Promise<Result>): Promise<Result> {
   const mutex = mutexes.get(id) ?? new Mutex();

@@ -1,0 +1,7 @@
+import type { Formats } from '@feenote/domain/formats';
+
+/** What it takes to put a finding in words. */
+export interface Wording {
+  booksName: string;
+  formats: Formats;
+}

@@ -1,0 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export const PATIENCE_MS = 5_000;
+
+/** For a request that a person is waiting on. If a provider is slow, it is answered without it. */
+export async function waitBriefly(work: Promise<unknown>): Promise<void> {
+  await Promise.race([work, sleep(PATIENCE_MS, null, { ref: false })]);
+}
