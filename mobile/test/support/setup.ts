@@ -13,6 +13,16 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 // Its source, as on the phone. In its CommonJS build, worklets capture all of React Native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// Jest's views have no native tags, by which a sheet tells its scroll views apart.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => {
+  const tags = new WeakMap();
+  let lastTag = 0;
+  function findNodeHandle(view) {
+    if (view && !tags.has(view)) tags.set(view, ++lastTag);
+    return tags.get(view) ?? null;
+  }
+  return { findNodeHandle };
+});
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
