@@ -6,6 +6,8 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserWebView } from './BrowserWebView';
 import { isOn, SWITCH_EVENT } from './switches';
 
+const POP_UP_CHECK_MS = 250;
+
 const secrets = openBrowserStorage('secrets');
 
 /** What a browser can do in the phone's place. Nothing that it stores is encrypted. */
@@ -34,6 +36,7 @@ export const browserDevice: Device = {
   shareFile: download,
   shareText: (text) => Promise.resolve(window.prompt('Copy this to share it.', text)),
   openLink: (url) => Promise.resolve(window.open(url)),
+  openBrowserSheet: openPopUp,
   confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
   setAppearance: (appearance) => {
     document.documentElement.style.colorScheme =
@@ -48,6 +51,14 @@ function listenTo(events: string[], listener: () => void): () => void {
   for (const event of events)
     window.addEventListener(event, listener, { signal: listening.signal });
   return () => listening.abort();
+}
+
+/** A browser cannot follow the link back into the app, so the window is closed by hand. */
+async function openPopUp(url: string): Promise<void> {
+  const popUp = window.open(url, 'browser-sheet', 'popup,width=420,height=720');
+  while (popUp && !popUp.closed) {
+    await new Promise((resolve) => setTimeout(resolve, POP_UP_CHECK_MS));
+  }
 }
 
 function download({ name, type, bytes }: NamedFile): Promise<void> {

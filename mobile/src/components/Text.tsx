@@ -11,6 +11,7 @@ interface Props extends Omit<TextProps, 'style'> {
   align?: 'center' | 'right';
   /** Digits of equal width, for money and time. */
   tabular?: boolean;
+  underlined?: boolean;
 }
 
 export function Text({
@@ -18,6 +19,7 @@ export function Text({
   color = 'text',
   align,
   tabular,
+  underlined,
   ...props
 }: Props): ReactNode {
   const { colors, typography } = useTheme();
@@ -27,6 +29,7 @@ export function Text({
     color: colors[color],
     textAlign: align,
     fontVariant: tabular ? ['tabular-nums'] : undefined,
+    textDecorationLine: underlined ? 'underline' : undefined,
   };
   return <NativeText maxFontSizeMultiplier={2} style={style} {...props} />;
 }

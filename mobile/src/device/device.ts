@@ -25,6 +25,8 @@ export interface Device {
   shareText: (text: string) => Promise<unknown>;
   /** Hands an address to whichever app takes it, such as the mail app or the dialer. */
   openLink: (url: string) => Promise<unknown>;
+  /** Shows a page over the app, until it is closed or leads to `returnUrl`. */
+  openBrowserSheet: (url: string, returnUrl: string) => Promise<unknown>;
   confirm: (question: Question) => Promise<boolean>;
   /** Makes the system's own dialogs, pickers and keyboard follow the app's appearance. */
   setAppearance: (appearance: Appearance) => void;

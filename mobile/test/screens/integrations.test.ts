@@ -50,6 +50,6 @@ test('disconnecting asks first', async () => {
   const { device } = await openIntegrations();
   await tap('Disconnect');
 
-  await see('Not connected');
+  await see('Connect Stripe');
   expect(device.confirm.mock.lastCall[0].title).toBe('Disconnect Stripe?');
 });

@@ -38,6 +38,7 @@ export async function newPhone(overrides = {}) {
     shareFile: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     openLink: jest.fn(async () => {}),
+    openBrowserSheet: jest.fn(async () => {}),
     confirm: jest.fn(async () => true),
     setAppearance: jest.fn(),
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,

@@ -39,3 +39,13 @@ export function newFirm() {
 export function setDispute({ providerId }, action) {
   return accepted(visitor(server.url).post(`/dev/forms/stripe/payments/${providerId}`, { action }));
 }
+
+/** Pays an invoice on the dev page, as its bookkeeper would. No other may have the same balance. */
+export async function payInBooks({ balance }) {
+  const dollars = (balance / 100).toFixed(2);
+  const page = await accepted(visitor(server.url).get('/dev'));
+  const form = page.split('<form').find((html) => html.includes(`max="${dollars}"`));
+  const [, action] = form.match(/action="(.+?)"/);
+  const [, invoiceId] = form.match(/name="invoiceId" value="(.+?)"/);
+  await accepted(visitor(server.url).post(action, { invoiceId, dollars }));
+}

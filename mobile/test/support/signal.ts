@@ -10,6 +10,11 @@ const STRAY_ANSWERS = {
   serverError: [500, 'application/json', SERVER_ERROR],
 };
 
+/** A fate that answers in the server's place, for a state that the dev server is never in. */
+export function answerOf(body) {
+  return [200, 'application/json', JSON.stringify(body)];
+}
+
 /**
  * The way from one phone to the server. Its `fate` decides each request: `pass`, `loseRequest`,
  * `loseReply` or one of the stray answers. A fate that returns a promise holds the request until then.
@@ -23,8 +28,9 @@ export async function startSignal(serverUrl) {
     const fate = await signal.fate(call);
 
     if (fate === 'loseRequest') return response.destroy();
-    if (fate in STRAY_ANSWERS) {
-      const [status, type, body] = STRAY_ANSWERS[fate];
+    const answer = Array.isArray(fate) ? fate : STRAY_ANSWERS[fate];
+    if (answer) {
+      const [status, type, body] = answer;
       return response.writeHead(status, { 'content-type': type }).end(body);
     }
 

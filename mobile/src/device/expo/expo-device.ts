@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import { Appearance, AppState, Share } from 'react-native';
 import { z } from 'zod';
 
@@ -33,6 +34,7 @@ export function createExpoDevice(): Device {
     shareFile,
     shareText: (message) => Share.share({ message }),
     openLink: openURL,
+    openBrowserSheet: openAuthSessionAsync,
     confirm,
     setAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),

@@ -9,7 +9,6 @@ export interface Provider {
   purpose: string;
   benefit: string;
   testModeNote: string;
-  disconnectWarning: string;
   connectHref: Href;
 }
 
@@ -19,7 +18,5 @@ export const STRIPE: Provider = {
   purpose: 'Cards in the client portal',
   benefit: 'Clients pay from the portal, and each payment lands on its invoice by itself.',
   testModeNote: 'This server takes only test keys and test cards. No real money moves.',
-  disconnectWarning:
-    'Clients can no longer pay by card, and you cannot refund from here. Recorded payments stay.',
   connectHref: '/stripe-form',
 };

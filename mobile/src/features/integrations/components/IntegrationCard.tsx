@@ -2,7 +2,6 @@ import type { Integration } from '@feenote/domain/api/integrations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { BadgeProps } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
@@ -11,20 +10,16 @@ import { Column } from '@/components/layout/Column';
 import { Grid } from '@/components/layout/Grid';
 import { Text } from '@/components/Text';
 
-import { useIntegrationActions } from '../hooks/useIntegrationActions';
+import { useDisconnect } from '../hooks/useDisconnect';
+import { useSyncNow } from '../hooks/useSyncNow';
 import type { Provider } from '../providers';
+import { STATUS_BADGES } from '../status-badges';
 import { LastSync } from './LastSync';
 
 interface Props {
   integration: Integration;
   provider: Provider;
 }
-
-const BADGES: Record<Integration['status'], BadgeProps> = {
-  disconnected: { label: 'Not connected', tone: 'quiet' },
-  connected: { label: 'Connected', tone: 'good' },
-  error: { label: 'Needs attention', tone: 'bad' },
-};
 
 export function IntegrationCard(props: Props): ReactNode {
   const { integration, provider } = props;
@@ -36,7 +31,7 @@ export function IntegrationCard(props: Props): ReactNode {
             icon={provider.icon}
             title={provider.name}
             subtitle={integration.accountName ?? provider.purpose}
-            badge={BADGES[integration.provider ? integration.status : 'disconnected']}
+            badge={STATUS_BADGES[integration.provider ? integration.status : 'disconnected']}
           />
           {integration.provider ? <Connection {...props} /> : <Offer provider={provider} />}
         </Column>
@@ -69,7 +64,8 @@ function Offer({ provider }: Pick<Props, 'provider'>): ReactNode {
 }
 
 function Connection({ integration, provider }: Props): ReactNode {
-  const { sync, disconnect } = useIntegrationActions(integration.kind, provider);
+  const sync = useSyncNow(integration.kind, provider.name);
+  const disconnect = useDisconnect(integration.kind, provider.name);
   return (
     <>
       <LastSync at={integration.lastSyncAt} />

@@ -1,4 +1,5 @@
-import { integrationSchema } from '@feenote/domain/api/integrations';
+import type { Accounting } from '@feenote/domain/api/accounting';
+import { type Integration, integrationSchema } from '@feenote/domain/api/integrations';
 import { pageOf } from '@feenote/domain/api/pages';
 import type { ReactNode } from 'react';
 
@@ -7,6 +8,8 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { Section } from '@/components/layout/Section';
+import { AccountingSection } from '@/features/accounting/components/AccountingSection';
+import { useAccounting } from '@/features/accounting/queries';
 import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
 
 import { IntegrationCard } from '../components/IntegrationCard';
@@ -15,20 +18,38 @@ import { STRIPE } from '../providers';
 const integrationsSchema = pageOf(integrationSchema);
 
 export function IntegrationsScreen(): ReactNode {
-  const query = useOnlineRecord('/integrations', integrationsSchema);
-  const payments = query.data?.items.find(({ kind }) => kind === 'payments');
+  const integrations = useOnlineRecord('/integrations', integrationsSchema);
+  const accounting = useAccounting();
   return (
     <Screen>
       <Header title="Integrations" />
       <ScrollPage>
-        <Loaded query={query}>
-          {() => (
-            <Section title="Online payments">
-              {payments && <IntegrationCard integration={payments} provider={STRIPE} />}
-            </Section>
+        <Loaded query={integrations}>
+          {({ items }) => (
+            <Loaded query={accounting}>
+              {(loaded) => <Sections integrations={items} accounting={loaded} />}
+            </Loaded>
           )}
         </Loaded>
       </ScrollPage>
     </Screen>
+  );
+}
+
+interface SectionsProps {
+  integrations: Integration[];
+  accounting: Accounting;
+}
+
+function Sections({ integrations, accounting }: SectionsProps): ReactNode {
+  const books = integrations.find(({ kind }) => kind === 'accounting');
+  const payments = integrations.find(({ kind }) => kind === 'payments');
+  return (
+    <>
+      {books && <AccountingSection integration={books} accounting={accounting} />}
+      <Section title="Online payments">
+        {payments && <IntegrationCard integration={payments} provider={STRIPE} />}
+      </Section>
+    </>
   );
 }

@@ -33,6 +33,9 @@ function remedyFor(
     return { message: 'Refund it to the client’s card.', onPress: () => openRefundForm(online) };
   }
   const typedIn = payments.find(({ origin, amount }) => origin === 'manual' && amount <= excess);
+  if (!typedIn && payments.some(({ origin }) => origin === 'books')) {
+    return { message: 'Move it or refund it in your books, where it was entered.' };
+  }
   if (!typedIn) return { message: 'Return it to the client from where it was paid.' };
   return {
     message:

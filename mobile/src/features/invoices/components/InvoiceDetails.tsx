@@ -1,3 +1,4 @@
+import type { InvoiceInBooks } from '@feenote/domain/api/accounting';
 import type { Invoice } from '@feenote/domain/api/invoices';
 import { formatCount } from '@feenote/domain/formats';
 import type { ReactNode } from 'react';
@@ -8,9 +9,15 @@ import { Group } from '@/components/layout/Group';
 import { LinkRow } from '@/components/layout/LinkRow';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/Text';
+import { InvoiceBooksRow } from '@/features/accounting/components/InvoiceBooksRow';
 import { useFormats } from '@/services/useFormats';
 
-export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactNode {
+interface Props {
+  invoice: Invoice;
+  books: InvoiceInBooks | undefined;
+}
+
+export function InvoiceDetails({ invoice, books }: Props): ReactNode {
   const { day, period } = useFormats();
   return (
     <Section title="Details">
@@ -36,6 +43,9 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactNode {
           subtitle="Client"
           href={`/clients/${invoice.clientId}`}
         />
+        {books?.provider && (
+          <InvoiceBooksRow invoice={invoice} provider={books.provider} state={books.state} />
+        )}
       </Group>
       <Card>
         {invoice.issueDate !== null && <Fact label="Issued" value={day(invoice.issueDate)} />}

@@ -1,5 +1,6 @@
 import { type Invoice, invoiceSchema } from '@feenote/domain/api/invoices';
 import { canVoid } from '@feenote/domain/billing/invoice-state';
+import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -7,6 +8,7 @@ import { showToast } from '@/components/feedback/show-toast';
 import { IconButton } from '@/components/IconButton';
 import { type MenuItem, MenuSheet } from '@/components/layout/MenuSheet';
 import { useDevice } from '@/device/useDevice';
+import { useVoidWarning } from '@/features/accounting/hooks/useVoidWarning';
 import { useOnlineChange } from '@/services/queries/useOnlineChange';
 
 import { invoiceUrl } from '../queries';
@@ -48,14 +50,16 @@ function useDeleteItem({ id }: Invoice): MenuItem {
 function useVoidItem(invoice: Invoice): MenuItem {
   const { confirm } = useDevice();
   const change = useOnlineChange();
+  const readBooksWarning = useVoidWarning(invoice);
   const item = { icon: 'ban-outline', label: 'Void invoice' } as const;
   if (!canVoid(invoice)) return { ...item, note: 'Refund or delete its payments first.' };
   const note = 'Its time and expenses can be billed again.';
 
   async function action(): Promise<void> {
+    const warning = await readBooksWarning();
     const question = {
       title: `Void ${invoice.number}?`,
-      message: `${note} This cannot be undone.`,
+      message: compact([warning, note, 'This cannot be undone.']).join(' '),
     };
     if (!(await confirm({ ...question, confirmLabel: 'Void', isDestructive: true }))) return;
     await change((api) => api.post(`${invoiceUrl(invoice.id)}/void`, invoiceSchema));

@@ -5,6 +5,8 @@ import { Loaded } from '@/components/feedback/Loaded';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
+import { ProblemNotice } from '@/features/accounting/components/ProblemNotice';
+import { useInvoiceInBooks } from '@/features/accounting/queries';
 import { DisputeNotice } from '@/features/payments/components/DisputeNotice';
 import { InvoicePayments } from '@/features/payments/components/InvoicePayments';
 
@@ -18,6 +20,7 @@ import { useInvoice } from '../queries';
 export function InvoiceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useInvoice(id);
+  const books = useInvoiceInBooks(id).data;
   return (
     <Screen>
       <Header
@@ -31,9 +34,16 @@ export function InvoiceScreen(): ReactNode {
               <BalanceCard invoice={invoice} />
               <DisputeNotice invoice={invoice} />
               <ExcessNotice invoice={invoice} />
+              {books?.problems.map((problem) => (
+                <ProblemNotice
+                  key={problem.id}
+                  problem={problem}
+                  isOnRecord={problem.invoiceId === id}
+                />
+              ))}
               <InvoiceActions invoice={invoice} />
               <InvoicePayments invoice={invoice} />
-              <InvoiceDetails invoice={invoice} />
+              <InvoiceDetails invoice={invoice} books={books} />
             </>
           )}
         </Loaded>

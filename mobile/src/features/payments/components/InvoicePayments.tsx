@@ -37,6 +37,7 @@ export function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
 }
 
 function sourceOf({ origin, reversal, reference }: Payment): string {
-  if (origin !== 'stripe') return reference;
+  if (origin === 'manual') return reference;
+  if (origin === 'books') return joinDetails(reference, 'from your books');
   return reversal ? 'back to the card' : 'through the portal';
 }

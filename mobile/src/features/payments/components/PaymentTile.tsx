@@ -15,5 +15,6 @@ const ICONS: Record<PaymentMethod, IconName> = {
 export function PaymentTile({ payment }: { payment: Payment }): ReactNode {
   if (payment.reversal === 'refund') return <IconTile icon="arrow-undo-outline" tone="quiet" />;
   if (payment.reversal === 'dispute') return <IconTile icon="alert-circle-outline" tone="bad" />;
+  if (payment.origin === 'books') return <IconTile icon="library-outline" tone="good" />;
   return <IconTile icon={ICONS[payment.method]} tone="good" />;
 }

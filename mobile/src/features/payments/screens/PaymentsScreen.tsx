@@ -40,7 +40,11 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
     <ListRow
       leading={<PaymentTile payment={payment} />}
       title={payment.clientName}
-      subtitle={joinDetails(payment.invoiceNumber, paymentName(payment))}
+      subtitle={joinDetails(
+        payment.invoiceNumber,
+        paymentName(payment),
+        payment.origin === 'books' && 'from your books',
+      )}
       amount={money(payment.amount)}
       value={shortDay(payment.date)}
       badge={disputeBadge(payment)}

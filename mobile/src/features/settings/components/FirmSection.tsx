@@ -25,7 +25,7 @@ export function FirmSection(): ReactNode {
         <LinkRow
           icon="link-outline"
           title="Integrations"
-          subtitle="Online payments"
+          subtitle="Accounting and online payments"
           href="/settings/integrations"
         />
       </Group>

@@ -31,6 +31,7 @@ function TabsAndModals(): ReactNode {
       <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
       <Stack.Protected guard={isAdmin}>
         <Stack.Screen name="(modals)/billing-form" />
+        <Stack.Screen name="(modals)/books-form" />
         <Stack.Screen name="(modals)/case-form" />
         <Stack.Screen name="(modals)/client-form" />
         <Stack.Screen name="(modals)/invoice-builder" />

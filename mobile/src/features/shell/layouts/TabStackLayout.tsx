@@ -17,6 +17,7 @@ export function TabStackLayout({ segment }: { segment: string }): ReactNode {
         <Stack.Screen name="invoices/[id]/lines" />
         <Stack.Screen name="messages" />
         <Stack.Screen name="payments" />
+        <Stack.Screen name="settings/books-problems" />
         <Stack.Screen name="settings/integrations" />
       </Stack.Protected>
     </Stack>

@@ -1,0 +1,1 @@
+export { BooksFormScreen as default } from '@/features/accounting/screens/BooksFormScreen';

@@ -1,0 +1,36 @@
+import type { Accounting } from '@feenote/domain/api/accounting';
+import { localDay } from '@feenote/domain/days';
+import { formatCount } from '@feenote/domain/formats';
+import type { ReactNode } from 'react';
+
+import { Column } from '@/components/layout/Column';
+import { Fact } from '@/components/layout/Fact';
+import { LastSync } from '@/features/integrations/components/LastSync';
+import { useFormats } from '@/services/useFormats';
+
+interface Props {
+  lastSyncAt: string | null;
+  accounting: Accounting;
+}
+
+export function SyncFacts({ lastSyncAt, accounting }: Props): ReactNode {
+  const { syncedCount, waitingCount, failedCount, nextAttemptAt } = accounting;
+  return (
+    <Column gap="tiny">
+      <LastSync at={lastSyncAt} />
+      <Fact label="In your books" value={records(syncedCount)} />
+      <Fact label="Waiting" value={records(waitingCount)} />
+      {failedCount > 0 && <Fact label="Failed" value={records(failedCount)} />}
+      {nextAttemptAt !== null && <NextTry at={nextAttemptAt} />}
+    </Column>
+  );
+}
+
+function NextTry({ at }: { at: string }): ReactNode {
+  const { shortDay, time } = useFormats();
+  return <Fact label="Next try" value={`${shortDay(localDay(new Date(at)))}, ${time(at)}`} />;
+}
+
+function records(count: number): string {
+  return count === 0 ? 'None' : formatCount(count, 'record');
+}

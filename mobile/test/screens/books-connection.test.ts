@@ -1,0 +1,139 @@
+import { closeBooks, connectBooks, consent, revokeBooks } from '@feenote/dev/testing/accounting';
+import { finalInvoice } from '@feenote/dev/testing/builders';
+import { accepted } from '@feenote/dev/testing/people';
+import { BOOKS_NAMES, CONSENT_RETURN_URL } from '@feenote/domain/api/accounting';
+import { waitFor } from '@testing-library/react-native';
+
+import { redirectSystemPath } from '@/navigation/system-links';
+
+import { launch, openAs, phoneOf } from '../support/app';
+import { pickDay, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { newFirm } from '../support/server';
+import { answerOf } from '../support/signal';
+
+let admin;
+beforeEach(async () => {
+  ({ admin } = await newFirm());
+});
+
+async function openIntegrations(openBrowserSheet) {
+  const phone = await openAs(admin, { openBrowserSheet: jest.fn(openBrowserSheet) });
+  await tapThrough('More', 'Settings', 'Integrations');
+  return phone;
+}
+
+async function openIntegrationsIn(state) {
+  const accounting = await accepted(admin.get('/integrations/accounting'));
+  const phone = await openAs(admin);
+  phone.signal.befall('GET /integrations/accounting', answerOf({ ...accounting, ...state }));
+  await tapThrough('More', 'Settings', 'Integrations');
+  return phone;
+}
+
+test('a server with no provider says whom to ask', async () => {
+  await openIntegrationsIn({ offered: [] });
+
+  await see(/Ask whoever runs it/);
+  await seeNo('Connect Xero');
+});
+
+test.each(['quickbooks', 'xero'])('allowing %s leads on to the set-up', async (provider) => {
+  const { device } = await openIntegrations(() => consent(admin, provider, 'allow'));
+  await tap(`Connect ${BOOKS_NAMES[provider]}`);
+
+  await see('Set up the sync');
+  expect(device.openBrowserSheet).toHaveBeenCalledWith(
+    expect.stringContaining(provider),
+    CONSENT_RETURN_URL,
+  );
+});
+
+test('a denied consent says so', async () => {
+  await openIntegrations(() => consent(admin, 'xero', 'deny'));
+  await tap('Connect Xero');
+
+  await see('Your books did not connect');
+});
+
+describe('the link back from the browser sheet', () => {
+  test('opens no screen in a running app', () => {
+    expect(redirectSystemPath({ path: CONSENT_RETURN_URL, initial: false })).toBeNull();
+  });
+
+  test('starts a closed app on Integrations, under More', async () => {
+    launch(await phoneOf(admin), redirectSystemPath({ path: CONSENT_RETURN_URL, initial: true }));
+    await see('Connect Xero');
+    await tap('Back');
+
+    await see('Timesheet');
+  });
+});
+
+test('one of several organizations is chosen with a tap', async () => {
+  await consent(admin, 'xero', 'allow');
+  const companies = ['Hale LLP', 'Hale Holdings'].map((name) => ({ id: name, name }));
+  const { signal } = await openIntegrationsIn({ step: 'chooseCompany', companies });
+  await tap('Hale Holdings');
+
+  await waitFor(() => expect(signal.count('POST /integrations/accounting/company')).toBe(1));
+});
+
+test('the set-up shows the books’ warnings', async () => {
+  await consent(admin, 'quickbooks', 'allow');
+  await closeBooks(admin, '2020-12-31');
+  await openIntegrations();
+  await tap('Set up the sync');
+
+  await see(/closed/);
+});
+
+test('the prefilled set-up needs only a tap', async () => {
+  await consent(admin, 'quickbooks', 'allow');
+  await openIntegrations();
+  await tapThrough('Set up the sync', 'Start syncing');
+
+  await see('Connected');
+});
+
+test('Settings changes the date to sync from, and the tax code', async () => {
+  await connectBooks(admin, 'xero');
+  await openIntegrations();
+  await see('Sync now');
+  await tap('Settings');
+  await pickDay('Sync from', '2020-03-01');
+  await tapThrough('Tax code', 'We charge no tax', 'Save');
+  await see('Sync settings saved');
+
+  const { values } = await accepted(admin.get('/integrations/accounting/setup'));
+  expect(values).toMatchObject({ syncFrom: '2020-03-01', taxCodeId: null });
+});
+
+test('Sync now counts what is in the books', async () => {
+  await connectBooks(admin, 'xero');
+  await finalInvoice(admin);
+  await openIntegrations();
+  await tap('Sync now');
+
+  await see('2 records');
+  await see('Just now');
+});
+
+test('Reconnect sends what waited', async () => {
+  await connectBooks(admin, 'xero');
+  await revokeBooks(admin);
+  await finalInvoice(admin);
+  await openIntegrations(() => consent(admin, 'xero', 'allow'));
+  await tap('Reconnect');
+
+  await see('Connected');
+  await see('2 records');
+});
+
+test('disconnecting asks first', async () => {
+  await connectBooks(admin, 'xero');
+  const { device } = await openIntegrations();
+  await tap('Disconnect');
+
+  await see('Connect Xero');
+  expect(device.confirm.mock.lastCall[0].title).toBe('Disconnect Xero?');
+});

@@ -1,0 +1,96 @@
+import { closeBooks, connectBooks } from '@feenote/dev/testing/accounting';
+import { finalInvoice, pay, today } from '@feenote/dev/testing/builders';
+import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
+import { accepted } from '@feenote/dev/testing/people';
+
+import { openAs } from '../support/app';
+import { see, seeNo, tap, tapThrough } from '../support/gestures';
+import { newFirm, payInBooks } from '../support/server';
+
+let admin;
+beforeEach(async () => {
+  ({ admin } = await newFirm());
+  await connectBooks(admin, 'quickbooks');
+});
+
+function syncBooks() {
+  return accepted(admin.post('/integrations/accounting/sync'));
+}
+
+async function openIntegrations() {
+  await syncBooks();
+  await openAs(admin);
+  await tapThrough('More', 'Settings', 'Integrations');
+}
+
+async function openInvoice() {
+  await syncBooks();
+  const phone = await openAs(admin);
+  await tapThrough('Invoices', 'Norvik Marine');
+  await see('QuickBooks Online');
+  return phone;
+}
+
+describe('an invoice in a closed period', () => {
+  let invoice;
+  beforeEach(async () => {
+    await closeBooks(admin, today());
+    invoice = await finalInvoice(admin);
+  });
+
+  test('is listed with its reason, and links to itself', async () => {
+    await openIntegrations();
+    await see(/closed/);
+    await tap('Open invoice');
+
+    await see('Not synced');
+  });
+
+  test('syncs on Try again, once the period is open', async () => {
+    await openInvoice();
+    await closeBooks(admin, null);
+    await tap('Try again');
+
+    await see('Synced');
+  });
+
+  test('among many is on a list of its own', async () => {
+    const { clientId } = invoice;
+    const others = await Promise.all([1, 2, 3].map(() => finalInvoice(admin, { clientId })));
+    await openIntegrations();
+    await tap('See all that need attention');
+
+    for (const { number } of [invoice, ...others]) await see(new RegExp(number));
+  });
+});
+
+test('a refund is listed for the bookkeeper until it is ticked off', async () => {
+  await connectStripe(admin);
+  const payment = await payOnline(admin, await finalInvoice(admin));
+  await accepted(admin.post(`/payments/${payment.id}/refund`, { amount: 5_000 }));
+  await openIntegrations();
+  await see('$50.00');
+  await tap('Mark as done');
+
+  await seeNo('For the bookkeeper');
+});
+
+test('a payment entered in the books says so, and cannot be deleted', async () => {
+  const invoice = await finalInvoice(admin, { total: 32_100 });
+  await syncBooks();
+  await payInBooks(invoice);
+  const { device } = await openInvoice();
+  await tapThrough(/from your books/, 'Delete payment');
+
+  await see('It came from your books. Change it there.');
+  expect(device.confirm).not.toHaveBeenCalled();
+});
+
+test('the void question warns of money that is applied in the books', async () => {
+  await pay(admin, await finalInvoice(admin), { amount: 10_000 });
+  const { device } = await openInvoice();
+  await tapThrough('More actions', 'Void invoice');
+  await see(/is void$/);
+
+  expect(device.confirm.mock.lastCall[0].message).toMatch(/Money is applied to it in QuickBooks/);
+});
