@@ -40,16 +40,21 @@ export function CompanyBooks({ company, path }: Props): VNode {
 
 function InvoiceRow({ company, path, invoice }: Props & { invoice: CompanyInvoice }): VNode {
   const customer = company.customers().find(({ id }) => id === invoice.customerId);
-  const amounts = `${formats.money(invoice.balance)} due of ${formats.money(invoice.total)}`;
   return (
     <div class="control wide">
       <div>
         <strong>{`${invoice.number} · ${customer?.name}`}</strong>
-        <p class="quiet">{invoice.isVoid ? 'Void' : amounts}</p>
+        <p class="quiet">{standingOf(invoice)}</p>
       </div>
       {invoice.balance > 0 && <PaymentForm path={path} invoice={invoice} />}
     </div>
   );
+}
+
+function standingOf({ isVoid, balance, total }: CompanyInvoice): string {
+  if (isVoid) return 'Void';
+  if (balance === 0) return `${formats.money(total)}, settled`;
+  return `${formats.money(balance)} due of ${formats.money(total)}`;
 }
 
 function PaymentForm({ path, invoice }: { path: string; invoice: CompanyInvoice }): VNode {
@@ -57,7 +62,7 @@ function PaymentForm({ path, invoice }: { path: string; invoice: CompanyInvoice 
   return (
     <form class="control" method="post" action={`${path}/payments`}>
       <label class="field">
-        <span class="unseen">{`Dollars paid on ${invoice.number}`}</span>
+        <span>{`Dollars paid on ${invoice.number}`}</span>
         <input name="dollars" type="number" min={0.01} step={0.01} max={due} value={due} required />
       </label>
       <button class="button plain" name="invoiceId" value={invoice.id}>

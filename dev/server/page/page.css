@@ -37,6 +37,11 @@ dd + dt {
   border-top: 1px solid var(--border);
 }
 
+.control input {
+  width: 0;
+  min-width: 100%;
+}
+
 .field + .button {
   align-self: end;
 }
