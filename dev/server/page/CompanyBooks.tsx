@@ -62,7 +62,7 @@ function PaymentForm({ path, invoice }: { path: string; invoice: CompanyInvoice 
   return (
     <form class="control" method="post" action={`${path}/payments`}>
       <label class="field">
-        <span>{`Dollars paid on ${invoice.number}`}</span>
+        <span>Dollars paid</span>
         <input name="dollars" type="number" min={0.01} step={0.01} max={due} value={due} required />
       </label>
       <button class="button plain" name="invoiceId" value={invoice.id}>
