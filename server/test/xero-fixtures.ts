@@ -71,7 +71,7 @@ export function apiOf(xero, company, tokens) {
   return visitor(`${xero.url}/api.xro/2.0`, headers);
 }
 
-export function callWith(tokens) {
+function callWith(tokens) {
   const authorization = `Bearer ${tokens.access_token}`;
   return (url, init) => fetch(url, { ...init, headers: { authorization, ...init?.headers } });
 }
