@@ -68,7 +68,7 @@ withEachProvider((test) => {
       return create(invoices, mapping, requestId);
     });
     onNextWrite(standIn, 'invoice', 'fail');
-    for (const _round of range(2)) {
+    for (let round = 0; round < 2; round++) {
       await finalInvoice(admin);
       await sync();
     }
@@ -148,7 +148,7 @@ withEachProvider((test) => {
   test('an outage is asked less and less often', async ({ server, standIn, admin, invoice }) => {
     await pay(admin, invoice);
     standIn.fate = () => 'fail';
-    for (const _tick of range(120)) await waitMinutes(server, 1 / 60);
+    for (let tick = 0; tick < 120; tick++) await waitMinutes(server, 1 / 60);
 
     expect(standIn.calls.filter(({ status }) => status >= 500).length).toBeLessThan(10);
   });
@@ -162,7 +162,7 @@ withEachProvider((test) => {
       });
       const { clientId } = await finalInvoice(admin);
       await finalInvoice(admin, { clientId });
-      for (const _tick of range(60)) await waitMinutes(server, 1 / 60);
+      for (let tick = 0; tick < 60; tick++) await waitMinutes(server, 1 / 60);
 
       expect(company.invoices()).toMatchObject([{ number: 'INV-2' }]);
       expect((await problemsOf(admin))[0]?.reason ?? (await integrationOf(admin)).lastError).toBe(

@@ -129,7 +129,7 @@ async function liveDay(world) {
   world.server.clock.advanceDays(1);
   world.admin = await signIn(world.server.url, world.admin);
   dealFates(world, FATES);
-  for (const _step of range(4)) {
+  for (let step = 0; step < 4; step++) {
     await world.pick(STEPS)(world);
     await waitMinutes(world.server, 2);
   }
@@ -144,9 +144,9 @@ withEachProvider((test) => {
     'after random month %d, the books hold each record once',
     async (seed, { provider }) => {
       const world = await newWorld(provider, seed);
-      for (const _day of range(30)) await liveDay(world);
+      for (let day = 0; day < 30; day++) await liveDay(world);
       dealFates(world, ['pass']);
-      for (const _pull of range(2)) await waitMinutes(world.server, 16);
+      for (let pull = 0; pull < 2; pull++) await waitMinutes(world.server, 16);
 
       const company = companyOf(world);
       const [clients, invoices, payments] = await Promise.all(

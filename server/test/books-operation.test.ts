@@ -84,7 +84,7 @@ withEachProvider((test) => {
     // Enough to pass QuickBooks' limit for a second, and Xero's for a minute.
     const { length } = await addClients(admin, provider === 'xero' ? 30 : 8);
     standIn.fate = () => 'pass';
-    for (const _minute of range(3)) await waitMinutes(server, 1);
+    for (let minute = 0; minute < 3; minute++) await waitMinutes(server, 1);
 
     expect(company.customers()).toHaveLength(length);
     expect(standIn.calls.filter(({ status }) => status === 429)).toEqual([]);

@@ -1,6 +1,5 @@
 import { finalInvoice } from '@feenote/dev/testing/builders';
 import { signIn } from '@feenote/dev/testing/people';
-import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import {
@@ -71,7 +70,7 @@ withEachProvider((test) => {
   );
 
   test('an idle firm stays connected', async ({ server, admin, company }) => {
-    for (const _week of range(16)) await waitMinutes(server, 7 * 24 * 60);
+    for (let week = 0; week < 16; week++) await waitMinutes(server, 7 * 24 * 60);
     await finalInvoice(await signIn(server.url, admin));
     await waitMinutes(server, 1);
 
