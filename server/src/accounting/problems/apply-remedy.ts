@@ -5,16 +5,15 @@ import { getProblem } from './queries.ts';
 import { logActivity } from '../../activity/queries.ts';
 import type { UserContext } from '../../context.ts';
 import { brokenRule } from '../../http/refusal.ts';
-import { queueClient, queueInvoice } from '../queue/enqueue.ts';
+import { queueRecordOf } from '../queue/enqueue.ts';
 
 /** Only notes the answer. The sync acts on it, once it has seen that things still stand so. */
 export function applyRemedy(context: UserContext, id: string, remedy: Remedy): void {
   context.database.transaction(() => {
-    const { remedies, clientId, invoiceId } = getProblem(context, id);
+    const { remedies, ...problem } = getProblem(context, id);
     if (!remedies.includes(remedy)) throw brokenRule('remedy', 'That does not mend this problem.');
     saveAnswer(context, id, remedy);
-    if (invoiceId) queueInvoice(context, invoiceId);
-    else queueClient(context, clientId);
+    queueRecordOf(context, problem);
     logActivity(context, 'updated', 'integration', 'accounting');
   });
 }

@@ -1,3 +1,5 @@
+import type { BooksProblem } from '@feenote/domain/api/accounting';
+
 import type { FirmContext } from '../../context.ts';
 import type { Changes } from '../providers/provider.ts';
 
@@ -5,6 +7,8 @@ import type { Changes } from '../providers/provider.ts';
 // no harm. Queue a record in the transaction that changes it. A firm with no set-up queues nothing.
 
 export type RecordKind = 'client' | 'invoice';
+
+type ProblemRecord = Pick<BooksProblem, 'clientId' | 'invoiceId'>;
 
 const INVOICE_SYNCS = '(accountingRef IS NOT NULL OR issueDate >= syncFrom)';
 
@@ -25,10 +29,17 @@ export function queueUnsent(context: FirmContext): void {
 }
 
 export function queueFailed(context: FirmContext): void {
-  const hasFailed = `id IN (SELECT recordId FROM books_problems
-    WHERE firmId = :firmId AND kind = 'failed' AND answer IS NULL)`;
-  queueWhere(context, 'invoice', `${hasFailed} AND ${INVOICE_SYNCS}`);
-  queueWhere(context, 'client', hasFailed);
+  const failed = context.database.all<ProblemRecord>(
+    `SELECT clientId, invoiceId FROM books_problems
+     WHERE firmId = :firmId AND kind = 'failed' AND answer IS NULL`,
+    { firmId: context.firmId },
+  );
+  for (const problem of failed) queueRecordOf(context, problem);
+}
+
+export function queueRecordOf(context: FirmContext, { clientId, invoiceId }: ProblemRecord): void {
+  if (invoiceId) queueInvoice(context, invoiceId);
+  else queueClient(context, clientId);
 }
 
 export function queueEveryLinkedInvoice(context: FirmContext): void {
@@ -36,12 +47,16 @@ export function queueEveryLinkedInvoice(context: FirmContext): void {
 }
 
 export function queueChanged(context: FirmContext, { invoiceIds, paymentIds }: Changes): void {
-  const holdsPayment = `id IN
-    (SELECT invoiceId FROM books_payments WHERE firmId = :firmId AND booksId = :booksId)`;
   for (const booksId of invoiceIds) {
     queueWhere(context, 'invoice', 'accountingRef = :booksId', { booksId });
   }
-  for (const booksId of paymentIds) queueWhere(context, 'invoice', holdsPayment, { booksId });
+  for (const booksId of paymentIds) {
+    const links = context.database.all<{ invoiceId: string }>(
+      'SELECT invoiceId FROM books_payments WHERE firmId = :firmId AND booksId = :booksId',
+      { firmId: context.firmId, booksId },
+    );
+    for (const { invoiceId } of links) queueInvoice(context, invoiceId);
+  }
 }
 
 /** After the date to sync from has moved. An invoice that may already have been sent carries on. */
