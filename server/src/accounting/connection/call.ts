@@ -17,15 +17,18 @@ export function createCall(context: ProviderContext, store: TokenStore): Call {
       // Revoking a token signs in as the app, and not as the firm.
       if (new Headers(init.headers).has('authorization')) return send(context, url, init);
 
-      const isDue = store.read().renewAt <= context.clock().toISOString();
-      const tokens = isDue ? await renew(context, store) : store.read();
-      const first = await sendWith(context, tokens, url, init);
+      const first = await sendWith(context, await currentTokens(context, store), url, init);
       if (first.status !== 401) return first;
 
       const second = await sendWith(context, await renew(context, store), url, init);
       if (second.status === 401) throw accessEnded(context);
       return second;
     });
+}
+
+export async function currentTokens(context: ProviderContext, store: TokenStore): Promise<Tokens> {
+  const isDue = store.read().renewAt <= context.clock().toISOString();
+  return isDue ? renew(context, store) : store.read();
 }
 
 /** Saves the new tokens before anything else can fail, since the old ones soon stop working. */

@@ -1,4 +1,4 @@
-import { createCall } from './call.ts';
+import { createCall, currentTokens } from './call.ts';
 import { type ProviderContext, withProvider } from './provider-context.ts';
 import {
   type BooksConnection,
@@ -44,7 +44,8 @@ export async function revokeUnused(
 ): Promise<void> {
   for (const id of companyIds) {
     if (isCompanyInUse(context, context.providerId, id)) continue;
-    await context.provider.revoke(createCall(context, store), id, store.read().refreshToken);
+    const { refreshToken } = await currentTokens(context, store);
+    await context.provider.revoke(createCall(context, store), id, refreshToken);
   }
 }
 

@@ -8,7 +8,7 @@ import { BooksError } from '../providers/books-error.ts';
 /** The sync leaves these of each minute, so that an admin can still set up or disconnect. */
 const CALLS_KEPT_FOR_ADMINS = 8;
 
-/** By firm, when its latest calls ended. After a restart, the provider's 429 fills in for this. */
+/** By firm and provider, when the latest calls ended. After a restart, a 429 fills in for this. */
 const callTimes = new Map<string, number[]>();
 
 /**
@@ -34,14 +34,18 @@ export async function paced(
 }
 
 /** In milliseconds, how long until the window holds fewer calls than the limit. */
-function waitForRoom({ firmId, clock }: ProviderContext, limit: number, windowMs: number): number {
-  const now = clock().getTime();
-  const oldest = callTimes.get(firmId)?.at(-limit);
+function waitForRoom(context: ProviderContext, limit: number, windowMs: number): number {
+  const now = context.clock().getTime();
+  const oldest = callTimes.get(keyOf(context))?.at(-limit);
   if (oldest === undefined || oldest > now) return 0;
   return oldest + windowMs - now;
 }
 
-function noteCall({ firmId, clock, provider }: ProviderContext): void {
-  const times = [...(callTimes.get(firmId) ?? []), clock().getTime()];
-  callTimes.set(firmId, times.slice(-provider.limits.callsPerMinute));
+function noteCall(context: ProviderContext): void {
+  const times = [...(callTimes.get(keyOf(context)) ?? []), context.clock().getTime()];
+  callTimes.set(keyOf(context), times.slice(-context.provider.limits.callsPerMinute));
+}
+
+function keyOf({ firmId, providerId }: ProviderContext): string {
+  return `${firmId} ${providerId}`;
 }
