@@ -71,6 +71,12 @@ strong {
   color: var(--quiet);
 }
 
+.lead {
+  margin-top: 0.25rem;
+  color: var(--quiet);
+  font-size: 0.9375rem;
+}
+
 .bad {
   color: var(--bad);
 }
@@ -154,6 +160,7 @@ strong {
   color: var(--on-accent);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }
@@ -169,6 +176,107 @@ strong {
   color: var(--accent);
 }
 
+.button.danger {
+  background: var(--bad);
+}
+
 .button:active {
   opacity: 0.7;
+}
+
+h2 {
+  font-size: 1rem;
+  font-weight: 600;
+}
+
+.icon {
+  flex: none;
+  width: 1.25em;
+  height: 1.25em;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.75;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  vertical-align: text-bottom;
+}
+
+.written {
+  font-size: 0.9375rem;
+  white-space: pre-wrap;
+}
+
+.notice {
+  padding: 0.75rem 1rem;
+  border-radius: 1rem;
+}
+
+.notice p {
+  font-size: 0.875rem;
+}
+
+.notice .button {
+  margin-block: 0.75rem 0.25rem;
+}
+
+.tone-accent {
+  background: var(--accent-tint);
+  color: var(--accent);
+}
+
+.tone-good {
+  background: var(--good-tint);
+  color: var(--good);
+}
+
+.tone-caution {
+  background: var(--caution-tint);
+  color: var(--caution);
+}
+
+.tone-bad {
+  background: var(--bad-tint);
+  color: var(--bad);
+}
+
+.tone-quiet {
+  background: var(--quiet-tint);
+  color: var(--quiet);
+}
+
+.group h2 {
+  margin-block: 0.25rem 0.5rem;
+  color: var(--quiet);
+  font-size: 0.75rem;
+  letter-spacing: 0.04em;
+  text-transform: uppercase;
+}
+
+.group ul {
+  padding: 0;
+}
+
+.group li {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  padding: 0.75rem 1rem;
+  font-size: 0.9375rem;
+}
+
+.group li + li {
+  border-top: 1px solid var(--border);
+}
+
+.group li p {
+  font-size: 0.8125rem;
+}
+
+.tile {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 2.25rem;
+  height: 2.25rem;
+  border-radius: 0.625rem;
 }

@@ -2,11 +2,6 @@
   gap: 0.75rem;
 }
 
-h2 {
-  font-size: 1rem;
-  font-weight: 600;
-}
-
 footer {
   margin-top: 0.75rem;
 }
@@ -19,18 +14,6 @@ footer {
   overflow: hidden;
   clip-path: inset(50%);
   white-space: nowrap;
-}
-
-.icon {
-  flex: none;
-  width: 1.25em;
-  height: 1.25em;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 1.75;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-  vertical-align: text-bottom;
 }
 
 /* Text */
@@ -54,11 +37,6 @@ footer {
   margin-top: 0.25rem;
   color: var(--quiet);
   font-size: 0.875rem;
-}
-
-.written {
-  font-size: 0.9375rem;
-  white-space: pre-wrap;
 }
 
 .unbroken {
@@ -115,7 +93,7 @@ a.row:active {
   opacity: 0.7;
 }
 
-/* Badges and notices */
+/* Badges */
 
 .badge,
 .count {
@@ -124,44 +102,6 @@ a.row:active {
   border-radius: 1rem;
   font-size: 0.75rem;
   font-weight: 600;
-}
-
-.notice {
-  padding: 0.75rem 1rem;
-  border-radius: 1rem;
-}
-
-.notice p {
-  font-size: 0.875rem;
-}
-
-.notice .button {
-  margin-block: 0.75rem 0.25rem;
-}
-
-.tone-accent {
-  background: var(--accent-tint);
-  color: var(--accent);
-}
-
-.tone-good {
-  background: var(--good-tint);
-  color: var(--good);
-}
-
-.tone-caution {
-  background: var(--caution-tint);
-  color: var(--caution);
-}
-
-.tone-bad {
-  background: var(--bad-tint);
-  color: var(--bad);
-}
-
-.tone-quiet {
-  background: var(--quiet-tint);
-  color: var(--quiet);
 }
 
 /* Invoices */

@@ -1,31 +1,19 @@
-import type { RateLimitOptions } from '@fastify/rate-limit';
 import { pageQuerySchema } from '@feenote/domain/api/pages';
-import { LIMITS } from '@feenote/domain/limits';
 import type { FastifyError } from 'fastify';
 
 import { InvoicePage } from './pages/InvoicePage.tsx';
 import { InvoicesPage } from './pages/InvoicesPage.tsx';
-import { Notice } from './pages/Notice.tsx';
+import { Notice } from '../pages/Notice.tsx';
 import { PaymentOutcome } from './pages/PaymentOutcome.tsx';
 import { invoicePath } from './paths.ts';
 import { getPortalInvoice, listPortalInvoices } from './queries.ts';
+import { rateLimit } from './rate-limit.ts';
 import { exportPdf } from '../documents/export-invoice.ts';
 import { explainError } from '../http/error-answers.ts';
-import { tooOften } from '../http/refusal.ts';
 import { idParams, type Routes } from '../http/routes.ts';
 import { sendDownload } from '../http/send-download.ts';
 import { settleInvoice, startCheckout } from '../online-payments/portal-checkout.ts';
 import { sendPage } from '../pages/send-page.ts';
-
-// For the routes that draw a PDF or call Stripe. Each keeps its own count.
-const rateLimit: RateLimitOptions = {
-  hook: 'preHandler',
-  max: LIMITS.portalActionsInHour,
-  timeWindow: '1 hour',
-  keyGenerator: ({ visit }) => visit.client.id,
-  errorResponseBuilder: (_request, { max, after }) =>
-    tooOften('too_often', `You can do that ${max} times an hour. Try again in ${after}.`),
-};
 
 export function invoiceRoutes(routes: Routes): void {
   readingRoutes(routes);

@@ -1,6 +1,7 @@
 import cookies from '@fastify/cookie';
 import rateLimit from '@fastify/rate-limit';
 
+import { dataRoutes } from './data-routes.tsx';
 import { entryRoutes } from './entry-routes.tsx';
 import { requireClient } from './guard.tsx';
 import { invoiceRoutes } from './invoice-routes.tsx';
@@ -32,6 +33,7 @@ function signedInRoutes(routes: Routes, { parts }: Options): void {
   requireClient(routes, parts);
   invoiceRoutes(routes);
   messageRoutes(routes);
+  dataRoutes(routes);
 
   routes.post('/sign-out', ({ visit }, reply) => {
     endSession(visit, visit.sessionToken);

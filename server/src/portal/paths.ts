@@ -17,6 +17,10 @@ export function latestMessagePath(clientId: string): string {
   return `${messagesPath(clientId)}#latest`;
 }
 
+export function dataPath(clientId: string): string {
+  return `/portal/${clientId}/data`;
+}
+
 export function freshLinkPath(clientId: string): string {
   return `/portal/${clientId}/link`;
 }

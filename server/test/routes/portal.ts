@@ -10,6 +10,11 @@ export const CLIENT_ROUTES = [
   'GET /portal/:clientId/invoices/:id/return',
   'GET /portal/:clientId/messages',
   'POST /portal/:clientId/messages',
+  'GET /portal/:clientId/data',
+  'GET /portal/:clientId/data/export',
+  'GET /portal/:clientId/data/deletion',
+  'POST /portal/:clientId/data/deletion',
+  'POST /portal/:clientId/data/withdrawal',
   'POST /portal/:clientId/sign-out',
 ];
 

@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
 
 import { Form } from './Form.tsx';
-import { Icon } from './Icon.tsx';
+import { Icon } from '../../pages/Icon.tsx';
 import { invoicePath } from '../paths.ts';
 import type { PortalInvoice } from '../queries.ts';
 import type { Visit } from '../visit.ts';

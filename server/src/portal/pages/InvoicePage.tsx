@@ -1,7 +1,7 @@
 import { paymentName } from '@feenote/domain/api/payments';
 import type { ComponentChildren, VNode } from 'preact';
 
-import { Icon } from './Icon.tsx';
+import { Icon } from '../../pages/Icon.tsx';
 import { InvoiceActions } from './InvoiceActions.tsx';
 import { CardFootnote, HowToPay } from './PaymentWays.tsx';
 import { PortalPage } from './PortalPage.tsx';

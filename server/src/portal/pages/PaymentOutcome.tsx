@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 
-import { Notice } from './Notice.tsx';
+import { Notice } from '../../pages/Notice.tsx';
 import { invoicePath } from '../paths.ts';
 import type { PortalInvoice } from '../queries.ts';
 import type { Visit } from '../visit.ts';

@@ -1,7 +1,7 @@
 import { isUnpaid } from '@feenote/domain/billing/invoice-state';
 import type { VNode } from 'preact';
 
-import { Icon } from './Icon.tsx';
+import { Icon } from '../../pages/Icon.tsx';
 import type { PortalInvoice } from '../queries.ts';
 import type { Visit } from '../visit.ts';
 

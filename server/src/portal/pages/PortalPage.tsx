@@ -3,11 +3,11 @@ import type { ComponentChildren, VNode } from 'preact';
 import { Form } from './Form.tsx';
 import { countUnread } from '../../messages/queries.ts';
 import { Page } from '../../pages/Page.tsx';
-import { invoicesPath, latestMessagePath, signOutPath } from '../paths.ts';
+import { dataPath, invoicesPath, latestMessagePath, signOutPath } from '../paths.ts';
 import type { Visit } from '../visit.ts';
 
 interface Tab {
-  name: 'Invoices' | 'Messages';
+  name: 'Invoices' | 'Messages' | 'Your data';
   path: string;
   unread?: number;
 }
@@ -47,6 +47,7 @@ function tabsOf(visit: Visit): Tab[] {
   return [
     { name: 'Invoices', path: invoicesPath(clientId) },
     { name: 'Messages', path: latestMessagePath(clientId), unread },
+    { name: 'Your data', path: dataPath(clientId) },
   ];
 }
 

@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 
-import { Notice } from './Notice.tsx';
+import { Notice } from '../../pages/Notice.tsx';
 import { Page } from '../../pages/Page.tsx';
 import { freshLinkPath } from '../paths.ts';
 

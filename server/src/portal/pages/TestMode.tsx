@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 
-import { Notice } from './Notice.tsx';
+import { Notice } from '../../pages/Notice.tsx';
 
 export function TestMode(): VNode {
   return <Notice tone="caution" title="Test mode" text="No real card is charged here." />;

@@ -1,0 +1,41 @@
+import { openClientLink } from './links.ts';
+import { ClientPage } from './pages/ClientPage.tsx';
+import { clientPath } from './paths.ts';
+import type { Parts } from '../context.ts';
+import { clientOutlook } from '../deletion/outlooks.ts';
+import { cancelRequest, findOpenRequest, requestClientDeletion } from '../deletion/requests.ts';
+import { clientArchive } from '../exports/client-archive.ts';
+import { sendArchive } from '../exports/send-archive.ts';
+import { notAllowed } from '../http/refusal.ts';
+import { idParams, type Routes } from '../http/routes.ts';
+import { tokenQuery } from '../pages/sealed-links.ts';
+import { sendPage } from '../pages/send-page.ts';
+
+const schema = { params: idParams, querystring: tokenQuery };
+
+export function clientRoutes(routes: Routes, parts: Parts): void {
+  routes.get('/clients/:id/confirm', { schema }, ({ params, query }, reply) => {
+    const context = openClientLink(parts, query.token, params.id);
+    const outlook = clientOutlook(context, params.id);
+    return sendPage(reply, <ClientPage context={context} outlook={outlook} />);
+  });
+
+  routes.post('/clients/:id/confirm', { schema }, ({ params, query }, reply) => {
+    requestClientDeletion(openClientLink(parts, query.token, params.id), params.id);
+    return reply.redirect(clientPath('confirm', query.token, params.id), 303);
+  });
+
+  routes.post('/clients/:id/cancel', { schema }, ({ params, query }, reply) => {
+    const context = openClientLink(parts, query.token, params.id);
+    const request = findOpenRequest(context, 'client', params.id);
+    if (request) cancelRequest(context, request);
+    return reply.redirect(clientPath('confirm', query.token, params.id), 303);
+  });
+
+  routes.get('/clients/:id/export', { schema }, ({ params, query }, reply) => {
+    const context = openClientLink(parts, query.token, params.id);
+    // Only an invite to the portal shows that the firm trusts this address with its invoices.
+    if (!context.client.portalEnabled) throw notAllowed('Ask the firm for a copy of your data.');
+    return sendArchive(reply, context, clientArchive(context, params.id));
+  });
+}

@@ -1,0 +1,25 @@
+import { exportLinkSchema } from '@feenote/domain/api/deletion';
+
+import { clientArchive } from './client-archive.ts';
+import { createExportLink } from './export-links.ts';
+import { ownArchive } from './own-archive.ts';
+import { sendArchive } from './send-archive.ts';
+import { adminOnly } from '../accounts/guards.ts';
+import { idParams, type Routes } from '../http/routes.ts';
+
+export function exportRoutes(routes: Routes): void {
+  routes.get('/me/export', ({ caller }, reply) => sendArchive(reply, caller, ownArchive(caller)));
+
+  routes.get('/clients/:id/export', {
+    onRequest: adminOnly,
+    schema: { params: idParams },
+    handler: ({ caller, params }, reply) =>
+      sendArchive(reply, caller, clientArchive(caller, params.id)),
+  });
+
+  routes.post('/firm/export-link', {
+    onRequest: adminOnly,
+    schema: { response: { 200: exportLinkSchema } },
+    handler: ({ caller }) => ({ url: createExportLink(caller, caller.sessionId) }),
+  });
+}

@@ -1,0 +1,95 @@
+import type { ClientOutlook, DeletionOutlook } from '@feenote/domain/api/deletion';
+import { formatCount } from '@feenote/domain/formats';
+
+import type { Fate, FateLists } from './Fates.tsx';
+
+export const HOW_FIRMS_ANSWER =
+  'The firm has duties to keep records, so it approves your request or tells you why it cannot. It answers by e-mail within a month.';
+
+const ACCOUNT: Fate = {
+  icon: 'person',
+  title: 'Your name, e-mail and password',
+  detail: 'And the data on every signed-in phone',
+};
+
+const ENTRIES: Fate = {
+  icon: 'clock',
+  title: 'Time entries and expenses',
+  detail: 'The firm keeps them, without your name',
+};
+
+const INVOICES: Fate = {
+  icon: 'document',
+  title: 'Issued invoices and payments',
+  detail: 'Unchanged, with the names and addresses printed on them, as billing records must be',
+};
+
+const CLIENT_WORK: Fate = {
+  icon: 'clock',
+  title: 'Your name, cases and the work on them',
+  detail: 'The firm’s record of what it did for you',
+};
+
+const WHOLE_CLIENT: Fate = {
+  icon: 'document',
+  title: 'Your name and cases',
+  detail: 'The firm has no billing records to keep',
+};
+
+/** For a reader who has not yet shown who they are. */
+export const GENERAL_FATES: FateLists = {
+  erased: [
+    ACCOUNT,
+    {
+      icon: 'message',
+      title: 'A client’s contact details and messages',
+      detail: 'And their portal access, once the firm approves',
+    },
+  ],
+  kept: [
+    { ...ENTRIES, detail: 'Under the client and case, without the timekeeper’s name' },
+    INVOICES,
+  ],
+};
+
+export const FIRM_FATES: FateLists = {
+  erased: [
+    { icon: 'person', title: 'Every account and client', detail: 'With their cases and messages' },
+    { icon: 'clock', title: 'All time entries and expenses', detail: 'With their receipts' },
+    {
+      icon: 'document',
+      title: 'All invoices and payments',
+      detail: 'Download them first: the law may require you to keep them',
+    },
+  ],
+  kept: [
+    {
+      icon: 'cloud',
+      title: 'Copies in accounting and payment services',
+      detail: 'Feenote disconnects from them, and erases nothing there',
+    },
+  ],
+};
+
+export function userFates({ counts }: DeletionOutlook): FateLists {
+  const time = formatCount(counts.timeEntries, 'time entry', 'time entries');
+  const entries = { ...ENTRIES, title: `${time}, ${formatCount(counts.expenses, 'expense')}` };
+  const hasRecords = counts.timeEntries + counts.expenses + counts.invoices > 0;
+  return { erased: [ACCOUNT], kept: hasRecords ? [entries, INVOICES] : [] };
+}
+
+export function clientFates({ keepsRecords, alsoHeldBy }: ClientOutlook): FateLists {
+  const erased: Fate[] = [
+    { icon: 'person', title: 'Your contact details', detail: 'E-mail, phone and postal address' },
+    { icon: 'message', title: 'Your messages', detail: 'Those that you and the firm wrote' },
+    { icon: 'lock', title: 'Your portal access', detail: 'Every link and signed-in browser' },
+  ];
+  const copies = alsoHeldBy.map(copyIn);
+  if (!keepsRecords) return { erased: [WHOLE_CLIENT, ...erased], kept: copies };
+  return { erased, kept: [CLIENT_WORK, INVOICES, ...copies] };
+}
+
+function copyIn(service: string): Fate {
+  const detail = 'Feenote cannot erase it, so the firm is told of it';
+  return { icon: 'cloud', title: `What ${service} holds`, detail };
+}
