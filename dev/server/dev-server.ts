@@ -7,7 +7,11 @@ import { createQuickBooks } from '@feenote/server/accounting/providers/quickbook
 import { createXero } from '@feenote/server/accounting/providers/xero/xero';
 import { buildApp } from '@feenote/server/app';
 import type { Parts } from '@feenote/server/context';
-import { openDatabaseIn, receiptsFolderIn } from '@feenote/server/database/data-folder';
+import {
+  ledgerFileIn,
+  openDatabaseIn,
+  receiptsFolderIn,
+} from '@feenote/server/database/data-folder';
 import { openDatabase } from '@feenote/server/database/database';
 import type { LogOptions } from '@feenote/server/http/logging';
 import { JOBS } from '@feenote/server/jobs/jobs';
@@ -50,15 +54,14 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
   const url = options.publicUrl ?? `http://127.0.0.1:${port}`;
   const clock = createDevClock();
   const database = dataFolder ? openDatabaseIn(dataFolder) : openDatabase(':memory:');
-  const receiptsFolder = dataFolder
-    ? receiptsFolderIn(dataFolder)
-    : mkdtempSync(path.join(tmpdir(), 'feenote-receipts-'));
+  const filesFolder = dataFolder ?? mkdtempSync(path.join(tmpdir(), 'feenote-files-'));
   const mailbox = await startMailbox();
   const stripe = await startStripe({ clock: clock.now, dataFolder, publicUrl: url, devPort: port });
   const books = await startBooks({ now: clock.now, dataFolder, publicUrl: url });
   const parts: Parts = {
     database,
-    receiptsFolder,
+    receiptsFolder: receiptsFolderIn(filesFolder),
+    ledgerFile: ledgerFileIn(filesFolder),
     clock: clock.now,
     publicUrl: url,
     vault: createVault(PRODUCTION_SETTINGS.SECRET_KEY),
@@ -82,7 +85,7 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
     await mailbox.stop();
     database.close();
   });
-  if (!dataFolder) eraseAfterwards(app, receiptsFolder);
+  if (!dataFolder) eraseAfterwards(app, filesFolder);
   // The browser preview is served from another port.
   app.register(cors, { origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, methods: '*' });
   addDevRoutes(app, parts, controls);

@@ -1,5 +1,5 @@
 import helmet from '@fastify/helmet';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { accountingRoutes, consentCallbackRoutes } from './accounting/routes.ts';
@@ -11,7 +11,12 @@ import { activityRoutes } from './activity/routes.ts';
 import { caseRoutes } from './cases/routes.ts';
 import { clientRoutes } from './clients/routes.ts';
 import type { Parts } from './context.ts';
+import { leavingRoutes } from './deletion/leaving-routes.ts';
+import { deletionRoutes } from './deletion/routes.ts';
+import { deletionPageRoutes } from './deletion-page/routes.tsx';
 import { documentRoutes } from './documents/routes.ts';
+import { exportLinkRoutes } from './exports/link-routes.ts';
+import { exportRoutes } from './exports/routes.ts';
 import { firmRoutes } from './firm/routes.ts';
 import { answerError, answerUnknownRoute } from './http/error-answers.ts';
 import { type LogOptions, privateLogger } from './http/logging.ts';
@@ -28,8 +33,12 @@ import { portalInviteRoutes, portalOriginRoutes } from './portal/routes.ts';
 import { receiptRoutes } from './receipts/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
 
-export function buildApp(parts: Parts, log: LogOptions): FastifyInstance {
-  const app = Fastify({ logger: privateLogger(log), frameworkErrors: answerError });
+export function buildApp(
+  parts: Parts,
+  log: LogOptions,
+  transport: FastifyServerOptions = {},
+): FastifyInstance {
+  const app = Fastify({ ...transport, logger: privateLogger(log), frameworkErrors: answerError });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
@@ -68,6 +77,9 @@ function signedInApi(routes: Routes, parts: Parts): void {
   integrationRoutes(routes);
   accountingRoutes(routes);
   activityRoutes(routes);
+  leavingRoutes(routes);
+  deletionRoutes(routes);
+  exportRoutes(routes);
 }
 
 function pages(routes: Routes, parts: Parts): void {
@@ -75,5 +87,7 @@ function pages(routes: Routes, parts: Parts): void {
   guardPages(routes, parts);
   passwordPageRoutes(routes, parts);
   consentCallbackRoutes(routes, parts);
+  exportLinkRoutes(routes, parts);
+  deletionPageRoutes(routes, parts);
   routes.register(portalPageRoutes, { parts, prefix: '/portal' });
 }

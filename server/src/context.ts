@@ -12,6 +12,8 @@ export interface Parts {
   database: Database;
   /** Holds a folder of receipts for each firm, named for its id. */
   receiptsFolder: string;
+  /** A copy of the deletion requests, by id only, which a restore replays. */
+  ledgerFile: string;
   clock: () => Date;
   /** Where people reach this server, for the links that it hands out. */
   publicUrl: string;

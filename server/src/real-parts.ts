@@ -1,6 +1,6 @@
 import { offeredProviders } from './accounting/providers/offered-providers.ts';
 import type { Parts } from './context.ts';
-import { openDatabaseIn, receiptsFolderIn } from './database/data-folder.ts';
+import { ledgerFileIn, openDatabaseIn, receiptsFolderIn } from './database/data-folder.ts';
 import { createMailer } from './mail/mailer.ts';
 import type { Settings } from './settings.ts';
 import { createVault } from './vault.ts';
@@ -10,6 +10,7 @@ export function openRealParts(settings: Settings): Parts {
   return {
     database: openDatabaseIn(settings.DATA_DIR),
     receiptsFolder: receiptsFolderIn(settings.DATA_DIR),
+    ledgerFile: ledgerFileIn(settings.DATA_DIR),
     clock: () => new Date(),
     publicUrl: settings.PUBLIC_URL,
     vault: createVault(settings.SECRET_KEY),

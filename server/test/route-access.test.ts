@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 
 import { test } from './fixtures.ts';
 import { OPEN_ROUTES, requestFor, ROUTES } from './route-table.ts';
+import { ONE_WAY_ROUTES } from './routes/deletion.ts';
 import { buildApp } from '../src/app.ts';
 
 const ABOUT_A_RECORD = ROUTES.filter((row) => row.record);
@@ -18,7 +19,7 @@ test('every route has a row in the table', async ({ server }) => {
   });
   await app.ready();
 
-  const listed = [...OPEN_ROUTES, ...ROUTES.map((row) => row.route)];
+  const listed = [...OPEN_ROUTES, ...ONE_WAY_ROUTES, ...ROUTES.map((row) => row.route)];
   expect(served.filter((route) => !route.startsWith('HEAD')).sort()).toEqual(listed.sort());
 });
 

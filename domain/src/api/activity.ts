@@ -16,6 +16,9 @@ export const activitySchema = z.object({
     'disputed',
     'connected',
     'disconnected',
+    'cancelled',
+    'declined',
+    'erased',
   ]),
   entityType: z.enum([
     'firm',
@@ -28,6 +31,7 @@ export const activitySchema = z.object({
     'payment',
     'message',
     'integration',
+    'deletionRequest',
   ]),
   entityId: z.string(),
   at: z.string(),

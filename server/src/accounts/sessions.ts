@@ -1,11 +1,12 @@
 import type { Tokens } from '@feenote/domain/api/accounts';
+import { ACCOUNT_ERASED } from '@feenote/domain/api/deletion';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Parts } from '../context.ts';
 import { fingerprint, newToken } from './secrets.ts';
 import { newId } from '../database/ids.ts';
-import { notSignedIn } from '../http/refusal.ts';
+import { notSignedIn, Refusal } from '../http/refusal.ts';
 
 const ACCESS_MINUTES = 60;
 const REFRESH_DAYS = 90;
@@ -48,7 +49,7 @@ export function refreshSession(parts: Parts, refreshToken: string): Tokens {
       `${SELECT_SESSION} WHERE refreshHash = :refreshHash AND refreshExpiresAt > :now`,
       { refreshHash, now: clock().toISOString() },
     );
-    if (!session) throw notSignedIn();
+    if (!session) throw refusalOf(parts, refreshHash);
 
     database.run(
       `DELETE FROM session_tokens
@@ -73,6 +74,37 @@ export function endSessionsOf({ database }: Parts, userId: string, keptId: strin
     userId,
     keptId,
   });
+}
+
+export function listRefreshHashes({ database }: Parts, userId: string): string[] {
+  const tokens = database.all<{ refreshHash: string }>(
+    'SELECT refreshHash FROM session_tokens JOIN sessions ON id = sessionId WHERE userId = :userId',
+    { userId },
+  );
+  return tokens.map((token) => token.refreshHash);
+}
+
+export function markTokensErased({ database }: Parts, requestId: string, hashes: string[]): void {
+  database.run(
+    `INSERT OR IGNORE INTO erased_tokens (refreshHash, requestId)
+     SELECT value, :requestId FROM json_each(:hashes)`,
+    { requestId, hashes: JSON.stringify(hashes) },
+  );
+}
+
+export function listErasedTokens({ database }: Parts, requestId: string): string[] {
+  const tokens = database.all<{ refreshHash: string }>(
+    'SELECT refreshHash FROM erased_tokens WHERE requestId = :requestId',
+    { requestId },
+  );
+  return tokens.map((token) => token.refreshHash);
+}
+
+/** A phone wipes its store for an erased account, but keeps unsent work when a session ends. */
+function refusalOf({ database }: Parts, refreshHash: string): Refusal {
+  const sql = 'SELECT 1 FROM erased_tokens WHERE refreshHash = :refreshHash';
+  if (!database.exists(sql, { refreshHash })) return notSignedIn();
+  return new Refusal(401, ACCOUNT_ERASED, 'This account has been erased.');
 }
 
 function issueTokens(

@@ -1,10 +1,10 @@
 import { logActivity } from '../activity/queries.ts';
-import type { UserContext } from '../context.ts';
+import type { FirmContext } from '../context.ts';
 import { deleteCaseRow, getCaseBasics, hasEntries, hasInvoices } from './queries.ts';
 import { wrongState } from '../http/refusal.ts';
 import { stampEdit } from '../sync/versions.ts';
 
-export function deleteCase(context: UserContext, id: string): void {
+export function deleteCase(context: FirmContext, id: string): void {
   context.database.transaction(() => {
     const { title } = getCaseBasics(context, id);
     if (hasEntries(context, id)) {

@@ -57,6 +57,12 @@ export function isCodeTaken({ database, firmId }: FirmContext, id: string, code:
   );
 }
 
+/** Whether its contact details were erased on request, and none have been entered since. */
+export function isClientErased({ database, firmId }: FirmContext, id: string): boolean {
+  const sql = 'SELECT 1 FROM clients WHERE firmId = :firmId AND id = :id AND erasedAt IS NOT NULL';
+  return database.exists(sql, { firmId, id });
+}
+
 export function upsertClient(
   { database, clock, firmId }: FirmContext,
   id: string,
@@ -70,7 +76,8 @@ export function upsertClient(
      VALUES
        (:id, :firmId, :name, :code, :email, :phone, :address, :portalEnabled, :searchText, :now)
      ON CONFLICT (id) DO UPDATE SET name = :name, code = :code, email = :email, phone = :phone,
-       address = :address, portalEnabled = :portalEnabled, searchText = :searchText
+       address = :address, portalEnabled = :portalEnabled, searchText = :searchText,
+       erasedAt = iif(coalesce(:email, :phone, :address) IS NULL, erasedAt, NULL)
      WHERE firmId = :firmId`,
     { ...client, id, firmId, portalEnabled, searchText, now: clock().toISOString() },
   );

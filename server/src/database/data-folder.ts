@@ -15,3 +15,7 @@ export function receiptsFolderIn(folder: string): string {
   mkdirSync(receiptsFolder, { recursive: true, mode: OWNER_ONLY });
   return receiptsFolder;
 }
+
+export function ledgerFileIn(folder: string): string {
+  return path.join(folder, 'erasures.jsonl');
+}

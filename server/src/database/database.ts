@@ -12,6 +12,8 @@ export interface Database {
   run: (sql: string, parameters?: object) => void;
   /** Commits all of the work or, if it throws, none. Calls can nest. */
   transaction: <Result>(work: () => Result) => Result;
+  /** Rewrites the file and empties its log, which leaves no byte of what was deleted. */
+  scrub: () => void;
   close: () => void;
 }
 
@@ -43,8 +45,16 @@ export function openDatabase(file: string): Database {
     },
     // Immediate, so that an operator's command waits for the server instead of failing midway.
     transaction: (work) => connection.transaction(work).immediate(),
+    scrub: () => scrub(connection),
     close: () => {
       connection.close();
     },
   };
+}
+
+/** `secure_delete` would not do: it misses the copies that rows leave as they move between pages. */
+function scrub(connection: Sqlite.Database): void {
+  connection.exec('VACUUM');
+  const isBusy = connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
+  if (isBusy) throw new Error('Another connection is reading, so the log could not be emptied.');
 }

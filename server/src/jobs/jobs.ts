@@ -1,6 +1,7 @@
 import type { Job } from './runner.ts';
 import { listFirmsToSync } from '../accounting/queue/queries.ts';
 import { runSync } from '../accounting/sync/run-sync.ts';
+import { deletions, scrubbing } from '../deletion/jobs.ts';
 import { deliverMail } from '../mail/deliver-mail.ts';
 import { listFirmsToCheck } from '../online-payments/check-schedule.ts';
 import { runDueChecks } from '../online-payments/sync-stripe.ts';
@@ -21,4 +22,4 @@ const accounting: Job = (parts) =>
 const mail: Job = (parts, log) => [{ name: 'mail', run: () => deliverMail(parts, log) }];
 
 // Each may queue work for those after it.
-export const JOBS: Job[] = [onlinePayments, accounting, mail];
+export const JOBS: Job[] = [onlinePayments, accounting, deletions, mail, scrubbing];

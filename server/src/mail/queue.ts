@@ -12,23 +12,27 @@ export interface QueuedMail {
   attempts: number;
 }
 
-/** Call it in the transaction of the change that the mail tells of. */
+/**
+ * Call it in the transaction of the change that the mail tells of. The mail is erased with whom it
+ * concerns and with the firm, unless it confirms a deletion request, and so must outlive them.
+ */
 export function queueMail(
   context: FirmContext,
-  concerns: { userId?: string; clientId?: string },
+  concerns: { userId?: string; clientId?: string; requestId?: string },
   letter: Letter,
 ): void {
   const { database, clock, vault, firmId } = context;
   const firm = getFirm(context);
   const firmLetter: FirmLetter = { ...letter, firmName: firm.name, replyTo: firm.email };
   database.run(
-    `INSERT INTO mail_queue (id, firmId, userId, clientId, letter, dueAt)
-     VALUES (:id, :firmId, :userId, :clientId, :letter, :now)`,
+    `INSERT INTO mail_queue (id, firmId, userId, clientId, requestId, letter, dueAt)
+     VALUES (:id, :firmId, :userId, :clientId, :requestId, :letter, :now)`,
     {
       id: newId(),
-      firmId,
+      firmId: concerns.requestId ? null : firmId,
       userId: concerns.userId,
       clientId: concerns.clientId,
+      requestId: concerns.requestId,
       letter: vault.seal(firmLetter),
       now: clock().toISOString(),
     },
@@ -61,4 +65,12 @@ export function postponeMail({ database, clock }: Parts, { id, attempts }: Queue
 
 export function removeMail({ database }: Parts, id: string): void {
   database.run('DELETE FROM mail_queue WHERE id = :id', { id });
+}
+
+export function hasMailOfRequest({ database }: Parts, requestId: string): boolean {
+  return database.exists('SELECT 1 FROM mail_queue WHERE requestId = :requestId', { requestId });
+}
+
+export function removeMailOfRequest({ database }: Parts, requestId: string): void {
+  database.run('DELETE FROM mail_queue WHERE requestId = :requestId', { requestId });
 }

@@ -1,5 +1,5 @@
 import { logActivity } from '../activity/queries.ts';
-import type { UserContext } from '../context.ts';
+import type { FirmContext } from '../context.ts';
 import { type Checkout, listCheckoutsUnderWay } from './checkout-queries.ts';
 import { type StripeContext, tryStripe } from './connection.ts';
 import { settleCheckout } from './settle-checkout.ts';
@@ -11,7 +11,7 @@ import { wrongState } from '../http/refusal.ts';
 import { deleteIntegration, findConnection } from '../integrations/queries.ts';
 import { getInvoiceSummary } from '../invoices/queries.ts';
 
-export function disconnectStripe(context: UserContext): Promise<void> {
+export function disconnectStripe(context: FirmContext): Promise<void> {
   return inTurn(context.firmId, () => leaveAccount(context));
 }
 
@@ -19,7 +19,7 @@ export function disconnectStripe(context: UserContext): Promise<void> {
  * Refuses while money could still arrive unseen and waiting would help. A key that no longer works
  * is simply dropped: its checkouts are kept, and settle once that account is connected again.
  */
-export async function leaveAccount(context: UserContext): Promise<void> {
+export async function leaveAccount(context: FirmContext): Promise<void> {
   const problem = await tryStripe(context, async (connected) => {
     await closeCheckouts(connected);
     forgetConnection(context);
@@ -56,7 +56,7 @@ async function closeCheckout(
   );
 }
 
-function forgetConnection(context: UserContext): void {
+function forgetConnection(context: FirmContext): void {
   context.database.transaction(() => {
     const wasConnected = findConnection(context, 'payments') !== undefined;
     deleteIntegration(context, 'payments');

@@ -31,6 +31,10 @@ export function eraseLooseReceipts(context: FirmContext): void {
   }
 }
 
+export function eraseFirmReceipts({ receiptsFolder, firmId }: FirmContext): void {
+  rmSync(path.join(receiptsFolder, firmId), { recursive: true, force: true });
+}
+
 function fileOf({ receiptsFolder, firmId }: FirmContext, receipt: Receipt): string {
   return path.join(receiptsFolder, firmId, `${receipt.expenseId}.${receipt.receiptId}.jpg`);
 }

@@ -47,6 +47,8 @@ export interface Finding {
   /** Tells a record's findings of one cause apart. An admin's answer holds for this subject only. */
   subject: string;
   reason: string;
+  /** Stands in for a reason that quotes contact details, once the client's are erased. */
+  reasonOnceErased?: string;
   amount?: number;
 }
 

@@ -13,5 +13,6 @@ export function clientInDoubt({ booksName }: Wording, theirs: BooksCustomer): Fi
     cause: 'clientInDoubt',
     subject: theirs.id,
     reason: `${booksName} already has a customer of this name (${email}). Is it the same one?`,
+    reasonOnceErased: `${booksName} already has a customer of this name. Is it the same one?`,
   };
 }

@@ -1,6 +1,7 @@
 import type { BooksProblem, Remedy } from '@feenote/domain/api/accounting';
 
 import { type Finding, rulesOf } from './causes.ts';
+import { isClientErased } from '../../clients/queries.ts';
 import type { FirmContext } from '../../context.ts';
 import { newId } from '../../database/ids.ts';
 
@@ -10,12 +11,14 @@ const OF_RECORD = 'firmId = :firmId AND recordId = :recordId';
 
 /** Makes these the record's problems. One that was there keeps its id, and any answer. */
 export function saveFindings(
-  { database, firmId }: FirmContext,
+  context: FirmContext,
   { clientId, invoiceId }: Pick<BooksProblem, 'clientId' | 'invoiceId'>,
   findings: Finding[],
 ): void {
+  const { database, firmId } = context;
   const record = { firmId, clientId, invoiceId, recordId: invoiceId ?? clientId };
-  const saved = findings.map((finding) =>
+  const worded = isClientErased(context, clientId) ? findings.map(withoutDetails) : findings;
+  const saved = worded.map((finding) =>
     database.one<{ id: string }>(
       `INSERT INTO books_problems (id, firmId, clientId, invoiceId, cause, subject, kind, reason,
          amount)
@@ -59,4 +62,8 @@ export function saveAnswer({ database, firmId }: FirmContext, id: string, answer
     id,
     answer,
   });
+}
+
+function withoutDetails(finding: Finding): Finding {
+  return { ...finding, reason: finding.reasonOnceErased ?? finding.reason };
 }

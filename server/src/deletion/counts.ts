@@ -1,0 +1,49 @@
+import type { DeletionOutlook } from '@feenote/domain/api/deletion';
+
+import type { FirmContext } from '../context.ts';
+
+type Counts = DeletionOutlook['counts'];
+
+/** The invoices are the issued ones that bill this person's work. */
+export function countUserRecords({ database, firmId }: FirmContext, userId: string): Counts {
+  const isTheirs = 'firmId = :firmId AND userId = :userId';
+  return database.one(
+    `SELECT
+       (SELECT count(*) FROM time_entries WHERE ${isTheirs}) AS timeEntries,
+       (SELECT count(*) FROM expenses WHERE ${isTheirs}) AS expenses,
+       (SELECT count(invoiceId) FROM (
+          SELECT invoiceId FROM time_entries WHERE ${isTheirs}
+          UNION SELECT invoiceId FROM expenses WHERE ${isTheirs})) AS invoices,
+       (SELECT count(*) FROM messages WHERE ${isTheirs}) AS messages`,
+    { firmId, userId },
+  );
+}
+
+export function countClientRecords({ database, firmId }: FirmContext, clientId: string): Counts {
+  const isTheirs = 'firmId = :firmId AND clientId = :clientId';
+  const isOnTheirCase = `caseId IN (SELECT id FROM cases WHERE ${isTheirs})`;
+  return database.one(
+    `SELECT
+       (SELECT count(*) FROM time_entries WHERE ${isOnTheirCase}) AS timeEntries,
+       (SELECT count(*) FROM expenses WHERE ${isOnTheirCase}) AS expenses,
+       (SELECT count(*) FROM invoices WHERE ${isTheirs}) AS invoices,
+       (SELECT count(*) FROM messages WHERE ${isTheirs}) AS messages`,
+    { firmId, clientId },
+  );
+}
+
+export function countFirmRecords({ database, firmId }: FirmContext): Counts {
+  return database.one(
+    `SELECT
+       (SELECT count(*) FROM time_entries WHERE firmId = :firmId) AS timeEntries,
+       (SELECT count(*) FROM expenses WHERE firmId = :firmId) AS expenses,
+       (SELECT count(*) FROM invoices WHERE firmId = :firmId) AS invoices,
+       (SELECT count(*) FROM messages
+        WHERE clientId IN (SELECT id FROM clients WHERE firmId = :firmId)) AS messages`,
+    { firmId },
+  );
+}
+
+export function hasBilling({ timeEntries, expenses, invoices }: Counts): boolean {
+  return timeEntries + expenses + invoices > 0;
+}

@@ -1,0 +1,52 @@
+import {
+  clientOutlookSchema,
+  declineSchema,
+  deletionRequestSchema,
+  loggedRequestSchema,
+} from '@feenote/domain/api/deletion';
+import { pageOf, pageQuerySchema } from '@feenote/domain/api/pages';
+
+import { approveRequest } from './erase.ts';
+import { clientOutlook } from './outlooks.ts';
+import { listRequests } from './queries.ts';
+import { declineRequest, requestClientDeletion } from './requests.ts';
+import { viewRequest } from './views.ts';
+import { adminOnly } from '../accounts/guards.ts';
+import { mapPage } from '../database/paging.ts';
+import { idParams, type Routes } from '../http/routes.ts';
+
+const response = { 200: deletionRequestSchema };
+
+export function deletionRoutes(routes: Routes): void {
+  routes.get('/clients/:id/deletion', {
+    onRequest: adminOnly,
+    schema: { params: idParams, response: { 200: clientOutlookSchema } },
+    handler: ({ caller, params }) => clientOutlook(caller, params.id),
+  });
+
+  routes.post('/clients/:id/deletion-request', {
+    onRequest: adminOnly,
+    schema: { params: idParams, body: loggedRequestSchema, response },
+    handler: ({ caller, params, body }) =>
+      requestClientDeletion(caller, params.id, body.receivedOn),
+  });
+
+  routes.get('/deletion-requests', {
+    onRequest: adminOnly,
+    schema: { querystring: pageQuerySchema, response: { 200: pageOf(deletionRequestSchema) } },
+    handler: ({ caller, query }) =>
+      mapPage(listRequests(caller, query), (request) => viewRequest(caller, request)),
+  });
+
+  routes.post('/deletion-requests/:id/approve', {
+    onRequest: adminOnly,
+    schema: { params: idParams, response },
+    handler: ({ caller, params }) => approveRequest(caller, params.id),
+  });
+
+  routes.post('/deletion-requests/:id/decline', {
+    onRequest: adminOnly,
+    schema: { params: idParams, body: declineSchema, response },
+    handler: ({ caller, params, body }) => declineRequest(caller, params.id, body.reason),
+  });
+}

@@ -1,0 +1,38 @@
+import { connectBooks } from '@feenote/dev/testing/accounting';
+import {
+  addCase,
+  addClient,
+  addExpense,
+  addReceipt,
+  finalInvoice,
+  logTime,
+} from '@feenote/dev/testing/builders';
+import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
+import { accepted } from '@feenote/dev/testing/people';
+import { writeAsFirm } from '@feenote/dev/testing/portal';
+
+import { takingTime } from './books-fixtures.ts';
+import { createPasswordLink } from '../src/accounts/password-links.ts';
+
+/** Has an admin use every feature, so that an erasure meets every kind of row. */
+export async function useEveryFeature(server, admin, clientFields) {
+  server.books.xero.fate = () => takingTime(server, 'pass');
+  await connectBooks(admin, 'xero');
+  await connectStripe(admin);
+
+  const client = await addClient(admin, clientFields);
+  const rates = [{ userId: admin.id, rate: 25_000 }];
+  const { id: caseId } = await addCase(admin, { clientId: client.id, rates });
+  await logTime(admin, { caseId });
+  await addReceipt(admin, await addExpense(admin, { caseId }));
+  const payment = await payOnline(admin, await finalInvoice(admin, { caseId }));
+  await server.runJobs();
+  await accepted(admin.post(`/payments/${payment.id}/refund`, { amount: 100 }));
+  await server.runJobs();
+
+  await writeAsFirm(admin, client.id, 'The hearing has moved');
+  await admin.post('/integrations/accounting/connect', { provider: 'xero' });
+  await admin.post('/auth/login', { email: admin.email, password: 'mistyped' });
+  createPasswordLink(server.parts, admin.id);
+  return client;
+}
