@@ -1,8 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 // A development build has an id of its own, so that it installs beside the released app.
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const appId = isDevelopment ? 'app.feenote.mobile.dev' : 'app.feenote.mobile';
+
+// The address is fixed when the app is built, so no release can hold one that is not HTTPS.
+const apiUrl = process.env.API_URL;
+if (apiUrl && !isDevelopment && !/^https:\/\//i.test(apiUrl)) {
+  throw new Error(`API_URL must start with https://, but it is ${apiUrl}`);
+}
 
 const config: ExpoConfig = {
   name: isDevelopment ? 'Feenote Dev' : 'Feenote',
@@ -13,7 +20,15 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId },
+  ios: {
+    bundleIdentifier: appId,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: isDevelopment,
+      },
+    },
+  },
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#1C56BE' },
@@ -33,7 +48,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Its rules keep all files out of a transfer to a new phone, which ignores `allowBackup`.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     [
       'expo-splash-screen',
       {
@@ -45,7 +61,11 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl },
 };
 
-export default config;
+export default withAndroidManifest(config, (android) => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults);
+  application.$['android:usesCleartextTraffic'] = isDevelopment ? 'true' : 'false';
+  return android;
+});
