@@ -12,7 +12,6 @@ import { accepted } from '@feenote/dev/testing/people';
 import { writeAsFirm } from '@feenote/dev/testing/portal';
 
 import { takingTime } from './books-fixtures.ts';
-import { createPasswordLink } from '../src/accounts/password-links.ts';
 
 /** Has an admin use every feature, so that an erasure meets every kind of row. */
 export async function useEveryFeature(server, admin, clientFields) {
@@ -33,6 +32,6 @@ export async function useEveryFeature(server, admin, clientFields) {
   await writeAsFirm(admin, client.id, 'The hearing has moved');
   await admin.post('/integrations/accounting/connect', { provider: 'xero' });
   await admin.post('/auth/login', { email: admin.email, password: 'mistyped' });
-  createPasswordLink(server.parts, admin.id);
+  await accepted(admin.post('/forgot-password', new URLSearchParams({ email: admin.email })));
   return client;
 }
