@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits.ts';
 import { emailSchema, line } from './text.ts';
-import { rateSchema } from './values.ts';
+import { idSchema, rateSchema } from './values.ts';
 
 export const MINIMUM_PASSWORD_LENGTH = 10;
 
-const roleSchema = z.enum(['admin', 'timekeeper']);
+const roleSchema = z.enum(['admin', 'timekeeper'], 'Choose admin or timekeeper.');
 export type Role = z.infer<typeof roleSchema>;
 
 /** What everyone in a firm may know of each other. */
@@ -23,6 +23,12 @@ export type User = z.infer<typeof userSchema>;
 
 export const userOrTeammateSchema = z.union([userSchema, teammateSchema]);
 
+/** A person as an admin sees them. They have joined once they have set a password. */
+export const memberSchema = userSchema.extend({ hasJoined: z.boolean() });
+export type Member = z.infer<typeof memberSchema>;
+
+export const memberOrTeammateSchema = z.union([memberSchema, teammateSchema]);
+
 export const profileSchema = z.object({
   name: line(LIMITS.name).min(1, 'Enter a name.'),
   defaultRate: rateSchema,
@@ -33,6 +39,16 @@ export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 
 export const newUserSchema = profileSchema.extend({ email: emailSchema, role: roleSchema });
 export type NewUser = z.infer<typeof newUserSchema>;
+
+export const invitationSchema = newUserSchema.extend({ id: idSchema.optional() });
+export type Invitation = z.infer<typeof invitationSchema>;
+
+export const memberChangesSchema = newUserSchema.extend({ active: z.boolean() }).partial();
+export type MemberChanges = z.infer<typeof memberChangesSchema>;
+
+export const INVITE_DAYS = 7;
+
+export const inviteLinkSchema = z.object({ url: z.string() });
 
 // The same accented letter can arrive as different code points from different keyboards.
 const passwordSchema = z

@@ -8,15 +8,19 @@ import { brokenRule } from '../http/refusal.ts';
 import { stampEdit } from '../sync/versions.ts';
 
 /** The new user cannot sign in until they set a password through a link. */
-export function addUser(context: FirmContext, fields: NewUser): User {
+export function addUser(context: FirmContext, fields: NewUser, id = newId()): User {
   return context.database.transaction(() => {
-    if (isEmailTaken(context, fields.email)) {
-      throw brokenRule('email', 'That address already has an account.');
-    }
-    const user = { ...fields, id: newId(), firmId: context.firmId, active: true };
+    requireFreeEmail(context, fields.email);
+    const user = { ...fields, id, firmId: context.firmId, active: true };
     insertUser(context, user);
     stampEdit(context, 'user', user.id);
     logActivity(context, 'created', 'user', user.id);
     return user;
   });
+}
+
+export function requireFreeEmail(context: FirmContext, email: string): void {
+  if (isEmailTaken(context, email)) {
+    throw brokenRule('email', 'That address already has an account.');
+  }
 }

@@ -4,7 +4,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { logActivity } from '../activity/queries.ts';
 import type { Parts, UserContext } from '../context.ts';
 import { countAttempt, forgetAttempts } from './password-attempts.ts';
-import { deletePasswordLinks, getPasswordLinkUser } from './password-links.ts';
+import { deletePasswordLinks, findPasswordLinkUser } from './password-links.ts';
 import { findLogin, getUser, setPasswordHash } from './queries.ts';
 import { endSessionsOf } from './sessions.ts';
 import { brokenRule } from '../http/refusal.ts';
@@ -40,15 +40,17 @@ export async function changePassword(
   replacePassword(context, await hash(newPassword), context.sessionId);
 }
 
+/** False if the link no longer works. */
 export async function setPasswordByLink(
   parts: Parts,
   token: string,
   password: string,
-): Promise<void> {
+): Promise<boolean> {
   const passwordHash = await hash(password);
   // Read after the wait, so that two forms sent together cannot both spend the link.
-  const user = getPasswordLinkUser(parts, token);
-  replacePassword({ ...parts, firmId: user.firmId, user }, passwordHash, null);
+  const user = findPasswordLinkUser(parts, token);
+  if (user) replacePassword({ ...parts, firmId: user.firmId, user }, passwordHash, null);
+  return user !== null;
 }
 
 function replacePassword(

@@ -1,9 +1,6 @@
 import type { User } from '@feenote/domain/api/accounts';
-import type { Page, PageQuery } from '@feenote/domain/api/pages';
 
 import type { FirmContext, Parts } from '../context.ts';
-import { allOf } from '../database/conditions.ts';
-import { cursorParameters, PAGE_LIMIT, toPage } from '../database/paging.ts';
 import { notFound } from '../http/refusal.ts';
 
 type UserRow = Omit<User, 'active'> & { active: number };
@@ -30,17 +27,10 @@ export function getUser(context: FirmContext, id: string): User {
   return user;
 }
 
-export function listUsers({ database, firmId }: FirmContext, { cursor }: PageQuery): Page<User> {
-  const where = allOf('firmId = :firmId', cursor && '(name, id) > (:cursorKey, :cursorId)');
-  const rows = database.all<UserRow>(
-    `${SELECT_USERS} WHERE ${where} ORDER BY name, id ${PAGE_LIMIT}`,
-    { firmId, ...cursorParameters(cursor) },
-  );
-  return toPage(rows.map(toUser), 'name');
-}
-
+/** Leaves out those who are only invited, since their address may be mistyped. */
 export function listActiveAdmins({ database, firmId }: FirmContext): User[] {
-  const sql = `${SELECT_USERS} WHERE firmId = :firmId AND role = 'admin' AND active = 1`;
+  const sql = `${SELECT_USERS}
+    WHERE firmId = :firmId AND role = 'admin' AND active = 1 AND passwordHash IS NOT NULL`;
   return database.all<UserRow>(sql, { firmId }).map(toUser);
 }
 
@@ -51,6 +41,12 @@ export function findLogin({ database }: Parts, email: string): Login | undefined
      WHERE email = :email AND active = 1 AND passwordHash IS NOT NULL`,
     { email },
   );
+}
+
+export function findActiveUser({ database }: Parts, email: string): User | null {
+  const sql = `${SELECT_USERS} WHERE email = :email AND active = 1`;
+  const row = database.get<UserRow>(sql, { email });
+  return row ? toUser(row) : null;
 }
 
 export function isEmailTaken({ database }: Parts, email: string): boolean {

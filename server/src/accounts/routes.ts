@@ -1,14 +1,15 @@
 import {
   passwordChangeSchema,
   profileChangesSchema,
-  userOrTeammateSchema,
   userSchema,
 } from '@feenote/domain/api/accounts';
-import { pageOf, pageQuerySchema } from '@feenote/domain/api/pages';
+import { firstStepsSchema } from '@feenote/domain/api/first-steps';
 
 import { editProfile } from './edit-profile.ts';
+import { listFirstSteps } from './first-steps.ts';
+import { adminOnly } from './guards.ts';
 import { changePassword } from './passwords.ts';
-import { viewTeam } from './user-views.ts';
+import { teamRoutes } from './team/routes.ts';
 import type { Routes } from '../http/routes.ts';
 
 export function accountRoutes(routes: Routes): void {
@@ -30,8 +31,11 @@ export function accountRoutes(routes: Routes): void {
     },
   });
 
-  routes.get('/users', {
-    schema: { querystring: pageQuerySchema, response: { 200: pageOf(userOrTeammateSchema) } },
-    handler: ({ caller, query }) => viewTeam(caller, query),
+  routes.get('/me/first-steps', {
+    onRequest: adminOnly,
+    schema: { response: { 200: firstStepsSchema } },
+    handler: ({ caller }) => listFirstSteps(caller),
   });
+
+  teamRoutes(routes);
 }

@@ -46,7 +46,6 @@ export const ROUTES = [
     body: (_, owner) => ({ currentPassword: owner.password, newPassword: 'a new password' }),
     logs: 'updated user',
   },
-  { route: 'GET /users', role: 'anyone' },
   { route: 'GET /activity', role: 'anyone' },
 
   { route: 'GET /firm', role: 'anyone' },
