@@ -68,7 +68,7 @@ footer {
 
 .tabs a {
   display: flex;
-  flex: 1;
+  flex: auto;
   align-items: center;
   justify-content: center;
   gap: 0.5rem;

@@ -26,8 +26,8 @@ const INVOICES: Fate = {
 
 const CLIENT_WORK: Fate = {
   icon: 'clock',
-  title: 'Your name, cases and the work on them',
-  detail: 'The firm’s record of what it did for you',
+  title: 'Your name and cases',
+  detail: 'With the firm’s record of its work on them',
 };
 
 const WHOLE_CLIENT: Fate = {
@@ -46,10 +46,7 @@ export const GENERAL_FATES: FateLists = {
       detail: 'And their portal access, once the firm approves',
     },
   ],
-  kept: [
-    { ...ENTRIES, detail: 'Under the client and case, without the timekeeper’s name' },
-    INVOICES,
-  ],
+  kept: [{ ...ENTRIES, detail: 'With the client’s name, and without the timekeeper’s' }, INVOICES],
 };
 
 export const FIRM_FATES: FateLists = {

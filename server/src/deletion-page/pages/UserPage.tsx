@@ -32,9 +32,11 @@ export function UserPage({ context, outlook }: Props): VNode {
 }
 
 function headingOf({ context, outlook }: Props): { title: string; lead: string } {
-  const lead = `Your account will be erased on ${context.formats.day(outlook.eraseOn)}. Until then you can change your mind.`;
-  if (outlook.request) return { title: 'Request received', lead };
-  if (!outlook.isLastAdmin) return { title: 'Delete your account', lead };
+  const when = `will be erased on ${context.formats.day(outlook.eraseOn)}. Until then you can change your mind.`;
+  if (outlook.request) return { title: 'Request received', lead: `Your account ${when}` };
+  if (!outlook.isLastAdmin) {
+    return { title: 'Delete your account', lead: `If you ask today, it ${when}` };
+  }
   if (outlook.firmClosesOn) {
     return { title: 'The firm is closing', lead: 'Your account will be erased with it.' };
   }

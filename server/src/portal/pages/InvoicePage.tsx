@@ -1,12 +1,12 @@
 import { paymentName } from '@feenote/domain/api/payments';
 import type { ComponentChildren, VNode } from 'preact';
 
-import { Icon } from '../../pages/Icon.tsx';
 import { InvoiceActions } from './InvoiceActions.tsx';
 import { CardFootnote, HowToPay } from './PaymentWays.tsx';
 import { PortalPage } from './PortalPage.tsx';
 import { StatusBadge } from './StatusBadge.tsx';
 import { TestMode } from './TestMode.tsx';
+import { Icon } from '../../pages/Icon.tsx';
 import { listPaymentsOfInvoice } from '../../payments/queries.ts';
 import { invoicesPath } from '../paths.ts';
 import type { PortalInvoice } from '../queries.ts';
