@@ -6,11 +6,15 @@ import { z } from 'zod';
 
 import { createPasswordLink } from './accounts/password-links.ts';
 import { isEmailTaken } from './accounts/queries.ts';
+import { shareDataFolder } from './backups/locks.ts';
 import { createFirm } from './firm/create-firm.ts';
+import { orExit } from './operator-error.ts';
 import { openRealParts } from './real-parts.ts';
 import { parseOrExit, readSettings } from './settings.ts';
 
-const parts = openRealParts(readSettings());
+const settings = readSettings();
+const lock = await orExit(() => shareDataFolder(settings.DATA_DIR));
+const parts = openRealParts(settings);
 
 const optionsSchema = z.strictObject({
   name: firmFieldsSchema.shape.name,
@@ -44,3 +48,4 @@ const admin = createFirm(
 console.log(`Created ${options.name}. ${admin.name} sets a password at:`);
 console.log(createPasswordLink(parts, admin.id));
 parts.database.close();
+lock.release();

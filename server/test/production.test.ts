@@ -1,3 +1,4 @@
+import { trustedCertificateIn } from '@feenote/dev/server/certificate';
 import { DEMO_EMAILS, TEST_PASSWORD } from '@feenote/dev/server/test-logins';
 import { accepted } from '@feenote/dev/testing/people';
 import { expect, test as baseTest } from 'vitest';
@@ -13,7 +14,15 @@ const FIRM = [
   `--admin-email=${LOGIN.email}`,
 ];
 
-const test = baseTest.extend('settings', () => ({ DATA_DIR: temporaryFolder() }));
+const test = baseTest.extend('settings', () => ({
+  DATA_DIR: temporaryFolder(),
+  BACKUP_DIR: temporaryFolder(),
+}));
+
+async function backUp(settings) {
+  const { output } = await runScript('backup', settings);
+  return /Backed up to (.+)/.exec(output)[1];
+}
 
 test('the production server has no dev routes or demo data', async ({ settings }) => {
   const guest = await startProduction(settings);
@@ -24,10 +33,50 @@ test('the production server has no dev routes or demo data', async ({ settings }
   expect((await guest.post('/auth/login', demoLogin)).status).toBe(401);
 });
 
-test('the production server needs an HTTPS address', async ({ settings }) => {
-  const result = await runScript('start', { ...settings, PUBLIC_URL: 'http://billing.example' });
+test('the production server names every setting that stops it', async ({ settings }) => {
+  const wrong = { PUBLIC_URL: 'http://billing.example', SECRET_KEY: undefined, TRUSTED_PROXY: '' };
+  const { exitCode, errors } = await runScript('start', { ...settings, ...wrong });
 
-  expect(result).toMatchObject({ exitCode: 1, errors: expect.stringContaining('HTTPS address') });
+  expect(exitCode).toBe(1);
+  for (const name of Object.keys(wrong)) expect(errors).toContain(name);
+});
+
+test('it serves TLS itself, with HSTS', async ({ settings }) => {
+  const certificate = await trustedCertificateIn(temporaryFolder());
+  const guest = await startProduction({ ...settings, ...certificate, TRUSTED_PROXY: '' }, {});
+
+  expect(await guest.get('/health')).toMatchObject({
+    status: 200,
+    headers: { 'strict-transport-security': expect.stringContaining('max-age=31536000') },
+  });
+});
+
+test('it refuses what reached its proxy as plain HTTP', async ({ settings }) => {
+  const guest = await startProduction(settings, { 'x-forwarded-proto': 'http' });
+
+  expect((await guest.post('/auth/login', LOGIN)).data.code).toBe('https_only');
+  expect((await guest.get('/set-password/token')).status).toBe(403);
+});
+
+test('it believes no proxy but the one that it was told to trust', async ({ settings }) => {
+  const guest = await startProduction({ ...settings, TRUSTED_PROXY: '192.0.2.7' });
+
+  expect((await guest.get('/health')).data.code).toBe('https_only');
+});
+
+test('restore refuses while the server runs, which backup does not', async ({ settings }) => {
+  await startProduction(settings);
+  const { errors } = await runScript('restore', settings, [await backUp(settings)]);
+
+  expect(errors).toContain('Stop it first');
+});
+
+test('restore brings a firm back onto an empty disk', async ({ settings }) => {
+  const newDisk = { ...settings, DATA_DIR: temporaryFolder() };
+  await runScript('create-firm', settings, FIRM);
+  await runScript('restore', newDisk, [await backUp(settings)]);
+
+  expect((await runScript('create-firm', newDisk, FIRM)).errors).toContain('already has');
 });
 
 test('create-firm prints a link that lets the first admin in', async ({ settings }) => {

@@ -10,7 +10,12 @@ import { onTestFinished } from 'vitest';
 import workspace from '../../package.json' with { type: 'json' };
 
 const ROOT = path.join(import.meta.dirname, '../..');
-const SETTINGS = { ...PRODUCTION_SETTINGS, HOST: '127.0.0.1', PORT: '0' };
+const SETTINGS = {
+  ...PRODUCTION_SETTINGS,
+  HOST: '127.0.0.1',
+  PORT: '0',
+  TRUSTED_PROXY: '127.0.0.1',
+};
 
 export async function runScript(name, settings, options = []) {
   const child = spawnScript(name, settings, options);
@@ -22,8 +27,8 @@ export async function runScript(name, settings, options = []) {
   return { output, errors, exitCode };
 }
 
-/** Runs `npm start` until the test ends, and returns a visitor to it. */
-export async function startProduction(settings) {
+/** Runs `npm start` until the test ends, and returns a visitor who comes through the proxy. */
+export async function startProduction(settings, headers = { 'x-forwarded-proto': 'https' }) {
   const child = spawnScript('start', settings, []);
   const exited = once(child, 'exit');
   onTestFinished(async () => {
@@ -31,7 +36,7 @@ export async function startProduction(settings) {
     await exited;
   });
   const [firstLine] = await once(child.stdout, 'data');
-  return visitor(/http:\/\/127\.0\.0\.1:\d+/.exec(firstLine)[0]);
+  return visitor(/https?:\/\/127\.0\.0\.1:\d+/.exec(firstLine)[0], headers);
 }
 
 /** Starts the script's file without npm, whose shell would not pass a signal on. */

@@ -58,6 +58,17 @@ export const firmFieldsSchema = z.object({
 export const firmChangesSchema = firmFieldsSchema.partial();
 export type FirmChanges = z.infer<typeof firmChangesSchema>;
 
+export const numberingSchema = firmSchema
+  .pick({ invoicePrefix: true, nextInvoiceNo: true })
+  .extend({
+    /** When the restored backup was made. Null once an admin has confirmed the next number. */
+    unconfirmedSince: z.string().nullable(),
+  });
+export type Numbering = z.infer<typeof numberingSchema>;
+
+export const nextNumberSchema = firmFieldsSchema.pick({ nextInvoiceNo: true });
+export type NextNumber = z.infer<typeof nextNumberSchema>;
+
 /** The lists that Settings picks from. A phone's JavaScript engine does not carry them. */
 export const firmChoicesSchema = z.object({
   currencies: z.array(z.object({ code: z.string(), name: z.string() })),

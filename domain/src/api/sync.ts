@@ -16,6 +16,9 @@ import { idSchema } from './values.ts';
 /** How far back a phone's offline copy reaches. */
 export const DAYS_KEPT_ON_PHONE = 90;
 
+/** How far back a restore can go, and so how long a phone remembers what it has sent. */
+export const DAYS_BACKUPS_KEPT = 21;
+
 /** The form's fields, for each kind of record that a phone can change. */
 export interface FieldsByKind {
   timeEntry: TimeEntryFields;
@@ -43,6 +46,10 @@ const changeSchema = z.object({
   updatedAt: z.int().nullable(),
   /** Null for a delete. Checked change by change, so that a bad one holds up no other. */
   record: z.record(z.string(), z.unknown()).nullable(),
+  /** Marks the version of `updatedAt` itself, which a restore lost along with this epoch. */
+  lostEpoch: z.string().max(64).nullish(),
+  /** Whose record it was, in case the restore lost all of it. */
+  ownerId: idSchema.optional(),
 });
 export type Change = z.infer<typeof changeSchema>;
 
@@ -95,6 +102,16 @@ export const pullSchema = z.object({
   epoch: z.string(),
 });
 export type Pull = z.infer<typeof pullSchema>;
+
+/** The stamps that a restore lost: those above the first, up to the second. */
+const gapSchema = z.object({ lastKeptStamp: z.number(), lastLostStamp: z.number() });
+export type Gap = z.infer<typeof gapSchema>;
+
+export const epochSchema = z.object({ epoch: z.string(), gaps: z.array(gapSchema) });
+
+export function isStampLost(stamp: number, gaps: Gap[]): boolean {
+  return gaps.some((gap) => stamp > gap.lastKeptStamp && stamp <= gap.lastLostStamp);
+}
 
 /** Whether saving these fields would leave the record as it is. Null stands for deleted. */
 export function matchesRecord(fields: object | null, record: object | null): boolean {

@@ -3,8 +3,13 @@ import { type Day, localDay, plusDays } from '@feenote/domain/days';
 
 import { type LocalRecord, serverRecord } from './local-record';
 import type { Records } from './records';
+import { forgetOldVersions, listRecentCopies, rememberVersions } from './saved-versions';
 
-export function forgetAllButUnsent(records: Records): void {
+/** A restore ends every session, so one that the server ended keeps what it may have lost too. */
+export function forgetAllButUnsent(records: Records, { wasEndedByServer = false } = {}): void {
+  if (wasEndedByServer) rememberVersions(records, listRecentCopies(records));
+  else records.savedVersions.clear();
+
   // The cursor goes first, so that an interruption leaves a store that is pulled afresh.
   for (const slot of [records.cursor, records.me, records.firm, records.lastCaseId]) slot.set(null);
   for (const table of [records.team, records.clients, records.cases]) table.clear();
@@ -18,6 +23,7 @@ export function forgetOldRecords(records: Records): void {
     return !record || record.date < oldestDay;
   });
   forgetCasesClosedBefore(records, oldestDay);
+  forgetOldVersions(records);
 }
 
 function forgetCasesClosedBefore({ cases, editable }: Records, oldestDay: Day): void {

@@ -7,7 +7,7 @@ export interface LocalRecord<Kind extends EditableKind = EditableKind> {
   server: ServerCopy<Kind> | null;
   change: StoredChange<Kind> | null;
   /** An edit made while `change` is under way. It becomes the next change. */
-  waiting: { fields: FieldsByKind[Kind] | null } | null;
+  waiting: WaitingEdit<Kind> | null;
   /** Why the server did not take `change`. It then waits for the person to decide. */
   setback: { outcome: 'conflict' | 'refused'; message: string | null } | null;
 }
@@ -26,6 +26,23 @@ export interface StoredChange<Kind extends EditableKind> {
   fields: FieldsByKind[Kind] | null;
   /** Once true the server may have it, so it is repeated unaltered until answered. */
   wasSent: boolean;
+  /** Set on a version that is sent again, because a restore lost it along with this epoch. */
+  lostEpoch?: string | null;
+  /** Whose record it was before that restore. */
+  ownerId?: string;
+}
+
+export interface WaitingEdit<Kind extends EditableKind> {
+  fields: FieldsByKind[Kind] | null;
+  /** Only where a recovered version was put ahead of it. Otherwise it is based on `change`. */
+  base?: number | null;
+}
+
+/** A version that the server has saved, remembered in case a restore loses it. */
+export interface SavedVersion<Kind extends EditableKind = EditableKind> extends ServerCopy<Kind> {
+  kind: Kind;
+  id: string;
+  ownerId: string;
 }
 
 export type SyncState = 'synced' | 'pending' | 'conflict' | 'refused';

@@ -7,7 +7,7 @@ import type { RunningTimer } from '@feenote/domain/timer';
 
 import type { KeyValueStorage } from '@/device/device';
 
-import { blankRecord, type LocalRecord } from './local-record';
+import { blankRecord, type LocalRecord, type SavedVersion } from './local-record';
 import { openSlot, type Slot } from './slot';
 import { openTable, type Rows, type Table } from './table';
 import type { WaitingReceipt } from './waiting-receipt';
@@ -26,7 +26,10 @@ export interface Records {
   /** By the id of the expense. */
   receipts: Table<WaitingReceipt>;
   /** Where the next pull starts. */
-  cursor: Slot<{ since: number; epoch: string }>;
+  cursor: Slot<{ since: number }>;
+  /** The server's history that the stamps in this store belong to. */
+  epoch: Slot<string>;
+  savedVersions: Table<SavedVersion>;
   lastCaseId: Slot<string>;
   timer: Slot<RunningTimer>;
 }
@@ -45,6 +48,8 @@ export function openRecords(storage: KeyValueStorage): Records {
     },
     receipts: openTable(storage, 'receipt'),
     cursor: openSlot(storage, 'cursor'),
+    epoch: openSlot(storage, 'epoch'),
+    savedVersions: openTable(storage, 'savedVersion'),
     lastCaseId: openSlot(storage, 'lastCaseId'),
     timer: openSlot(storage, 'timer'),
   };

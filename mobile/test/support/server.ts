@@ -24,6 +24,21 @@ afterAll(async () => {
   await once(serverProcess, 'exit');
 });
 
+/** Gives this file a server that keeps its data on disk. Call it inside a `describe`. */
+export function withRestorableServer() {
+  beforeAll(async () => {
+    server.url = await tellServer('keepDataOnDisk');
+  });
+  afterAll(() => tellServer('stop'));
+  return { backUp: () => tellServer('backUp'), restore: (backup) => tellServer('restore', backup) };
+}
+
+async function tellServer(command, argument) {
+  serverProcess.send({ command, argument });
+  const [answer] = await once(serverProcess, 'message');
+  return answer;
+}
+
 export function setSwitches(switches) {
   return accepted(visitor(server.url).post('/dev/switches', switches));
 }

@@ -3,11 +3,14 @@ import {
   firmChangesSchema,
   firmChoicesSchema,
   firmSchema,
+  nextNumberSchema,
+  numberingSchema,
 } from '@feenote/domain/api/firm';
 import { z } from 'zod';
 
 import { editFirm } from './edit-firm.ts';
 import { firmChoices } from './firm-choices.ts';
+import { confirmNextNumber, getNumbering } from './numbering.ts';
 import { getFirm } from './queries.ts';
 import { adminOnly } from '../accounts/guards.ts';
 import type { Routes } from '../http/routes.ts';
@@ -25,6 +28,18 @@ export function firmRoutes(routes: Routes): void {
     onRequest: adminOnly,
     schema: { body: firmChangesSchema, response: { 200: firmSchema } },
     handler: ({ caller, body }) => editFirm(caller, body),
+  });
+
+  routes.get('/firm/numbering', {
+    onRequest: adminOnly,
+    schema: { response: { 200: numberingSchema } },
+    handler: ({ caller }) => getNumbering(caller),
+  });
+
+  routes.post('/firm/numbering', {
+    onRequest: adminOnly,
+    schema: { body: nextNumberSchema, response: { 200: numberingSchema } },
+    handler: ({ caller, body }) => confirmNextNumber(caller, body),
   });
 
   routes.get('/firm/choices', {

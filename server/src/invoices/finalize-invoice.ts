@@ -14,6 +14,7 @@ import { getInvoice, isNumberUsed } from './queries.ts';
 import { storeDraft } from './save-draft.ts';
 import { markIssued } from './write-queries.ts';
 import { lockEntries } from '../entries/invoice-links.ts';
+import { checkNumberConfirmed } from '../firm/numbering.ts';
 import { getFirm, updateFirm } from '../firm/queries.ts';
 import { firmToday } from '../firm/today.ts';
 import { brokenRule, wrongState } from '../http/refusal.ts';
@@ -70,6 +71,7 @@ function issue(context: UserContext, draft: Invoice): void {
 }
 
 function takeNextNumber(context: UserContext): string {
+  checkNumberConfirmed(context);
   const firm = getFirm(context);
   const number = `${firm.invoicePrefix}${firm.nextInvoiceNo}`;
   // A prefix that ended in a digit can have spelled this number before.

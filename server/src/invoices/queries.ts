@@ -108,3 +108,8 @@ function toSummary(row: InvoiceRow, today: Day): InvoiceSummary {
 function sourceIds(lines: InvoiceLine[], kind: InvoiceLine['kind']): string[] {
   return lines.filter((line) => line.kind === kind).flatMap((line) => line.sourceId ?? []);
 }
+
+export function isIssued({ database, firmId }: FirmContext, id: string): boolean {
+  const sql = `SELECT 1 FROM invoices WHERE firmId = :firmId AND id = :id AND status <> 'draft'`;
+  return database.exists(sql, { firmId, id });
+}

@@ -3,6 +3,7 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import { subDays } from 'date-fns/subDays';
 
 import type { FirmContext } from '../context.ts';
+import { adoptLostCheckouts } from './adopt-checkouts.ts';
 import { flagCheckout, listDueCheckouts } from './check-schedule.ts';
 import { findCheckoutOf, hasPaidCheckouts, listCheckoutsUnderWay } from './checkout-queries.ts';
 import { findStripeConnection, type StripeContext, tryStripe } from './connection.ts';
@@ -43,6 +44,7 @@ async function settleDueCheckouts(context: FirmContext): Promise<void> {
 
 async function surveyAccount(context: StripeContext): Promise<void> {
   const account = await getAccount(context.sdk);
+  await adoptLostCheckouts(context);
   const changes = hasPaidCheckouts(context) ? await listUnrecordedChanges(context) : [];
   const changed = changes.flatMap((change) => findCheckoutOf(context, change) ?? []);
   for (const { sessionId } of [...listCheckoutsUnderWay(context), ...changed]) {

@@ -4,8 +4,27 @@ import { logActivity } from '../activity/queries.ts';
 import type { UserContext } from '../context.ts';
 import type { Editable } from './editable.ts';
 import type { Outcome } from './outcomes.ts';
+import {
+  isLost,
+  markRecovered,
+  ownerOfNewRecord,
+  placeRecovery,
+  type Recovery,
+  recoveryIn,
+} from './recovery.ts';
 import { stampEdit, type Version } from './versions.ts';
 import { Refusal } from '../http/refusal.ts';
+
+/** A change whose fields have been read. */
+interface Edit {
+  change: Change;
+  version: Version | null;
+  ownerId: string;
+  changesNothing: boolean;
+  check: () => void;
+  /** Returns the record's new stamp. */
+  write: () => number;
+}
 
 /** Decides a change that is new to the server, to a record that this person may see. */
 export function applyChange<Kind extends EditableKind>(
@@ -15,41 +34,80 @@ export function applyChange<Kind extends EditableKind>(
   version: Version | null,
 ): Outcome {
   try {
-    return saveUnlessConflict(context, editable, change, version);
+    const edit = readEdit(context, editable, change, version);
+    const recovery = recoveryIn(context, change);
+    return recovery
+      ? saveUnlessOvertaken(context, edit, recovery)
+      : saveUnlessConflict(context, edit);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { outcome: 'refused', updatedAt: version?.updatedAt ?? null, message: error.message };
   }
 }
 
-function saveUnlessConflict<Kind extends EditableKind>(
+function readEdit<Kind extends EditableKind>(
   context: UserContext,
   editable: Editable<Kind>,
-  { kind, id, record, updatedAt: base }: Change,
+  change: Change,
   version: Version | null,
-): Outcome {
-  const updatedAt = version?.updatedAt ?? null;
+): Edit {
+  const { kind, id, record } = change;
   const saved = editable.find(context, id);
   const fields = record && editable.readFields(context, record, saved);
-
-  if (matchesRecord(fields, saved)) return { outcome: 'saved', updatedAt, message: null };
-  editable.check(context, fields, saved);
-  if (version && !hasSeenLastEdit(base, version)) {
-    return { outcome: 'conflict', updatedAt, message: 'This was changed elsewhere.' };
-  }
-
   // An admin's correction leaves the record with the person who made it.
-  const userId = version?.ownerId ?? context.user.id;
-  if (fields) {
-    editable.save(context, { ...fields, id, userId }, saved);
-    logActivity(context, saved ? 'updated' : 'created', kind, id);
-  } else {
-    editable.delete(context, id);
-    logActivity(context, 'deleted', kind, id);
+  const ownerId = version?.ownerId ?? ownerOfNewRecord(context, change);
+
+  function write(): number {
+    if (fields) {
+      editable.save(context, { ...fields, id, userId: ownerId }, saved);
+      logActivity(context, saved ? 'updated' : 'created', kind, id);
+    } else {
+      editable.delete(context, id);
+      logActivity(context, 'deleted', kind, id);
+    }
+    return stampEdit(context, kind, id, ownerId);
   }
-  return { outcome: 'saved', updatedAt: stampEdit(context, kind, id, userId), message: null };
+
+  const check = (): void => editable.check(context, fields, saved);
+  return { change, version, ownerId, changesNothing: matchesRecord(fields, saved), check, write };
 }
 
-function hasSeenLastEdit(base: number | null, version: Version): boolean {
-  return base !== null && base >= version.editedAt && base <= version.updatedAt;
+function saveUnlessConflict(context: UserContext, edit: Edit): Outcome {
+  const { change, version } = edit;
+  if (edit.changesNothing) return savedAt(version?.updatedAt ?? null);
+  edit.check();
+  if (version && !hasSeenLastEdit(context, change.updatedAt, version)) {
+    const { updatedAt } = version;
+    return { outcome: 'conflict', updatedAt, message: 'This was changed elsewhere.' };
+  }
+  return savedAt(edit.write());
+}
+
+function saveUnlessOvertaken(context: UserContext, edit: Edit, recovery: Recovery): Outcome {
+  const { change, version, ownerId } = edit;
+  const place = placeRecovery(recovery, version);
+  if (place === 'unrelated') return saveUnlessConflict(context, edit);
+  // Under its old stamp, so that an edit based on it conflicts with the later version.
+  if (place === 'older') return savedAt(recovery.stamp);
+
+  let stamp = version?.updatedAt;
+  if (!edit.changesNothing) {
+    edit.check();
+    stamp = edit.write();
+  }
+  // The delete of a record that the backup never held is stamped too, or an older copy would return.
+  stamp ??= stampEdit(context, change.kind, change.id, ownerId);
+  markRecovered(context, change, recovery);
+  return savedAt(stamp);
+}
+
+function hasSeenLastEdit(context: UserContext, base: number | null, version: Version): boolean {
+  if (base === null) return false;
+  if (base === version.recoveredStamp) return true;
+  if (base < version.editedAt) return false;
+  return base <= version.updatedAt || isLost(context, base);
+}
+
+function savedAt(updatedAt: number | null): Outcome {
+  return { outcome: 'saved', updatedAt, message: null };
 }

@@ -1,5 +1,6 @@
 import { errorSchema } from '@feenote/domain/api/errors';
 import {
+  epochSchema,
   pullQuerySchema,
   pullSchema,
   pushResultsSchema,
@@ -7,7 +8,7 @@ import {
 } from '@feenote/domain/api/sync';
 import { z } from 'zod';
 
-import { checkEpoch } from './epoch.ts';
+import { checkEpoch, getEpoch, listGaps } from './epoch.ts';
 import { pullChanges } from './pull-changes.ts';
 import { pushChanges } from './push-changes.ts';
 import type { Routes } from '../http/routes.ts';
@@ -22,6 +23,11 @@ export function syncRoutes(routes: Routes): void {
       const epoch = checkEpoch(caller, query.epoch);
       return { ...pullChanges(caller, query.since), epoch };
     },
+  });
+
+  routes.get('/sync/epoch', {
+    schema: { response: { 200: epochSchema } },
+    handler: ({ caller }) => ({ epoch: getEpoch(caller), gaps: listGaps(caller) }),
   });
 
   routes.post('/sync', {

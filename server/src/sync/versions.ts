@@ -9,6 +9,9 @@ export interface Version {
   ownerId: string | null;
   updatedAt: number;
   editedAt: number;
+  /** The lost version that a phone brought back, until the record is next edited. */
+  recoveredStamp: number | null;
+  recoveredEpoch: string | null;
 }
 
 /** Looks across firms, so that a push can tell a new id from another firm's. */
@@ -47,7 +50,9 @@ export function stampEdit(
   context.database.run(
     `INSERT INTO record_versions (kind, id, firmId, ownerId, updatedAt, editedAt)
      VALUES (:kind, :id, :firmId, :ownerId, :stamp, :stamp)
-     ON CONFLICT DO UPDATE SET updatedAt = :stamp, editedAt = :stamp WHERE firmId = :firmId`,
+     ON CONFLICT DO UPDATE
+       SET updatedAt = :stamp, editedAt = :stamp, recoveredStamp = NULL, recoveredEpoch = NULL
+       WHERE firmId = :firmId`,
     { kind, id, firmId: context.firmId, ownerId, stamp },
   );
   return stamp;

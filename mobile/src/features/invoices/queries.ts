@@ -1,3 +1,4 @@
+import { type Numbering, numberingSchema } from '@feenote/domain/api/firm';
 import {
   type Invoice,
   type InvoiceQuery,
@@ -22,6 +23,10 @@ export function useInvoice(id: string): UseQueryResult<Invoice> {
 
 export function useReceivables(): UseQueryResult<Receivables> {
   return useOnlineRecord('/receivables', receivablesSchema);
+}
+
+export function useNumbering(): UseQueryResult<Numbering> {
+  return useOnlineRecord('/firm/numbering', numberingSchema);
 }
 
 export function invoiceUrl(id: string): string {

@@ -16,11 +16,13 @@ export async function pull({ api, records }: SyncParts): Promise<boolean> {
   const cursorBefore = records.cursor.get();
   let hasMore = true;
   while (hasMore) {
-    const page = await api.get('/sync', pullSchema, { ...records.cursor.get() });
+    const epoch = records.epoch.get();
+    const page = await api.get('/sync', pullSchema, { ...records.cursor.get(), epoch });
+    if (!epoch) records.epoch.set(page.epoch);
     if (page.changes.length > 0) {
       storeChanges(records, page.changes);
       // After the records, so that an interruption repeats the page instead of skipping it.
-      records.cursor.set({ since: page.since, epoch: page.epoch });
+      records.cursor.set({ since: page.since });
     }
     hasMore = page.hasMore;
   }

@@ -2,6 +2,7 @@ import { type Change, pushResultsSchema } from '@feenote/domain/api/sync';
 
 import { listUnsent, type Records } from '@/storage/records';
 
+import { flagLostReceipts, rememberSaved } from './answers';
 import type { SyncParts } from './sync-parts';
 import { withResult, withSentMark } from './transitions';
 import { updateRecords } from './update-records';
@@ -23,20 +24,25 @@ export async function push(parts: SyncParts): Promise<boolean> {
 function nextChanges(records: Records): Change[] {
   const changes = listUnsent(records).flatMap(({ kind, id, change, setback }) => {
     if (!change || setback) return [];
-    return { changeId: change.changeId, kind, id, updatedAt: change.base, record: change.fields };
+    const { changeId, base, fields, lostEpoch, ownerId } = change;
+    return { changeId, kind, id, updatedAt: base, record: fields, lostEpoch, ownerId };
   });
   return changes.slice(0, CHANGES_IN_REQUEST);
 }
 
-async function sendChanges({ api, records, newId }: SyncParts, changes: Change[]): Promise<void> {
+async function sendChanges(parts: SyncParts, changes: Change[]): Promise<void> {
+  const { api, records, newId } = parts;
   updateRecords(records, changes, withSentMark);
-  const epoch = records.cursor.get()?.epoch;
+  const epoch = records.epoch.get();
   const { results } = await api.post('/sync', pushResultsSchema, { changes, epoch });
 
   const resultsById = new Map(results.map((result) => [result.changeId, result]));
-  updateRecords(records, changes, (local, { changeId }) => {
-    const result = resultsById.get(changeId);
+  const answers = changes.map((change) => {
+    const result = resultsById.get(change.changeId);
     if (!result) throw new Error('The server left a change unanswered.');
-    return withResult(local, result, newId());
+    return { ...change, result };
   });
+  rememberSaved(records, answers);
+  flagLostReceipts(parts, answers);
+  updateRecords(records, answers, (local, { result }) => withResult(local, result, newId()));
 }

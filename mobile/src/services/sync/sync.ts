@@ -1,5 +1,6 @@
 import { pull } from './pull';
 import { push } from './push';
+import { isEpochChange, recoverFromRestore } from './recover';
 import { createRounds, type Rounds } from './rounds';
 import type { SyncParts } from './sync-parts';
 
@@ -11,7 +12,18 @@ interface Options extends SyncParts {
 
 /** Each round pushes this phone's changes, and pulls the server's. */
 export function createSync(options: Options): Rounds {
-  return createRounds(async () => options.onRound(await exchangeChanges(options)));
+  return createRounds(async () => options.onRound(await runRound(options)));
+}
+
+async function runRound(options: Options): Promise<boolean> {
+  try {
+    return await exchangeChanges(options);
+  } catch (error) {
+    if (!isEpochChange(error)) throw error;
+    await recoverFromRestore(options);
+    await exchangeChanges(options);
+    return true;
+  }
 }
 
 async function exchangeChanges(options: Options): Promise<boolean> {

@@ -11,6 +11,7 @@ import {
   type ServerCopy,
   serverRecord,
   type StoredChange,
+  type WaitingEdit,
 } from '@/storage/local-record';
 
 // Each step of the sync protocol for one record, as a pure function.
@@ -24,7 +25,7 @@ export function withEdit<Kind extends EditableKind>(
   changeId: string,
 ): LocalRecord<Kind> {
   const isUnderWay = local.change?.wasSent && !local.setback;
-  if (isUnderWay) return { ...local, waiting: { fields } };
+  if (isUnderWay) return { ...local, waiting: { ...local.waiting, fields } };
 
   const neverLeftPhone = !local.server && !local.change?.wasSent;
   if (fields === null && neverLeftPhone) return withoutUnsent(local);
@@ -47,7 +48,7 @@ export function withResult<Kind extends EditableKind>(
 
   if (waiting) {
     const base = outcome === 'saved' ? updatedAt : change.base;
-    return withChange(answered, { changeId: nextChangeId, fields: waiting.fields, base });
+    return withChange(answered, { changeId: nextChangeId, base, ...waiting });
   }
   if (outcome === 'saved') return withoutUnsent(answered);
   return { ...answered, setback: { outcome, message } };
@@ -74,6 +75,17 @@ export function withResend<Kind extends EditableKind>(
   if (!change || !setback) return local;
   const base = setback.outcome === 'conflict' && server ? server.updatedAt : change.base;
   return withChange(local, { changeId, fields: change.fields, base });
+}
+
+/** Sends a version that a restore lost ahead of any unsent work, which came after it. */
+export function withRecovery<Kind extends EditableKind>(
+  local: LocalRecord<Kind>,
+  recovery: NewChange<Kind>,
+): LocalRecord<Kind> {
+  if (local.change?.lostEpoch && local.change.base === recovery.base) return local;
+  const waiting = unsentAfter(local, recovery);
+  // Marked as sent, so that no edit takes its place.
+  return { ...local, change: { ...recovery, wasSent: true }, waiting, setback: null };
 }
 
 export function withSentMark<Kind extends EditableKind>(
@@ -109,7 +121,18 @@ function withChange<Kind extends EditableKind>(
   local: LocalRecord<Kind>,
   change: NewChange<Kind>,
 ): LocalRecord<Kind> {
-  return { ...withoutUnsent(local), change: { ...change, wasSent: false } };
+  const ownerId = local.change?.ownerId;
+  return { ...withoutUnsent(local), change: { ...change, ownerId, wasSent: false } };
+}
+
+/** Unsent work keeps its base, so that what was a conflict before the restore still is one. */
+function unsentAfter<Kind extends EditableKind>(
+  { change, waiting }: LocalRecord<Kind>,
+  recovery: NewChange<Kind>,
+): WaitingEdit<Kind> | null {
+  if (!change) return null;
+  const wasSaved = matchesRecord(change.fields, recovery.fields);
+  return wasSaved ? waiting : { fields: change.fields, base: change.base, ...waiting };
 }
 
 function baseOf({ change, server }: LocalRecord): number | null {

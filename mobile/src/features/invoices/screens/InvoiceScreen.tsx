@@ -15,6 +15,7 @@ import { ExcessNotice } from '../components/ExcessNotice';
 import { InvoiceActions } from '../components/InvoiceActions';
 import { InvoiceDetails } from '../components/InvoiceDetails';
 import { InvoiceMenu } from '../components/InvoiceMenu';
+import { NextNumberNotice } from '../components/NextNumberNotice';
 import { useInvoice } from '../queries';
 
 export function InvoiceScreen(): ReactNode {
@@ -32,6 +33,7 @@ export function InvoiceScreen(): ReactNode {
           {(invoice) => (
             <>
               <BalanceCard invoice={invoice} />
+              {invoice.status === 'draft' && <NextNumberNotice />}
               <DisputeNotice invoice={invoice} />
               <ExcessNotice invoice={invoice} />
               {books?.problems.map((problem) => (

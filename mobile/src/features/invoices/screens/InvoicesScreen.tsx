@@ -13,6 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { type Segment, Segments } from '@/components/layout/Segments';
 
 import { InvoiceRow } from '../components/InvoiceRow';
+import { NextNumberNotice } from '../components/NextNumberNotice';
 import { ReceivablesCard } from '../components/ReceivablesCard';
 import { useInvoices } from '../queries';
 
@@ -34,6 +35,7 @@ export function InvoicesScreen(): ReactNode {
       <OnlineListPage
         header={
           <>
+            <NextNumberNotice />
             <ReceivablesCard onShowExcess={() => setStatus('excess')} />
             <SearchInput label="Search number or client" value={search} onChange={setSearch} />
             <Segments segments={FILTERS} value={status} onChange={setStatus} />

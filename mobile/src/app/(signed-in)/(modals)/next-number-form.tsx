@@ -1,0 +1,1 @@
+export { NextNumberScreen as default } from '@/features/invoices/screens/NextNumberScreen';

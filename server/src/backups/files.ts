@@ -1,0 +1,41 @@
+import { existsSync, mkdirSync } from 'node:fs';
+import { copyFile, open, readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+export const DATABASE = 'feenote.sqlite';
+export const RECEIPTS = 'receipts';
+
+const OWNER_ONLY = 0o700;
+
+export function makeFolder(folder: string): void {
+  mkdirSync(folder, { recursive: true, mode: OWNER_ONLY });
+}
+
+/** Every file under the folder, by its path from there. */
+export async function listFiles(folder: string): Promise<string[]> {
+  if (!existsSync(folder)) return [];
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.relative(folder, path.join(entry.parentPath, entry.name)));
+}
+
+/** Copies a file to the same place under another folder. False if there is no such file. */
+export async function copyIfThere(name: string, from: string, to: string): Promise<boolean> {
+  const copy = path.join(to, name);
+  makeFolder(path.dirname(copy));
+  try {
+    await copyFile(path.join(from, name), copy);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return false;
+    throw error;
+  }
+  await flush(copy);
+  return true;
+}
+
+/** Waits until a file, or a folder's list of names, is on the disk. */
+export async function flush(fileOrFolder: string): Promise<void> {
+  const handle = await open(fileOrFolder);
+  await handle.sync().finally(() => handle.close());
+}
