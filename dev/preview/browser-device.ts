@@ -1,7 +1,7 @@
 import type { Device, NamedFile } from '@/device/device';
 
 import { pickBrowserPhoto } from './browser-photos';
-import { openBrowserFolder, openBrowserStorage } from './browser-storage';
+import { eraseBrowserStorages, openBrowserFolder, openBrowserStorage } from './browser-storage';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserWebView } from './BrowserWebView';
 import { isOn, SWITCH_EVENT } from './switches';
@@ -23,7 +23,10 @@ export const browserDevice: Device = {
     remove: (name) => Promise.resolve(secrets.remove(name)),
   },
   openStorage: openBrowserStorage,
+  eraseStorages: eraseBrowserStorages,
   openFolder: openBrowserFolder,
+  eraseFolder: eraseBrowserStorages,
+  clearCaches: () => Promise.resolve(),
   randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
   watchNetwork: (listener) =>
     listenTo(['online', 'offline', SWITCH_EVENT], () =>

@@ -15,6 +15,12 @@ export function openBrowserStorage(id: string): KeyValueStorage {
   };
 }
 
+export function eraseBrowserStorages(idPrefix: string): void {
+  for (const key of Object.keys(localStorage)) {
+    if (key.startsWith(idPrefix)) localStorage.removeItem(key);
+  }
+}
+
 export function openBrowserFolder(id: string): Folder {
   const files = openBrowserStorage(id);
   return {

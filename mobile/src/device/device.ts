@@ -10,7 +10,12 @@ export interface Device {
   region: Region;
   secrets: Secrets;
   openStorage: (id: string, encryptionKey?: string) => KeyValueStorage;
+  /** Deletes the files of every store whose id starts with this, open or not. */
+  eraseStorages: (idPrefix: string) => void;
   openFolder: (id: string) => Folder;
+  eraseFolder: (id: string) => void;
+  /** Removes cached images, and the files that were handed to the share sheet. */
+  clearCaches: () => Promise<void>;
   randomBytes: (count: number) => Uint8Array;
   /** Reports each change of connection, until the returned function is called. */
   watchNetwork: (listener: (isConnected: boolean) => void) => () => void;

@@ -7,18 +7,26 @@ interface StorageKey {
   key: string;
 }
 
+const keyNameOf = (userId: string): string => `storage-key.${userId}`;
+
 /** Opens this person's own store, and only once its key is safely in secure storage. */
 export async function openEncryptedStorage(
   device: Device,
   userId: string,
 ): Promise<KeyValueStorage> {
-  const name = `storage-key.${userId}`;
+  const name = keyNameOf(userId);
   let storageKey = await readSecret<StorageKey>(device.secrets, name);
   if (!storageKey) {
     storageKey = newStorageKey(device, userId);
     await device.secrets.set(name, JSON.stringify(storageKey));
   }
   return device.openStorage(storageKey.id, storageKey.key);
+}
+
+/** Erases this person's store and its key, and any earlier store of theirs whose key was lost. */
+export async function eraseEncryptedStorage(device: Device, userId: string): Promise<void> {
+  device.eraseStorages(`${userId}.`);
+  await device.secrets.remove(keyNameOf(userId));
 }
 
 /** The keychain can fail for a moment. A failure is never taken to mean that nothing is stored. */

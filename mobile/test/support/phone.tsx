@@ -1,10 +1,13 @@
 import { randomBytes } from 'node:crypto';
+import { inspect } from 'node:util';
 
 import { photo } from '@feenote/dev/testing/builders';
 import { TextInput, View } from 'react-native';
 
 import { server } from './server';
 import { startSignal } from './signal';
+
+const IN_FULL = { depth: null, maxArrayLength: null, maxStringLength: null };
 
 const signals = [];
 afterAll(() => signals.forEach((signal) => signal.stop()));
@@ -25,10 +28,13 @@ export async function newPhone(overrides = {}) {
     secrets: {
       get: jest.fn(async (name) => keychain.get(name) ?? null),
       set: async (name, value) => void keychain.set(name, value),
-      remove: async (name) => void keychain.delete(name),
+      remove: jest.fn(async (name) => void keychain.delete(name)),
     },
     openStorage: jest.fn((id, key) => openStorage(stores, `${id} ${key}`)),
+    eraseStorages: jest.fn((idPrefix) => eraseStorages(stores, idPrefix)),
     openFolder: (id) => openFolder(folders, id),
+    eraseFolder: jest.fn((id) => folders.delete(id)),
+    clearCaches: jest.fn(async () => {}),
     randomBytes: (count) => Uint8Array.from(randomBytes(count)),
     watchNetwork: (listener) => listen(network, listener),
     watchForeground: (listener) => listen(foreground, listener),
@@ -54,7 +60,19 @@ export async function newPhone(overrides = {}) {
   const bringToFront = () => foreground.forEach((listener) => listener());
   const fileNames = () => [...folders.values()].flatMap((files) => [...files.keys()]);
   const loseFiles = () => folders.forEach((files) => files.clear());
-  return { device, signal, keychain, stores, fileNames, loseFiles, setConnected, bringToFront };
+  /** All that the phone holds, names included, as text to search. */
+  const contents = () => inspect([keychain, stores, folders], IN_FULL);
+  return {
+    device,
+    signal,
+    keychain,
+    stores,
+    contents,
+    fileNames,
+    loseFiles,
+    setConnected,
+    bringToFront,
+  };
 }
 
 function openStorage(stores, name) {
@@ -66,6 +84,12 @@ function openStorage(stores, name) {
     set: (key, value) => values.set(key, value),
     remove: (key) => values.delete(key),
   };
+}
+
+function eraseStorages(stores, idPrefix) {
+  for (const name of stores.keys()) {
+    if (name.startsWith(idPrefix)) stores.delete(name);
+  }
 }
 
 function openFolder(folders, id) {

@@ -7,12 +7,13 @@ import { Appearance, AppState, Share } from 'react-native';
 import { z } from 'zod';
 
 import type { Device, Region } from '../device';
+import { clearCaches } from './clear-caches';
 import { confirm } from './confirm';
 import { DatePicker } from './DatePicker';
-import { openFolder } from './open-folder';
+import { eraseFolder, openFolder } from './open-folder';
 import { pickPhoto } from './pick-photo';
 import { shareFile } from './share-file';
-import { openStorage, secrets } from './storage';
+import { eraseStorages, openStorage, secrets } from './storage';
 import { watchForeground, watchNetwork } from './watchers';
 import { WebView } from './WebView';
 
@@ -24,7 +25,10 @@ export function createExpoDevice(): Device {
     region: readRegion(),
     secrets,
     openStorage,
+    eraseStorages,
     openFolder,
+    eraseFolder,
+    clearCaches,
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
     watchNetwork,
     watchForeground,

@@ -22,3 +22,8 @@ export function openFolder(id: string): Folder {
     },
   };
 }
+
+export function eraseFolder(id: string): void {
+  const folder = new Directory(Paths.document, id);
+  if (folder.exists) folder.delete();
+}

@@ -16,7 +16,7 @@ export async function shareDownload(url: string): Promise<void> {
 }
 
 // The receiving app may read a file after the sheet closes, so it stays until the next share.
-function emptySharedFolder(): Directory {
+export function emptySharedFolder(): Directory {
   const folder = new Directory(Paths.cache, 'shared');
   if (folder.exists) folder.delete();
   folder.create();

@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { createMMKV } from 'react-native-mmkv';
 
@@ -20,4 +21,14 @@ export function openStorage(id: string, encryptionKey?: string): KeyValueStorage
     // By default one damaged write would discard the whole store, unsent work included.
     recoveryStrategy: 'recover-on-error',
   });
+}
+
+/**
+ * Deletes from MMKV's documented folder. `deleteMMKV` needs the exact id, and would free an open
+ * store that the library still calls whenever the app returns to the foreground.
+ */
+export function eraseStorages(idPrefix: string): void {
+  for (const file of new Directory(Paths.document, 'mmkv').list()) {
+    if (file.name.startsWith(idPrefix)) file.delete();
+  }
 }

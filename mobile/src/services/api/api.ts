@@ -15,11 +15,13 @@ export interface Api {
   patch: Call;
   delete: (url: string) => Promise<unknown>;
   download: (method: 'GET' | 'POST', url: string) => Promise<FileContent>;
+  downloadArchive: (url: string) => Promise<FileContent>;
   upload: <Reply>(url: string, reply: z.ZodType<Reply>, file: FileContent) => Promise<Reply>;
 }
 
 // Nobody waits for an upload, and on a weak signal a photo needs longer than other requests get.
 const UPLOAD_TIMEOUT_MS = 120_000;
+const ARCHIVE_TIMEOUT_MS = 600_000;
 
 export const noContent = z.literal('');
 
@@ -39,6 +41,8 @@ export function createApi(send: Send): Api {
       const data = method === 'POST' ? {} : undefined;
       return send({ method, url, data, responseType: 'arraybuffer' }, fileSchema);
     },
+    downloadArchive: (url) =>
+      send({ url, responseType: 'arraybuffer', timeout: ARCHIVE_TIMEOUT_MS }, fileSchema),
     upload: (url, reply, { type, bytes }) => {
       const headers = { 'Content-Type': type };
       return send({ method: 'PUT', url, headers, data: bytes, timeout: UPLOAD_TIMEOUT_MS }, reply);

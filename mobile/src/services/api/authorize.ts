@@ -1,19 +1,20 @@
 import { type Tokens, tokensSchema } from '@feenote/domain/api/accounts';
 
 import type { Send } from './connection';
-import { ApiError } from './errors';
+import { isAccountErased, isUnauthorized } from './errors';
 
 interface Options {
   tokens: Tokens;
   /** Aborted when the account closes, so that no late reply reaches its store. */
   signal: AbortSignal;
   saveTokens: (tokens: Tokens) => Promise<void>;
-  onRefreshRefused: () => void;
+  onRefreshRefused: (tokens: Tokens) => void;
+  onErased: () => void;
 }
 
 /** Sends requests as one person, and renews their tokens silently, one refresh at a time. */
 export function authorize(send: Send, options: Options): Send {
-  const { signal, saveTokens, onRefreshRefused } = options;
+  const { signal, saveTokens, onRefreshRefused, onErased } = options;
   let { tokens } = options;
   let refreshing: Promise<void> | null = null;
 
@@ -33,7 +34,8 @@ export function authorize(send: Send, options: Options): Send {
       await saveTokens(renewed);
       tokens = renewed;
     } catch (error) {
-      if (isUnauthorized(error)) onRefreshRefused();
+      if (isAccountErased(error)) onErased();
+      else if (isUnauthorized(error)) onRefreshRefused(tokens);
       throw error;
     } finally {
       refreshing = null;
@@ -51,8 +53,4 @@ export function authorize(send: Send, options: Options): Send {
       return sendWithToken(request, reply);
     }
   };
-}
-
-function isUnauthorized(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401;
 }

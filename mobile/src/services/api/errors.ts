@@ -1,3 +1,4 @@
+import { ACCOUNT_ERASED } from '@feenote/domain/api/deletion';
 import type { ErrorBody } from '@feenote/domain/api/errors';
 
 /** Feenote's own server answered, and said no. */
@@ -19,6 +20,14 @@ export class UnreachableError extends Error {
         : 'Online only. Connect and try again.',
     );
   }
+}
+
+export function isUnauthorized(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status === 401;
+}
+
+export function isAccountErased(error: unknown): boolean {
+  return isUnauthorized(error) && error.body.code === ACCOUNT_ERASED;
 }
 
 export function messageOf(error: unknown): string {

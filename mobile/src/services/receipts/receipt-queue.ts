@@ -7,6 +7,10 @@ export interface ReceiptParts extends SyncParts {
   folder: Folder;
 }
 
+export function receiptFolderOf(userId: string): string {
+  return `receipts.${userId}`;
+}
+
 /** Sets what waits for an expense, and erases the photo that waited before. */
 export function setWaiting(
   parts: ReceiptParts,

@@ -5,6 +5,7 @@ import type { Device } from '@/device/device';
 import type { Api } from '@/services/api/api';
 import { newId } from '@/services/ids';
 import { createQueryClient } from '@/services/queries/query-client';
+import { receiptFolderOf } from '@/services/receipts/receipt-queue';
 import { openReceipts, type Receipts } from '@/services/receipts/receipts';
 import { createEditor, type Editor } from '@/services/sync/editor';
 import type { Rounds } from '@/services/sync/rounds';
@@ -12,6 +13,7 @@ import { createSync } from '@/services/sync/sync';
 import type { Records } from '@/storage/records';
 
 interface AccountParts {
+  userId: string;
   api: Api;
   records: Records;
   isOnline: StoreApi<boolean>;
@@ -45,7 +47,7 @@ export function openAccount(device: Device, parts: AccountParts, signal: AbortSi
 function createAccount(device: Device, parts: AccountParts): Account {
   const queries = createQueryClient();
   const syncParts = { ...parts, newId: () => newId(device) };
-  const folder = device.openFolder(`receipts.${parts.records.me.get()?.id}`);
+  const folder = device.openFolder(receiptFolderOf(parts.userId));
   const sync = createSync({ ...syncParts, isOnline: parts.isOnline.getState, onRound });
   const receipts = openReceipts({ ...syncParts, folder }, () => void catchUp());
   const editor = createEditor(syncParts, sync, ({ kind, id }) => {
