@@ -9,7 +9,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { type Action, useAction } from './useAction';
 
-type Variant = 'primary' | 'secondary' | 'danger';
+/** `grave` is a screen's main action where that destroys something, and `danger` a lesser one. */
+type Variant = 'primary' | 'secondary' | 'danger' | 'grave';
 
 interface Props {
   label: string;
@@ -26,6 +27,7 @@ const LABEL_COLORS: Record<Variant, TextColor> = {
   primary: 'onAccent',
   secondary: 'text',
   danger: 'bad',
+  grave: 'onAccent',
 };
 
 export function Button({
@@ -73,4 +75,5 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   primary: { backgroundColor: colors.accent },
   secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   danger: { backgroundColor: colors.tint.bad },
+  grave: { backgroundColor: colors.bad },
 }));

@@ -2,7 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Loaded } from '@/components/feedback/Loaded';
+import { Group } from '@/components/layout/Group';
 import { Header } from '@/components/layout/Header';
+import { LinkRow } from '@/components/layout/LinkRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { Section } from '@/components/layout/Section';
@@ -33,6 +35,14 @@ export function ClientScreen(): ReactNode {
               <Section title="Invoices">
                 <InvoiceGroup filter={{ clientId: client.id }} />
               </Section>
+              <Group>
+                <LinkRow
+                  icon="shield-checkmark-outline"
+                  title="Data and deletion"
+                  subtitle="Download their data, or handle a request"
+                  href={{ pathname: '/client-deletion/[id]', params: { id, from: 'client' } }}
+                />
+              </Group>
             </>
           )}
         </Loaded>

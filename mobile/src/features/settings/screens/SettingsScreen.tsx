@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
+import { FirmClosingNotice } from '@/features/deletion/components/FirmClosingNotice';
 import { useIsAdmin } from '@/services/session/useAccount';
 
 import { AccountSection } from '../components/AccountSection';
 import { AppearanceSection } from '../components/AppearanceSection';
 import { FirmSection } from '../components/FirmSection';
+import { PrivacySection } from '../components/PrivacySection';
 import { SignOutButton } from '../components/SignOutButton';
 
 export function SettingsScreen(): ReactNode {
@@ -16,9 +18,11 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <Header title="Settings" />
       <ScrollPage>
+        <FirmClosingNotice leadsOn />
         <AccountSection />
         <AppearanceSection />
         {isAdmin && <FirmSection />}
+        <PrivacySection />
         <SignOutButton />
       </ScrollPage>
     </Screen>

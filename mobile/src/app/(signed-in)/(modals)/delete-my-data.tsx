@@ -1,0 +1,1 @@
+export { DeleteMyDataScreen as default } from '@/features/deletion/screens/DeleteMyDataScreen';

@@ -1,0 +1,1 @@
+export { ClientDeletionScreen as default } from '@/features/deletion/screens/ClientDeletionScreen';

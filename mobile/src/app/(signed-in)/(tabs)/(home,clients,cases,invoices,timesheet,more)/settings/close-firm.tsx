@@ -1,0 +1,1 @@
+export { CloseFirmScreen as default } from '@/features/deletion/screens/CloseFirmScreen';
