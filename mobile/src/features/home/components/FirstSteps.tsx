@@ -1,56 +1,67 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import type { FirstStep } from '@feenote/domain/api/first-steps';
+import type { ComponentProps, ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/feedback/EmptyState';
-import { Card } from '@/components/layout/Card';
-import { useAccount, useIsAdmin } from '@/services/session/useAccount';
+import { Group } from '@/components/layout/Group';
+import { LinkRow } from '@/components/layout/LinkRow';
+import { Section } from '@/components/layout/Section';
+import { useFormats } from '@/services/useFormats';
 
-/** Leads a new firm to its first case, since nothing can be logged without one. */
+import { useFirstSteps } from '../queries';
+
+const ROWS: Record<FirstStep, ComponentProps<typeof LinkRow>> = {
+  letterhead: {
+    icon: 'business-outline',
+    title: 'Fill in your letterhead',
+    subtitle: 'Your address, and how to pay you',
+    href: '/letterhead-form',
+  },
+  rate: {
+    icon: 'pricetag-outline',
+    title: 'Set your hourly rate',
+    subtitle: 'So that no time is billed at zero',
+    href: '/profile-form',
+  },
+  colleague: {
+    icon: 'person-add-outline',
+    title: 'Invite a colleague',
+    subtitle: 'Skip this if you work alone',
+    href: '/member-form',
+  },
+  time: {
+    icon: 'time-outline',
+    title: 'Log your first time',
+    subtitle: 'It works with no signal too',
+    href: '/time-form',
+  },
+  invoice: {
+    icon: 'document-text-outline',
+    title: 'Create your first invoice',
+    subtitle: 'Whenever you are ready to bill',
+    href: '/invoice-builder',
+  },
+};
+
+/** Leads a new firm's admin to the first invoice. Each step leaves the list once it is done. */
 export function FirstSteps(): ReactNode {
-  const { records } = useAccount();
-  const hasPulled = useStore(records.cursor.store, Boolean);
-  const hasCases = useStore(records.cases.store, (cases) => cases.size > 0);
-  if (!hasPulled || hasCases) return null;
+  const { money } = useFormats();
+  const { steps = [], unpricedCaseId = null } = useFirstSteps() ?? {};
+  if (steps.length === 0 && unpricedCaseId === null) return null;
   return (
-    <Card flush>
-      <NextStep />
-    </Card>
-  );
-}
-
-function NextStep(): ReactNode {
-  const isAdmin = useIsAdmin();
-  const hasClients = useStore(useAccount().records.clients.store, (clients) => clients.size > 0);
-
-  if (!isAdmin) {
-    return (
-      <EmptyState
-        icon="briefcase-outline"
-        title="No cases yet"
-        message="You can log time and expenses once an admin opens a case."
-      />
-    );
-  }
-  if (!hasClients) {
-    return (
-      <EmptyState
-        icon="people-outline"
-        title="Add your first client"
-        message="Then open a case for them, and you are ready to log time."
-      >
-        <Button label="Add client" icon="add" onPress={() => router.navigate('/client-form')} />
-      </EmptyState>
-    );
-  }
-  return (
-    <EmptyState
-      icon="briefcase-outline"
-      title="Open your first case"
-      message="Time, expenses and invoices all belong to a case."
-    >
-      <Button label="Add case" icon="add" onPress={() => router.navigate('/case-form')} />
-    </EmptyState>
+    <Section prominent title="First steps">
+      <Group>
+        {steps.map((step) => (
+          <LinkRow key={step} {...ROWS[step]} />
+        ))}
+        {unpricedCaseId !== null && (
+          <LinkRow
+            icon="alert-circle-outline"
+            tone="caution"
+            title={`Some time would bill ${money(0)}`}
+            subtitle="Give its case a rate, and reprice it"
+            href={{ pathname: '/case-form', params: { id: unpricedCaseId } }}
+          />
+        )}
+      </Group>
+    </Section>
   );
 }

@@ -5,9 +5,11 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { useMyEntries } from '@/features/entries/hooks/useMyEntries';
 import { RefusedReceipts } from '@/features/receipts/components/RefusedReceipts';
+import { useIsAdmin } from '@/services/session/useAccount';
 import { useToday } from '@/services/useNow';
 
 import { DecisionNotices } from '../components/DecisionNotices';
+import { FirstCase } from '../components/FirstCase';
 import { FirstSteps } from '../components/FirstSteps';
 import { Greeting } from '../components/Greeting';
 import { HomeTimer } from '../components/HomeTimer';
@@ -16,6 +18,7 @@ import { TodayCard } from '../components/TodayCard';
 import { TodaysTime } from '../components/TodaysTime';
 
 export function HomeScreen(): ReactNode {
+  const isAdmin = useIsAdmin();
   const today = useToday();
   const week = useMyEntries('timeEntry', weekOf(today));
   return (
@@ -25,7 +28,8 @@ export function HomeScreen(): ReactNode {
         <DecisionNotices />
         <RefusedReceipts />
         <HomeTimer />
-        <FirstSteps />
+        {isAdmin && <FirstSteps />}
+        <FirstCase />
         <TodayCard week={week} today={today} />
         <QuickActions />
         <TodaysTime entries={week.filter((entry) => entry.date === today)} />

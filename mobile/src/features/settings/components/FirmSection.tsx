@@ -23,6 +23,12 @@ export function FirmSection(): ReactNode {
           href="/billing-form"
         />
         <LinkRow
+          icon="people-outline"
+          title="Team"
+          subtitle="Invitations, roles and rates"
+          href="/settings/team"
+        />
+        <LinkRow
           icon="link-outline"
           title="Integrations"
           subtitle="Accounting and online payments"

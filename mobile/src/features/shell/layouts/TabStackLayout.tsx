@@ -10,6 +10,7 @@ export function TabStackLayout({ segment }: { segment: string }): ReactNode {
   return (
     <Stack screenOptions={STACK_OPTIONS} initialRouteName={anchorOf(segment)}>
       <Stack.Protected guard={isAdmin}>
+        <Stack.Screen name="client-deletion/[id]" />
         <Stack.Screen name="clients/index" />
         <Stack.Screen name="clients/[id]" />
         <Stack.Screen name="invoices/index" />
@@ -18,7 +19,11 @@ export function TabStackLayout({ segment }: { segment: string }): ReactNode {
         <Stack.Screen name="messages" />
         <Stack.Screen name="payments" />
         <Stack.Screen name="settings/books-problems" />
+        <Stack.Screen name="settings/close-firm" />
         <Stack.Screen name="settings/integrations" />
+        <Stack.Screen name="settings/requests/index" />
+        <Stack.Screen name="settings/team/index" />
+        <Stack.Screen name="settings/team/[id]" />
       </Stack.Protected>
     </Stack>
   );

@@ -5,10 +5,12 @@ import { TabBar } from '@/navigation/TabBar';
 import { useIsAdmin } from '@/services/session/useAccount';
 
 import { AddSheet } from '../components/AddSheet';
+import { useFollowRole } from '../hooks/useFollowRole';
 
 export function TabsLayout(): ReactNode {
   const isAdmin = useIsAdmin();
   const [isAdding, setIsAdding] = useState(false);
+  useFollowRole();
   return (
     <>
       <Tabs

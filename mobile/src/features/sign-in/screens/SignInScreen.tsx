@@ -17,6 +17,7 @@ import { themedStyles } from '@/theme/theme';
 
 import { Brand } from '../components/Brand';
 import { EndedNotice } from '../components/EndedNotice';
+import { ForgotPassword } from '../components/ForgotPassword';
 
 // Keeps the next field and the button in sight above the keyboard.
 const ROOM_BELOW_FIELD = 180;
@@ -62,6 +63,7 @@ export function SignInScreen(): ReactNode {
           />
           <FormError control={form.control} />
           <Button label="Sign in" onPress={signIn.run} busy={signIn.isRunning} />
+          <ForgotPassword />
         </View>
       </KeyboardAwareScrollView>
     </Screen>

@@ -1,0 +1,1 @@
+export { MemberFormScreen as default } from '@/features/team/screens/MemberFormScreen';

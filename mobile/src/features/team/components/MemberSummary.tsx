@@ -1,0 +1,45 @@
+import type { Member } from '@feenote/domain/api/accounts';
+import type { ReactNode } from 'react';
+
+import { Avatar } from '@/components/Avatar';
+import { IconTile } from '@/components/IconTile';
+import { Column } from '@/components/layout/Column';
+import { Group } from '@/components/layout/Group';
+import { ListRow } from '@/components/layout/ListRow';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/Text';
+import { useFormats } from '@/services/useFormats';
+
+import { ROLES } from '../member-labels';
+
+export function MemberSummary({ member }: { member: Member }): ReactNode {
+  const { rate } = useFormats();
+  const { name, email, role, defaultRate } = member;
+  return (
+    <>
+      <Row gap="medium">
+        <Avatar name={name} />
+        <Column gap="none" flex={1}>
+          <Text variant="headline">{name}</Text>
+          <Text variant="detail" color="quiet" selectable>
+            {email}
+          </Text>
+        </Column>
+      </Row>
+      <Group>
+        <ListRow
+          leading={<IconTile icon="shield-checkmark-outline" />}
+          title={ROLES[role].label}
+          subtitle={ROLES[role].summary}
+        />
+        <ListRow
+          leading={
+            <IconTile icon="pricetag-outline" tone={defaultRate > 0 ? 'accent' : 'caution'} />
+          }
+          title={rate(defaultRate)}
+          subtitle="On cases with no rate of their own"
+        />
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  type Member,
+  memberSchema,
+  type NewUser,
+  newUserSchema,
+} from '@feenote/domain/api/accounts';
+import { pickBy } from 'es-toolkit/object';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import type { FormControl } from '@/components/form/field-props';
+import { useModalForm } from '@/components/form/useModalForm';
+import type { Question } from '@/device/device';
+import { useDevice } from '@/device/useDevice';
+import { useOnlineSave } from '@/services/queries/useOnlineSave';
+import { useMe } from '@/services/session/useAccount';
+import { useFormats } from '@/services/useFormats';
+
+interface MemberValues extends Omit<NewUser, 'defaultRate'> {
+  defaultRate: string;
+}
+
+interface MemberForm {
+  control: FormControl<MemberValues>;
+  save: () => Promise<void>;
+}
+
+// The rate starts empty and must be typed, so that nobody bills at zero by oversight.
+const BLANK_MEMBER: MemberValues = { name: '', email: '', role: 'timekeeper', defaultRate: '' };
+
+const STEP_DOWN_QUESTION: Question = {
+  title: 'Stop being an admin?',
+  message: 'You will no longer see invoices or the team. Only another admin can undo this.',
+  confirmLabel: 'Step down',
+  isDestructive: true,
+};
+
+export function useMemberForm(member: Member | undefined): MemberForm {
+  const [opened] = useState(member);
+  const me = useMe();
+  const { confirm } = useDevice();
+  const { money } = useFormats().typed;
+  const saveOnline = useOnlineSave('/users', memberSchema, opened?.id);
+  const form = useModalForm<MemberValues, NewUser>(
+    newUserSchema.extend({ defaultRate: money.pipe(newUserSchema.shape.defaultRate) }),
+    opened ? { ...opened, defaultRate: money.encode(opened.defaultRate) } : BLANK_MEMBER,
+  );
+
+  async function invite(fields: NewUser): Promise<void> {
+    const { id } = await saveOnline(fields);
+    form.finish('Invitation sent');
+    router.navigate(`/settings/team/${id}`);
+  }
+
+  async function edit(fields: NewUser): Promise<void> {
+    // Only what was edited, so that a new rate does not undo another admin's change of role.
+    const changes = pickBy(fields, (value, name) => value !== opened?.[name]);
+    const stepsDown = opened?.id === me.id && changes.role === 'timekeeper';
+    if (stepsDown && !(await confirm(STEP_DOWN_QUESTION))) return;
+    const { active } = await saveOnline(changes);
+    form.finish(changes.email && active ? 'Invitation sent to the new address' : 'Changes saved');
+  }
+
+  return { control: form.control, save: () => form.submit(opened ? edit : invite) };
+}

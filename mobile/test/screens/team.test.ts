@@ -1,0 +1,101 @@
+import { accepted } from '@feenote/dev/testing/people';
+import { addAdmin, editMember, inviteColleague } from '@feenote/dev/testing/team';
+import { waitFor } from '@testing-library/react-native';
+
+import { launch, openAs } from '../support/app';
+import { fill, goOffline, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { newPhone } from '../support/phone';
+import { newFirm } from '../support/server';
+
+let admin, timekeeper;
+beforeEach(async () => {
+  ({ admin, timekeeper } = await newFirm());
+});
+
+async function openTeam(...taps) {
+  const phone = await openAs(admin);
+  await tapThrough('Settings', 'Team', ...taps);
+  return phone;
+}
+
+test('a search narrows the team', async () => {
+  await openTeam();
+  await see('Admin · You');
+  await fill('Search name or e-mail', 'toni');
+
+  await seeNo('Admin · You');
+  await see('Toni Tate');
+});
+
+test('an invitation needs a rate to be typed', async () => {
+  await openTeam('Invite', 'Send invitation');
+
+  await see('Enter an amount.');
+});
+
+test('an invitation’s link goes to the share sheet', async () => {
+  const invitee = await inviteColleague(admin);
+  const { device } = await openTeam(invitee.name, 'Share link');
+
+  await waitFor(() =>
+    expect(device.shareText).toHaveBeenCalledWith(expect.stringContaining('/set-password/')),
+  );
+});
+
+test('a mistyped address can be mended', async () => {
+  const invitee = await inviteColleague(admin);
+  await openTeam(invitee.name, 'Edit');
+  await fill('E-mail', `noor.${admin.email}`);
+  await tap('Save');
+
+  await see('Invitation sent to the new address');
+  await see(`noor.${admin.email}`);
+});
+
+test('a new rate does not undo another admin’s change of role', async () => {
+  await openTeam(timekeeper.name, 'Edit');
+  await fill('Default rate', '175');
+  await editMember(admin, timekeeper, { role: 'admin' });
+  await tap('Save');
+  await see('$175.00 / h');
+
+  expect((await accepted(timekeeper.get('/me'))).role).toBe('admin');
+});
+
+test('a colleague can be deactivated, and reactivated', async () => {
+  await openTeam(timekeeper.name, 'Deactivate');
+  await see('Deactivated');
+  await tap('Reactivate');
+
+  await see('Toni Tate can sign in again');
+});
+
+test('the last admin is told to hand over first', async () => {
+  await openTeam('Admin · You', 'Edit', 'Timekeeper', 'Save');
+
+  await see(/Make someone else an admin first/);
+});
+
+test('an admin who steps down gets a timekeeper’s tabs', async () => {
+  await addAdmin(admin);
+  await openTeam('Admin · You', 'Edit', 'Timekeeper', 'Save');
+
+  await see('Timesheet');
+  await seeNo('Team member');
+});
+
+test('offline, the team says that it is online only', async () => {
+  await goOffline(await openAs(admin));
+  await tapThrough('Settings', 'Team');
+
+  await see('Online only');
+});
+
+test('Forgot password opens the server’s page', async () => {
+  const phone = await newPhone();
+  launch(phone);
+  await tap('Forgot password');
+
+  const { openBrowserSheet, apiUrl } = phone.device;
+  expect(openBrowserSheet).toHaveBeenCalledWith(`${apiUrl}/forgot-password`, 'feenote://');
+});
