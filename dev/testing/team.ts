@@ -2,8 +2,6 @@ import { v7 as newId } from 'uuid';
 
 import { accepted, signIn, visitor } from './people.ts';
 
-export const CHOSEN_PASSWORD = 'four plain words here';
-
 export function invitationBody(fields = {}) {
   const email = `${newId()}@firm.example`;
   return { name: 'Noor Haddad', email, role: 'timekeeper', defaultRate: 18_000, ...fields };
@@ -23,7 +21,7 @@ export async function sharedLink(admin, { id }) {
 
 /** Sets a password on the link's page, and signs in with it. */
 export async function joinBy(link, { email }) {
-  const password = CHOSEN_PASSWORD;
+  const password = 'four plain words here';
   await accepted(visitor(link).post('', { password }));
   return signIn(new URL(link).origin, { email, password });
 }
