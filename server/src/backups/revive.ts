@@ -24,7 +24,7 @@ export async function revive(parts: Parts, lost: LostHistory): Promise<void> {
     // It has gone out since, or its links are about to end.
     database.run('DELETE FROM mail_queue');
   });
-  // After the new epoch, whose stamps it takes, and before the sessions end, whose tokens it marks.
+  // After the new epoch has begun, so that its stamps do not fall among the lost ones.
   await eraseAgainFromLedger(parts);
   database.transaction(() => {
     endAllAccess(parts);
@@ -50,7 +50,8 @@ function startEpoch({ database, clock }: Parts, { backedUpAt, lastStamp }: LostH
 
 /** Any session or link in the backup may have been ended or spent since. */
 function endAllAccess({ database, clock }: Parts): void {
-  for (const table of ['sessions', 'password_links', 'portal_sessions', 'books_consents']) {
+  database.run('UPDATE sessions SET ended = 1');
+  for (const table of ['password_links', 'portal_sessions', 'books_consents']) {
     database.run(`DELETE FROM ${table}`);
   }
   // Spent rather than deleted, so that each still offers its client a fresh one.
