@@ -28,6 +28,9 @@ CREATE UNIQUE INDEX deletion_requests_open ON deletion_requests (subjectId, kind
 CREATE INDEX deletion_requests_in_order ON deletion_requests (firmId, sortKey, id);
 CREATE INDEX deletion_requests_due ON deletion_requests (status, nextStepAt);
 
+-- An ended session keeps its token hashes, so that its phone can still hear of an erasure.
+ALTER TABLE sessions ADD COLUMN ended INTEGER NOT NULL DEFAULT 0 CHECK (ended IN (0, 1));
+
 -- The refresh tokens of erased accounts, so that their phones can be told to wipe themselves.
 CREATE TABLE erased_tokens (
   refreshHash TEXT PRIMARY KEY,
@@ -38,6 +41,6 @@ CREATE INDEX erased_tokens_by_request ON erased_tokens (requestId);
 -- The mail that confirms an erasure belongs to the request alone, so that it outlives the rest.
 ALTER TABLE mail_queue ADD COLUMN requestId TEXT REFERENCES deletion_requests;
 
-CREATE INDEX time_entries_by_user ON time_entries (firmId, userId);
-CREATE INDEX expenses_by_user ON expenses (firmId, userId);
-CREATE INDEX messages_by_user ON messages (userId) WHERE userId IS NOT NULL;
+CREATE INDEX time_entries_by_user ON time_entries (firmId, userId, id);
+CREATE INDEX expenses_by_user ON expenses (firmId, userId, id);
+CREATE INDEX messages_by_user ON messages (userId, id) WHERE userId IS NOT NULL;

@@ -91,6 +91,14 @@ test('their token, password and links all die', async ({ server, timekeeper, gue
   expect(replies.map((reply) => reply.status)).toEqual([401, 401, 404]);
 });
 
+test('a phone that had signed out is told too', async ({ timekeeper, guest }) => {
+  const otherPhone = await accepted(guest.post('/auth/login', timekeeper));
+  await guest.post('/auth/logout', otherPhone);
+  await eraseNow(timekeeper);
+
+  expect((await guest.post('/auth/refresh', otherPhone)).data.code).toBe(ACCOUNT_ERASED);
+});
+
 test.for([0, 400])(
   'their phone is told after %d days',
   async (days, { server, timekeeper, guest }) => {

@@ -19,7 +19,7 @@ interface Session {
 
 const SELECT_SESSION = `
   SELECT sessionId, userId, firmId FROM session_tokens
-  JOIN sessions ON sessions.id = sessionId
+  JOIN sessions ON sessions.id = sessionId AND ended = 0
   JOIN users ON users.id = userId AND users.active = 1`;
 
 export function startSession(parts: Parts, userId: string): Tokens {
@@ -63,14 +63,14 @@ export function refreshSession(parts: Parts, refreshToken: string): Tokens {
 
 export function endSession({ database }: Parts, refreshToken: string): void {
   database.run(
-    `DELETE FROM sessions
+    `UPDATE sessions SET ended = 1
      WHERE id = (SELECT sessionId FROM session_tokens WHERE refreshHash = :refreshHash)`,
     { refreshHash: fingerprint(refreshToken) },
   );
 }
 
 export function endSessionsOf({ database }: Parts, userId: string, keptId: string | null): void {
-  database.run('DELETE FROM sessions WHERE userId = :userId AND id IS NOT :keptId', {
+  database.run('UPDATE sessions SET ended = 1 WHERE userId = :userId AND id IS NOT :keptId', {
     userId,
     keptId,
   });

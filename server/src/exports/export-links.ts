@@ -13,7 +13,7 @@ export function createExportLink(parts: Parts, sessionId: string): string {
 /** A link works only while the session that asked for it is an active admin's. */
 export function openExportLink(parts: Parts, token: string): FirmContext {
   const claim = links.open(parts, token);
-  const sql = `SELECT users.firmId FROM sessions JOIN users ON users.id = userId
+  const sql = `SELECT users.firmId FROM sessions JOIN users ON users.id = userId AND ended = 0
     WHERE sessions.id = :sessionId AND role = 'admin' AND active = 1`;
   const admin = claim && parts.database.get<{ firmId: string }>(sql, claim);
   if (!admin) {

@@ -8,7 +8,7 @@ import type { UserContext } from '../context.ts';
 import { getFirm } from '../firm/queries.ts';
 
 const IS_OWN = 'firmId = :firmId AND userId = :subjectId';
-const BY_USER = { within: IS_OWN, key: 'rowid' };
+const BY_USER = { within: IS_OWN };
 
 const CASE_NAMES = {
   caseTitle: '(SELECT title FROM cases WHERE cases.id = caseId)',

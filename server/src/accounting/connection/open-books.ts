@@ -3,7 +3,6 @@ import { noteFailure } from './note-failure.ts';
 import { type ProviderContext, withProvider } from './provider-context.ts';
 import { type BooksConnection, findBooksConnection } from './queries.ts';
 import { storedTokens } from './token-stores.ts';
-import { isClientErased } from '../../clients/queries.ts';
 import type { FirmContext, UserContext } from '../../context.ts';
 import { getFirm } from '../../firm/queries.ts';
 import { Refusal, wrongState } from '../../http/refusal.ts';
@@ -28,14 +27,7 @@ export function withConnection(
 export function openBooks(context: ConnectedContext): Books {
   const { accountId } = context.connection;
   if (!accountId) throw wrongState('no_company', 'Choose a company first.');
-  const books = context.provider.open(context.call, accountId, getFirm(context).currency);
-  return {
-    ...books,
-    // What the books keep of an erased client is the firm's to decide, so no blanks are sent there.
-    updateCustomer: async (id, customer) => {
-      if (!isClientErased(context, customer.marker)) await books.updateCustomer(id, customer);
-    },
-  };
+  return context.provider.open(context.call, accountId, getFirm(context).currency);
 }
 
 /** Runs an admin's request on the connection, and answers any failure in words. */

@@ -1,7 +1,7 @@
 import { type BatchContext, requestIdFor } from './context.ts';
 import { findCustomerLink, isCustomerLinked, saveCustomerLink } from './links.ts';
 import { fingerprint } from '../../accounts/secrets.ts';
-import { findClientBasics } from '../../clients/queries.ts';
+import { findClientBasics, isClientErased } from '../../clients/queries.ts';
 import type { Finding } from '../problems/causes.ts';
 import { clientInDoubt } from '../problems/client-findings.ts';
 import { answerTo } from '../problems/findings.ts';
@@ -29,6 +29,8 @@ export async function updateCustomer(context: BatchContext, ours: OurCustomer): 
   const link = findCustomerLink(context, ours.marker);
   const digest = digestOf(ours);
   if (!link || link.digest === digest) return;
+  // What the books keep of an erased client is the firm's to decide, so no blanks are sent there.
+  if (isClientErased(context, ours.marker)) return;
   await underFreeName(ours, (named) => context.company.updateCustomer(link.customerId, named));
   saveCustomerLink(context, ours.marker, { ...link, digest });
 }
