@@ -37,6 +37,7 @@ function TabsAndModals(): ReactNode {
         <Stack.Screen name="(modals)/invoice-builder" />
         <Stack.Screen name="(modals)/letterhead-form" />
         <Stack.Screen name="(modals)/member-form" />
+        <Stack.Screen name="(modals)/next-number-form" />
         <Stack.Screen name="(modals)/payment-form" />
         <Stack.Screen name="(modals)/refund-form" />
         <Stack.Screen name="(modals)/stripe-form" />
