@@ -73,6 +73,8 @@ test.for(range(8, 26))(
     expect(pagesWith(/Subtotal \S+ Total \S+ Balance due \$/)).toEqual([pages.length - 1]);
     expect(pagesWith('Expenses')).toEqual(pagesWith(/Filing fee|Total expenses/));
     expect(pagesWith('Professional services')).toEqual(pagesWith(/Task|Total services/));
+    expect(pagesWith('Task')).toContain(pagesWith('Total services')[0]);
+    expect(pagesWith('Filing fee')).toEqual(pagesWith('Total expenses'));
     expect(pagesWith('Notes')).toEqual(pagesWith('Thank you'));
     expect(pagesWith('How to pay')).toEqual(pagesWith('Account 4471'));
     expect(pages.flatMap(overlapping)).toEqual([]);

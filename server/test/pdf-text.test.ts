@@ -10,11 +10,11 @@ import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
 import { test } from './fixtures.ts';
-import { exportPdf, readText } from './read-pdf.ts';
+import { exportAs, readText } from './read-pdf.ts';
 
 test('downloads under the invoice’s number', async ({ admin }) => {
   await admin.patch('/firm', { invoicePrefix: '2027/' });
-  const { headers } = await exportPdf(admin, await finalInvoice(admin));
+  const { headers } = await exportAs('pdf', admin, await finalInvoice(admin));
 
   expect(headers).toMatchObject({
     'content-type': 'application/pdf',
@@ -58,6 +58,42 @@ test('prints names and signs from beyond English', async ({ admin }) => {
   expect(await readText(admin, invoice)).toContain(
     'Nguyễn & Łukasz <LLP> Pier 4 Gdańsk § € ₹ Иванов',
   );
+});
+
+test.for(['Παπαδόπουλος ΑΕ', '北京华夏律师事务所', '株式会社さくら・カンパニー 髙橋'])(
+  'prints %s wherever it is typed',
+  async (name, { admin, matter, caseId }) => {
+    await accepted(admin.patch('/firm', { name }));
+    await accepted(admin.patch('/me', { name }));
+    await accepted(admin.patch(`/clients/${matter.clientId}`, { name, address: name }));
+    await logTime(admin, { caseId, description: name });
+    const text = await readText(admin, await finalInvoice(admin, { caseId, notes: name }));
+
+    const unspaced = (words) => words.replaceAll(' ', '');
+    expect(unspaced(text).match(new RegExp(unspaced(name), 'g'))).toHaveLength(7);
+  },
+);
+
+test('says so when it cannot print a character', async ({ admin }) => {
+  const text = await readText(admin, await finalInvoice(admin, { notes: 'For כהן' }));
+
+  expect(text).toContain('For ??? About this copy Characters that this PDF cannot print');
+});
+
+test('prints a tab as a space, and a direction mark as nothing', async ({ admin }) => {
+  const text = await readText(admin, await finalInvoice(admin, { notes: 'Net\t30\u202c days' }));
+
+  expect(text).toContain('Net 30 days');
+  expect(text).not.toContain('cannot print');
+});
+
+// Fonts stay open between invoices, and they build an accented letter from the plain one.
+test('a letter can be copied after an earlier invoice printed it with an accent', async ({
+  admin,
+}) => {
+  await readText(admin, await finalInvoice(admin, { notes: 'Ӂ Ӵ Ӹ Ώ' }));
+
+  expect(await readText(admin, await finalInvoice(admin, { notes: 'ЖЧЫΩ' }))).toContain('ЖЧЫΩ');
 });
 
 test('prints the notes and how to pay', async ({ admin }) => {

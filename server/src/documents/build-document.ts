@@ -1,23 +1,30 @@
-import type { Invoice } from '@feenote/domain/api/invoices';
 import { paymentName } from '@feenote/domain/api/payments';
 import { createFormats, type Formats } from '@feenote/domain/formats';
 import { compact } from 'es-toolkit';
 
-import type { Figure, InvoiceDocument, Party } from './document-model.ts';
+import type {
+  DocumentSource,
+  Figure,
+  InvoiceDocument,
+  Party,
+  PrintedInvoice,
+} from './document-model.ts';
 import { documentTables } from './document-tables.ts';
 import type { Particulars } from '../invoices/particulars.ts';
 
-export function buildDocument(invoice: Invoice, particulars: Particulars): InvoiceDocument {
-  const { firm, client, matter } = particulars;
-  const formats = createFormats('en-US', firm.currency);
+export function buildDocument({ invoice, particulars }: DocumentSource): InvoiceDocument {
+  const { firm, client, matter, region } = particulars;
+  const formats = createFormats(region.locale, firm.currency);
   const period = `${formats.day(invoice.periodStart)} – ${formats.day(invoice.periodEnd)}`;
 
   return {
     name: invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice',
+    title: 'Invoice',
+    paper: region.paper,
     mark: markOf(invoice),
     firm: letterhead(firm),
-    client: { name: client.name, details: compact([client.address]) },
-    matter: { name: matter.title, details: [`No. ${matter.matterNo}`, period] },
+    client: { label: 'Bill to', name: client.name, details: compact([client.address]) },
+    matter: { label: 'Matter', name: matter.title, details: [`No. ${matter.matterNo}`, period] },
     facts: compact([
       { label: 'Number', value: invoice.number ?? 'Draft' },
       invoice.issueDate && { label: 'Issued', value: formats.day(invoice.issueDate) },
@@ -33,7 +40,7 @@ export function buildDocument(invoice: Invoice, particulars: Particulars): Invoi
   };
 }
 
-function markOf({ status }: Invoice): InvoiceDocument['mark'] {
+function markOf({ status }: PrintedInvoice): InvoiceDocument['mark'] {
   if (status === 'draft') return 'DRAFT';
   return status === 'void' ? 'VOID' : null;
 }
@@ -46,7 +53,7 @@ function letterhead(firm: Particulars['firm']): Party {
   };
 }
 
-function totalsOf(invoice: Invoice, { day, money, number }: Formats): Figure[] {
+function totalsOf(invoice: PrintedInvoice, { day, money, number }: Formats): Figure[] {
   const payments = invoice.payments.map((payment) => ({
     label: `${paymentName(payment)}, ${day(payment.date)}`,
     value: money(-payment.amount),

@@ -1,18 +1,17 @@
-import type { InvoiceLine } from '@feenote/domain/api/invoices';
 import { totalAmount } from '@feenote/domain/billing/amounts';
 import { totalMinutes } from '@feenote/domain/billing/duration';
 import { formatClock, type Formats } from '@feenote/domain/formats';
 import { groupBy } from 'es-toolkit';
 
-import type { DocumentColumn, DocumentTable } from './document-model.ts';
+import type { DocumentColumn, DocumentTable, PrintedLine } from './document-model.ts';
 
 const DATE: DocumentColumn = { heading: 'Date', kind: 'day' };
 const DESCRIPTION: DocumentColumn = { heading: 'Description', kind: 'text' };
 const TIME: DocumentColumn = { heading: 'Time', kind: 'figure' };
 const AMOUNT: DocumentColumn = { heading: 'Amount', kind: 'figure' };
 
-export function documentTables(lines: InvoiceLine[], formats: Formats): DocumentTable[] {
-  const ofKind = (kind: InvoiceLine['kind']): InvoiceLine[] =>
+export function documentTables(lines: PrintedLine[], formats: Formats): DocumentTable[] {
+  const ofKind = (kind: PrintedLine['kind']): PrintedLine[] =>
     lines.filter((line) => line.kind === kind);
 
   return [
@@ -23,7 +22,7 @@ export function documentTables(lines: InvoiceLine[], formats: Formats): Document
   ].filter((table) => table.rows.length > 0);
 }
 
-function flatFeeTable(lines: InvoiceLine[], { money }: Formats): DocumentTable {
+function flatFeeTable(lines: PrintedLine[], { money }: Formats): DocumentTable {
   return {
     title: 'Fees',
     columns: [DESCRIPTION, AMOUNT],
@@ -32,7 +31,7 @@ function flatFeeTable(lines: InvoiceLine[], { money }: Formats): DocumentTable {
   };
 }
 
-function timeTable(lines: InvoiceLine[], { day, money }: Formats): DocumentTable {
+function timeTable(lines: PrintedLine[], { day, money }: Formats): DocumentTable {
   const totalTime = formatClock(totalMinutes(lines));
   return {
     title: 'Professional services',
@@ -57,7 +56,7 @@ function timeTable(lines: InvoiceLine[], { day, money }: Formats): DocumentTable
 }
 
 /** Has no rate column: lines round one by one, so their sum need not equal time × rate. */
-function timekeeperTable(lines: InvoiceLine[], { money }: Formats): DocumentTable {
+function timekeeperTable(lines: PrintedLine[], { money }: Formats): DocumentTable {
   const linesByPerson = Object.values(groupBy(lines, (line) => line.userId ?? ''));
   const rows = linesByPerson.map((ownLines) => [
     ownLines[0]?.timekeeper ?? '',
@@ -73,7 +72,7 @@ function timekeeperTable(lines: InvoiceLine[], { money }: Formats): DocumentTabl
   };
 }
 
-function expenseTable(lines: InvoiceLine[], { day, money, number }: Formats): DocumentTable {
+function expenseTable(lines: PrintedLine[], { day, money, number }: Formats): DocumentTable {
   return {
     title: 'Expenses',
     columns: [

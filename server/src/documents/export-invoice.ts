@@ -1,18 +1,34 @@
+import { EXPORT_EXTENSIONS, type ExportFormat } from '@feenote/domain/api/documents';
 import { invoiceFileName } from '@feenote/domain/file-names';
 
 import type { FirmContext } from '../context.ts';
-import { buildDocument } from './build-document.ts';
-import { renderPdf } from './render-pdf.ts';
+import type { DocumentSource } from './document-model.ts';
+import { draw } from './draw.ts';
+import { savedSource } from './sources.ts';
 import type { Download } from '../http/send-download.ts';
-import { getParticulars } from '../invoices/particulars.ts';
-import { getInvoice } from '../invoices/queries.ts';
+import { exportLedes } from '../ledes/export-ledes.ts';
 
-export async function exportPdf(context: FirmContext, id: string): Promise<Download> {
-  const invoice = getInvoice(context, id);
-  const document = buildDocument(invoice, getParticulars(context, invoice));
+const MEDIA_TYPES = {
+  pdf: 'application/pdf',
+  docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+};
+
+export async function exportInvoice(
+  context: FirmContext,
+  id: string,
+  format: ExportFormat,
+): Promise<Download> {
+  if (format === 'ledes') return exportLedes(context, id);
+  return exportDocument(savedSource(context, id), format);
+}
+
+export async function exportDocument(
+  source: DocumentSource,
+  format: keyof typeof MEDIA_TYPES,
+): Promise<Download> {
   return {
-    name: invoiceFileName(invoice, 'pdf'),
-    type: 'application/pdf',
-    bytes: await renderPdf(document),
+    name: invoiceFileName(source.invoice, EXPORT_EXTENSIONS[format]),
+    type: MEDIA_TYPES[format],
+    bytes: Buffer.from(await draw(format, source)),
   };
 }

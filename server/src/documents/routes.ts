@@ -1,6 +1,13 @@
+import {
+  exportFormatSchema,
+  previewSchema,
+  unsavedDraftSchema,
+} from '@feenote/domain/api/documents';
 import { z } from 'zod';
 
-import { exportPdf } from './export-invoice.ts';
+import { draw } from './draw.ts';
+import { exportDocument, exportInvoice } from './export-invoice.ts';
+import { savedSource, unsavedSource } from './sources.ts';
 import { adminOnly } from '../accounts/guards.ts';
 import { idParams, type Routes } from '../http/routes.ts';
 import { sendDownload } from '../http/send-download.ts';
@@ -8,8 +15,27 @@ import { sendDownload } from '../http/send-download.ts';
 export function documentRoutes(routes: Routes): void {
   routes.post('/invoices/:id/export', {
     onRequest: adminOnly,
-    schema: { params: idParams, querystring: z.object({ format: z.literal('pdf') }) },
-    handler: async ({ caller, params }, reply) =>
-      sendDownload(reply, await exportPdf(caller, params.id)),
+    schema: { params: idParams, querystring: z.object({ format: exportFormatSchema }) },
+    handler: async ({ caller, params, query }, reply) =>
+      sendDownload(reply, await exportInvoice(caller, params.id, query.format)),
+  });
+
+  routes.get('/invoices/:id/preview', {
+    onRequest: adminOnly,
+    schema: { params: idParams, response: { 200: previewSchema } },
+    handler: ({ caller, params }) => draw('preview', savedSource(caller, params.id)),
+  });
+
+  routes.post('/invoice-previews', {
+    onRequest: adminOnly,
+    schema: { body: unsavedDraftSchema, response: { 200: previewSchema } },
+    handler: ({ caller, body }) => draw('preview', unsavedSource(caller, body)),
+  });
+
+  routes.post('/invoice-previews/pdf', {
+    onRequest: adminOnly,
+    schema: { body: unsavedDraftSchema },
+    handler: async ({ caller, body }, reply) =>
+      sendDownload(reply, await exportDocument(unsavedSource(caller, body), 'pdf')),
   });
 }

@@ -1,4 +1,5 @@
 import type { Case } from '@feenote/domain/api/cases';
+import type { UnsavedDraft } from '@feenote/domain/api/documents';
 import type { DraftFields, Invoice, NewDraft } from '@feenote/domain/api/invoices';
 import { invoiceTotals, totalAmount } from '@feenote/domain/billing/amounts';
 import { draftProblem } from '@feenote/domain/billing/draft-rules';
@@ -16,13 +17,13 @@ import { findTimeEntry } from '../entries/time-queries.ts';
 import { getFirm } from '../firm/queries.ts';
 import { brokenRule, notFound, wrongState } from '../http/refusal.ts';
 
-type Draft = DraftFields & { id: string; caseId: string };
+type CaseDraft = DraftFields & { caseId: string };
+type Draft = CaseDraft & { id: string };
 
 export function addDraft(context: UserContext, { id = newId(), ...given }: NewDraft): Invoice {
   return context.database.transaction(() => {
     if (!isRepeatedCreate(context, 'invoices', id)) {
-      const taxPct = getFirm(context).defaultTaxPct;
-      saveDraft(context, { id, discount: 0, taxPct, notes: '', showHours: false, ...given }, given);
+      saveDraft(context, { id, ...withDefaults(context, given) }, given);
       logActivity(context, 'created', 'invoice', id);
     }
     return getInvoice(context, id);
@@ -63,6 +64,25 @@ export function storeDraft(
   replaceLines(context, draft.id, lines);
 }
 
+export function withDefaults(context: UserContext, given: UnsavedDraft): CaseDraft {
+  const taxPct = getFirm(context).defaultTaxPct;
+  return { discount: 0, taxPct, notes: '', showHours: false, ...given };
+}
+
+/** The case and lines of a draft that may be saved. Any other is refused. */
+export function checkDraft(
+  context: UserContext,
+  draft: CaseDraft,
+  given: Partial<DraftFields>,
+): { matter: Case; lines: DraftLine[] } {
+  const matter = getCase(context, draft.caseId);
+  const lines = buildLines(context, matter, draft);
+  checkEveryChoiceHasLine(context, given, lines);
+  const problem = draftProblem(draft, totalAmount(lines));
+  if (problem) throw brokenRule(problem.field, problem.message);
+  return { matter, lines };
+}
+
 function getDraft(context: UserContext, id: string): Invoice {
   const invoice = getInvoice(context, id);
   if (invoice.status !== 'draft') {
@@ -72,11 +92,7 @@ function getDraft(context: UserContext, id: string): Invoice {
 }
 
 function saveDraft(context: UserContext, draft: Draft, given: Partial<DraftFields>): void {
-  const matter = getCase(context, draft.caseId);
-  const lines = buildLines(context, matter, draft);
-  checkEveryChoiceHasLine(context, given, lines);
-  const problem = draftProblem(draft, totalAmount(lines));
-  if (problem) throw brokenRule(problem.field, problem.message);
+  const { matter, lines } = checkDraft(context, draft, given);
   storeDraft(context, matter, draft, lines);
 }
 

@@ -8,7 +8,7 @@ import { PaymentOutcome } from './pages/PaymentOutcome.tsx';
 import { invoicePath } from './paths.ts';
 import { getPortalInvoice, listPortalInvoices } from './queries.ts';
 import { rateLimit } from './rate-limit.ts';
-import { exportPdf } from '../documents/export-invoice.ts';
+import { exportInvoice } from '../documents/export-invoice.ts';
 import { explainError } from '../http/error-answers.ts';
 import { idParams, type Routes } from '../http/routes.ts';
 import { sendDownload } from '../http/send-download.ts';
@@ -37,7 +37,7 @@ function readingRoutes(routes: Routes): void {
     config: { rateLimit },
     schema: { params: idParams },
     handler: async ({ visit, params }, reply) =>
-      sendDownload(reply, await exportPdf(visit, getPortalInvoice(visit, params.id).id)),
+      sendDownload(reply, await exportInvoice(visit, getPortalInvoice(visit, params.id).id, 'pdf')),
   });
 }
 

@@ -1,15 +1,9 @@
 import type { Style, StyleDictionary } from 'pdfmake/interfaces.js';
 
-export const COLORS = {
-  text: '#0E1526',
-  quiet: '#4B5B76',
-  rule: '#DCE1E9',
-  accent: '#1C56BE',
-  accentTint: '#EAF1FD',
-};
+import { COLORS } from '../look.ts';
 
 export const BODY_STYLE: Style = {
-  font: 'Inter',
+  font: 'text',
   fontSize: 9,
   lineHeight: 1.15,
   color: COLORS.text,
@@ -24,6 +18,6 @@ export const STYLES: StyleDictionary = {
   amountDue: { fontSize: 18, bold: true, color: COLORS.accent, marginTop: 3 },
   longAmountDue: { fontSize: 11, bold: true, color: COLORS.accent, margin: [0, 5, 0, 4] },
   quiet: { color: COLORS.quiet },
-  figure: { alignment: 'right', noWrap: true, fontFeatures: ['tnum'] },
+  figure: { alignment: 'right', noWrap: true, font: 'figures' },
   footer: { fontSize: 7.5, color: COLORS.quiet },
 };

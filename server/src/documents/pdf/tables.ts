@@ -1,8 +1,8 @@
-import type { Content, CustomTableLayout, Size, TableCell } from 'pdfmake/interfaces.js';
+import type { ContentText, CustomTableLayout, Size, TableCell } from 'pdfmake/interfaces.js';
 
-import type { DocumentColumn, DocumentTable, Figure } from './document-model.ts';
-import { fitsOnPage } from './pdf-fit.ts';
-import { COLORS } from './pdf-styles.ts';
+import type { DocumentColumn, DocumentTable, Figure } from '../document-model.ts';
+import { COLORS } from '../look.ts';
+import { breakableRunsOf, runsOf } from './text.ts';
 
 const WIDTHS: Record<DocumentColumn['kind'], Size> = {
   day: 60,
@@ -21,12 +21,10 @@ const CELL_STYLES: Record<DocumentColumn['kind'], string[]> = {
 // The title and the column headings. Both repeat on each page.
 const HEADER_ROWS = 2;
 
-const LONG_WORD = /(\S{22,})/;
-
 export function linesTable({ title, columns, rows, total }: DocumentTable): Content {
-  const row = (texts: string[], bold: boolean): TableCell[] =>
+  const row = (texts: string[], bold: boolean): ContentText[] =>
     columns.map(({ kind }, index) => ({
-      text: kind === 'text' ? breakLongWords(texts[index]) : (texts[index] ?? ''),
+      text: cellText(texts[index] ?? '', kind),
       style: CELL_STYLES[kind],
       bold,
     }));
@@ -34,15 +32,17 @@ export function linesTable({ title, columns, rows, total }: DocumentTable): Cont
   const body: TableCell[][] = [
     [{ text: title, style: 'section', colSpan: columns.length }, ...columns.slice(1).map(() => '')],
     columns.map(({ heading, kind }) => ({ text: heading, style: [...CELL_STYLES[kind], 'label'] })),
-    ...rows.map((texts) => row(texts, false)),
+    ...rows.map((texts, index) =>
+      total && index === rows.length - 1 ? keepWithNext(row(texts, false)) : row(texts, false),
+    ),
   ];
   if (total) body.push(row(total, true));
 
   return {
     table: {
       headerRows: HEADER_ROWS,
-      keepWithHeaderRows: rows.slice(0, 1).filter(fitsOnPage).length,
-      dontBreakRows: rows.every(fitsOnPage),
+      keepWithHeaderRows: total && rows.length === 1 ? 2 : 1,
+      dontBreakRows: true,
       widths: columns.map(({ kind }) => WIDTHS[kind]),
       body,
     },
@@ -73,11 +73,14 @@ export function totalsTable(totals: Figure[]): Content {
   };
 }
 
-/** Left whole, a long link or file name widens its column and pushes the amounts off the page. */
-function breakLongWords(text = ''): Content[] {
-  return text
-    .split(LONG_WORD)
-    .map((part) => ({ text: part, wordBreak: LONG_WORD.test(part) ? 'break-all' : 'normal' }));
+function cellText(text: string, kind: DocumentColumn['kind']): ContentText['text'] {
+  if (kind === 'text') return breakableRunsOf(text);
+  return kind === 'name' ? runsOf(text) : text;
+}
+
+/** Rows that share a cell stay on one page, and the first cell of a total is empty. */
+function keepWithNext(cells: ContentText[]): TableCell[] {
+  return cells.map((cell, index) => (index === 0 ? { ...cell, rowSpan: 2 } : cell));
 }
 
 /** No vertical rules, and outer cells that line up with the page's margins. */
