@@ -1,5 +1,6 @@
 import { notFound } from '@feenote/server/http/refusal';
 import type { Routes } from '@feenote/server/http/routes';
+import { sendDownload } from '@feenote/server/http/send-download';
 import { sendPage } from '@feenote/server/pages/send-page';
 import { z } from 'zod';
 
@@ -48,6 +49,17 @@ export function devPageRoutes(routes: Routes, controls: Controls): void {
       const mail = mailbox.received[params.position];
       if (!mail) throw notFound('mail');
       return reply.type('text/html; charset=utf-8').send(mail.html);
+    },
+  });
+
+  routes.get('/mail/:position/:name', {
+    schema: { params: z.object({ position: z.coerce.number(), name: z.string() }) },
+    handler: ({ params: { position, name } }, reply) => {
+      const file = mailbox.received[position]?.attachments.find(
+        ({ filename }) => filename === name,
+      );
+      if (!file) throw notFound('file');
+      return sendDownload(reply, { name, type: file.contentType, bytes: file.content });
     },
   });
 

@@ -8,7 +8,7 @@ export interface ReceivedMail extends Omit<ParsedMail, 'to'> {
   to: string;
 }
 
-/** A mail server that keeps what it is sent. */
+/** A mail server that keeps what it is sent. It knows no address that ends in `.invalid`. */
 export interface Mailbox {
   url: string;
   received: ReceivedMail[];
@@ -22,8 +22,8 @@ export async function startMailbox(): Promise<Mailbox> {
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
-    onRcptTo(_address, _session, done) {
-      const responseCode = mailbox.refuseWith;
+    onRcptTo({ address }, _session, done) {
+      const responseCode = address.endsWith('.invalid') ? 550 : mailbox.refuseWith;
       done(responseCode ? Object.assign(new Error('Not accepted'), { responseCode }) : null);
     },
     onData(stream, { envelope }, done) {

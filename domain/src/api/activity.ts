@@ -10,6 +10,7 @@ export const activitySchema = z.object({
     'closed',
     'reopened',
     'finalized',
+    'sent',
     'voided',
     'invited',
     'refunded',

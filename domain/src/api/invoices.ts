@@ -58,9 +58,25 @@ export const invoiceSummarySchema = z.object({
 });
 export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
 
+/** One mailing of an invoice. */
+export const sendingSchema = z.object({
+  id: z.string(),
+  to: z.string(),
+  fileNames: z.array(z.string()),
+  status: z.enum(['waiting', 'sent', 'failed']),
+  createdAt: z.string(),
+  /** When the mail server took it. */
+  sentAt: z.string().nullable(),
+  /** Why it failed or is held up, fit to show a person. */
+  reason: z.string().nullable(),
+});
+export type Sending = z.infer<typeof sendingSchema>;
+
 export const invoiceSchema = invoiceSummarySchema.extend({
   lines: z.array(invoiceLineSchema),
   payments: z.array(paymentSchema),
+  /** Newest first. */
+  sendings: z.array(sendingSchema),
   /** All the time that it bills, which on a flat fee may have no lines. */
   timeEntryIds: z.array(z.string()),
   expenseIds: z.array(z.string()),

@@ -11,7 +11,7 @@ export function newId(): string {
 /** Whether a create that brings this id was already carried out. Refuses another firm's id. */
 export function isRepeatedCreate(
   { database, firmId }: { database: Database; firmId: string },
-  table: 'clients' | 'cases' | 'invoices' | 'payments' | 'messages',
+  table: 'clients' | 'cases' | 'invoices' | 'payments' | 'messages' | 'invoice_sendings',
   id: string,
 ): boolean {
   const row = database.get<{ firmId: string }>(`SELECT firmId FROM ${table} WHERE id = :id`, {

@@ -17,6 +17,7 @@ import { cursorParameters, mapPage, PAGE_LIMIT, toPage } from '../database/pagin
 import { firmToday } from '../firm/today.ts';
 import { notFound } from '../http/refusal.ts';
 import { listPaymentsOfInvoice } from '../payments/queries.ts';
+import { listSendings } from '../sending/queries.ts';
 
 type InvoiceRow = Omit<InvoiceSummary, 'showHours' | 'balance' | 'excess' | 'daysOverdue'> & {
   showHours: number;
@@ -49,6 +50,7 @@ export function getInvoice(context: FirmContext, id: string): Invoice {
     ...summary,
     lines: lines.filter((line) => !line.hidden),
     payments: listPaymentsOfInvoice(context, id),
+    sendings: listSendings(context, id),
     timeEntryIds: sourceIds(lines, 'time'),
     expenseIds: sourceIds(lines, 'expense'),
   };

@@ -4,6 +4,8 @@ import { z } from 'zod';
 import type { Parts } from '../context.ts';
 import type { FirmLetter } from './letter.ts';
 import { findDueMail, postponeMail, type QueuedMail, removeMail } from './queue.ts';
+import { isOfVoidInvoice, recordTry } from '../sending/queries.ts';
+import type { Setback } from '../sending/views.ts';
 
 // About five days of trying.
 const MOST_ATTEMPTS = 480;
@@ -15,24 +17,43 @@ const failureSchema = z
 
 export async function deliverMail(parts: Parts, log: FastifyBaseLogger): Promise<void> {
   for (let mail = findDueMail(parts); mail; mail = findDueMail(parts)) {
-    const isDone = await deliver(parts, mail, log);
+    const setback = await deliver(parts, mail, log);
+    settle(parts, mail, setback);
     // The mail server is probably down, and each further mail would wait for its own time-out.
-    if (!isDone) return postponeMail(parts, mail);
-    removeMail(parts, mail.id);
+    if (setback === 'postponed') return;
   }
 }
 
-/** Whether the mail is finished with: sent, or beyond hope. */
-async function deliver(parts: Parts, mail: QueuedMail, log: FastifyBaseLogger): Promise<boolean> {
+/** Returns why the mail did not go, or null if it did. */
+async function deliver(
+  parts: Parts,
+  mail: QueuedMail,
+  log: FastifyBaseLogger,
+): Promise<Setback | null> {
+  if (mail.sendingId && isOfVoidInvoice(parts, mail.sendingId)) return 'voided';
   try {
     await parts.mailer(parts.vault.open<FirmLetter>(mail.letter));
-    return true;
+    return null;
   } catch (error) {
     // Not the error's message, which can name the recipient.
     const { code, command, responseCode = 0 } = failureSchema.parse(error);
-    const isRefused = responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
-    const givenUp = isRefused || mail.attempts >= MOST_ATTEMPTS;
+    const setback = setbackOf(mail, command, responseCode);
+    const givenUp = setback !== 'postponed';
     log.warn({ mailId: mail.id, code, responseCode, givenUp }, 'A mail was not sent');
-    return givenUp;
+    return setback;
   }
+}
+
+function setbackOf(mail: QueuedMail, command: string | undefined, responseCode: number): Setback {
+  if (responseCode >= 500 && command === 'RCPT TO') return 'addressRefused';
+  if (responseCode >= 500 && command === 'DATA') return 'contentRefused';
+  return mail.attempts >= MOST_ATTEMPTS ? 'expired' : 'postponed';
+}
+
+function settle(parts: Parts, mail: QueuedMail, setback: Setback | null): void {
+  parts.database.transaction(() => {
+    if (mail.sendingId) recordTry(parts, mail.sendingId, setback);
+    if (setback === 'postponed') postponeMail(parts, mail);
+    else removeMail(parts, mail.id);
+  });
 }

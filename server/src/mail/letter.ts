@@ -6,6 +6,13 @@ export interface Letter {
   action?: { label: string; url: string };
   /** Small print under the rest, such as when a link expires. */
   footnote?: string;
+  attachments?: Attachment[];
+}
+
+export interface Attachment {
+  name: string;
+  type: string;
+  base64: string;
 }
 
 /** A letter under its firm's name, as it waits in the queue. */

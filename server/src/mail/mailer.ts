@@ -23,6 +23,11 @@ export function createMailer(smtpUrl: string, fromAddress: string): Mailer {
       subject: letter.subject,
       text: letterAsText(letter),
       html: letterAsHtml(letter),
+      attachments: letter.attachments?.map(({ name, type, base64 }) => ({
+        filename: name,
+        contentType: type,
+        content: Buffer.from(base64, 'base64'),
+      })),
     });
 }
 

@@ -10,6 +10,8 @@ export interface QueuedMail {
   /** A sealed `FirmLetter`. */
   letter: string;
   attempts: number;
+  /** Set where it carries an invoice, which shows what became of it. */
+  sendingId: string | null;
 }
 
 /**
@@ -18,21 +20,22 @@ export interface QueuedMail {
  */
 export function queueMail(
   context: FirmContext,
-  concerns: { userId?: string; clientId?: string; requestId?: string },
+  concerns: { userId?: string; clientId?: string; requestId?: string; sendingId?: string },
   letter: Letter,
 ): void {
   const { database, clock, vault, firmId } = context;
   const firm = getFirm(context);
   const firmLetter: FirmLetter = { ...letter, firmName: firm.name, replyTo: firm.email };
   database.run(
-    `INSERT INTO mail_queue (id, firmId, userId, clientId, requestId, letter, dueAt)
-     VALUES (:id, :firmId, :userId, :clientId, :requestId, :letter, :now)`,
+    `INSERT INTO mail_queue (id, firmId, userId, clientId, requestId, sendingId, letter, dueAt)
+     VALUES (:id, :firmId, :userId, :clientId, :requestId, :sendingId, :letter, :now)`,
     {
       id: newId(),
       firmId: concerns.requestId ? null : firmId,
       userId: concerns.userId,
       clientId: concerns.clientId,
       requestId: concerns.requestId,
+      sendingId: concerns.sendingId,
       letter: vault.seal(firmLetter),
       now: clock().toISOString(),
     },
@@ -51,7 +54,8 @@ export function queueMailToAdmins(
 
 export function findDueMail({ database, clock }: Parts): QueuedMail | undefined {
   return database.get<QueuedMail>(
-    'SELECT id, letter, attempts FROM mail_queue WHERE dueAt <= :now ORDER BY dueAt LIMIT 1',
+    `SELECT id, letter, attempts, sendingId FROM mail_queue
+     WHERE dueAt <= :now ORDER BY dueAt LIMIT 1`,
     { now: clock().toISOString() },
   );
 }
