@@ -36,8 +36,9 @@ test('the preview goes from signing in to a paid invoice', async ({ page }) => {
   await page.getByLabel('Description').fill('Draft reply brief');
   await tap('Save');
   await page.getByRole('tab', { name: 'Invoices' }).click();
-  for (const name of ['New', /^Lease dispute/, 'Finalize', 'Record payment', 'Save'])
-    await tap(name);
+  for (const name of ['New', /^Lease dispute/, 'Preview']) await tap(name);
+  await expect(page.frameLocator('iframe').getByText('Draft reply brief')).toBeVisible();
+  for (const name of ['Close', 'Finalize', 'Record payment', 'Save']) await tap(name);
 
   await expect(page.getByText('$200.00 paid of $200.00')).toBeVisible();
 });

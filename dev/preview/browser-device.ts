@@ -3,6 +3,7 @@ import type { Device, NamedFile } from '@/device/device';
 import { pickBrowserPhoto } from './browser-photos';
 import { eraseBrowserStorages, openBrowserFolder, openBrowserStorage } from './browser-storage';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserDocumentView } from './BrowserDocumentView';
 import { BrowserWebView } from './BrowserWebView';
 import { isOn, SWITCH_EVENT } from './switches';
 
@@ -37,6 +38,7 @@ export const browserDevice: Device = {
   pickPhoto: pickBrowserPhoto,
   openSettings: () => Promise.resolve(window.alert('Use the switches beside the phone.')),
   shareFile: download,
+  printPdf: (file) => Promise.resolve(void window.open(addressOf(file))),
   shareText: (text) => Promise.resolve(window.prompt('Copy this to share it.', text)),
   openLink: (url) => Promise.resolve(window.open(url)),
   openBrowserSheet: openPopUp,
@@ -47,6 +49,7 @@ export const browserDevice: Device = {
   },
   DatePicker: BrowserDatePicker,
   WebView: BrowserWebView,
+  DocumentView: BrowserDocumentView,
 };
 
 function listenTo(events: string[], listener: () => void): () => void {
@@ -64,10 +67,14 @@ async function openPopUp(url: string): Promise<void> {
   }
 }
 
-function download({ name, type, bytes }: NamedFile): Promise<void> {
+function download(file: NamedFile): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes], { type }));
-  link.download = name;
+  link.href = addressOf(file);
+  link.download = file.name;
   link.click();
   return Promise.resolve();
+}
+
+function addressOf({ type, bytes }: NamedFile): string {
+  return URL.createObjectURL(new Blob([bytes], { type }));
 }

@@ -27,6 +27,8 @@ export interface Device {
   /** Opens the app's page in the phone's settings, where a permission can be given. */
   openSettings: () => Promise<void>;
   shareFile: (file: NamedFile) => Promise<void>;
+  /** Opens the system's print dialog. Closing it without printing is no failure. */
+  printPdf: (file: NamedFile) => Promise<void>;
   shareText: (text: string) => Promise<unknown>;
   /** Hands an address to whichever app takes it, such as the mail app or the dialer. */
   openLink: (url: string) => Promise<unknown>;
@@ -37,6 +39,7 @@ export interface Device {
   setAppearance: (appearance: Appearance) => void;
   DatePicker: ComponentType<DatePickerProps>;
   WebView: ComponentType<WebViewProps>;
+  DocumentView: ComponentType<DocumentViewProps>;
 }
 
 export interface Region {
@@ -91,6 +94,12 @@ export interface DatePickerProps {
   day: Day;
   onPick: (day: Day) => void;
   onCancel: () => void;
+}
+
+/** Shows one page, which can run no script and lead nowhere. */
+export interface DocumentViewProps {
+  html: string;
+  label: string;
 }
 
 /** Shows a site, and hands the files that it offers to the phone. */

@@ -42,6 +42,7 @@ export async function newPhone(overrides = {}) {
     pickPhoto: jest.fn(async () => photo()),
     openSettings: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
+    printPdf: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     openLink: jest.fn(async () => {}),
     openBrowserSheet: jest.fn(async () => {}),
@@ -49,6 +50,7 @@ export async function newPhone(overrides = {}) {
     setAppearance: jest.fn(),
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
     WebView: (props) => <View aria-label="Web view" {...props} />,
+    DocumentView: ({ label, html }) => <View aria-label={label} html={html} />,
     ...overrides,
   };
 

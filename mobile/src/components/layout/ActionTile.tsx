@@ -12,20 +12,19 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: Action;
+  /** For work that goes on after `onPress` has ended. */
+  busy?: boolean;
 }
 
 /** A quick action. Several share a `Row`. */
-export function ActionTile({ icon, label, onPress }: Props): ReactNode {
+export function ActionTile({ icon, label, onPress, busy }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { run, isRunning } = useAction(onPress);
+  const isBusy = busy ?? isRunning;
   return (
-    <Touchable style={styles.tile} onPress={run} aria-label={label} aria-busy={isRunning}>
-      {isRunning ? (
-        <ActivityIndicator color={colors.accent} />
-      ) : (
-        <Icon name={icon} color="accent" />
-      )}
+    <Touchable style={styles.tile} onPress={run} aria-label={label} aria-busy={isBusy}>
+      {isBusy ? <ActivityIndicator color={colors.accent} /> : <Icon name={icon} color="accent" />}
       <Text variant="control" align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>

@@ -10,8 +10,10 @@ import type { Device, Region } from '../device';
 import { clearCaches } from './clear-caches';
 import { confirm } from './confirm';
 import { DatePicker } from './DatePicker';
+import { DocumentView } from './DocumentView';
 import { eraseFolder, openFolder } from './open-folder';
 import { pickPhoto } from './pick-photo';
+import { printPdf } from './print-pdf';
 import { shareFile } from './share-file';
 import { eraseStorages, openStorage, secrets } from './storage';
 import { watchForeground, watchNetwork } from './watchers';
@@ -36,6 +38,7 @@ export function createExpoDevice(): Device {
     pickPhoto,
     openSettings,
     shareFile,
+    printPdf,
     shareText: (message) => Share.share({ message }),
     openLink: openURL,
     openBrowserSheet: openAuthSessionAsync,
@@ -44,6 +47,7 @@ export function createExpoDevice(): Device {
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     DatePicker,
     WebView,
+    DocumentView,
   };
 }
 

@@ -3,11 +3,15 @@ import { shareAsync } from 'expo-sharing';
 
 import type { NamedFile } from '../device';
 
-export async function shareFile({ name, type, bytes }: NamedFile): Promise<void> {
+export async function shareFile(file: NamedFile): Promise<void> {
+  await shareAsync(writeSharedFile(file).uri, { mimeType: file.type, dialogTitle: file.name });
+}
+
+export function writeSharedFile({ name, bytes }: NamedFile): File {
   const file = new File(emptySharedFolder(), name);
   file.create();
   file.write(bytes);
-  await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
+  return file;
 }
 
 export async function shareDownload(url: string): Promise<void> {

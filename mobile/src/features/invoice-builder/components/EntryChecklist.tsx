@@ -6,8 +6,7 @@ import { useController } from 'react-hook-form';
 import type { BadgeProps } from '@/components/Badge';
 import { EmptyNote } from '@/components/feedback/EmptyNote';
 import type { FormControl } from '@/components/form/field-props';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/layout/ListRow';
+import { CheckRow } from '@/components/layout/CheckRow';
 import { LongGroup } from '@/components/layout/LongGroup';
 import { Section } from '@/components/layout/Section';
 import { TextButton } from '@/components/TextButton';
@@ -40,18 +39,9 @@ export function EntryChecklist({
     return <EmptyNote>No unbilled time or expenses in this period.</EmptyNote>;
 
   function renderEntry(entry: EntrySummary): ReactNode {
-    const isTicked = tickedIds.includes(entry.id);
     return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isTicked}
-        leading={
-          isTicked ? (
-            <Icon name="checkbox" color="accent" size={24} />
-          ) : (
-            <Icon name="square-outline" size={24} />
-          )
-        }
+      <CheckRow
+        isTicked={tickedIds.includes(entry.id)}
         title={entry.title}
         subtitle={detailsOf(entry)}
         amount={entry.amount === null ? null : money(entry.amount)}

@@ -1,4 +1,4 @@
-import { type Invoice, invoiceSchema } from '@feenote/domain/api/invoices';
+import { type Invoice, invoiceSchema, type NewDraft } from '@feenote/domain/api/invoices';
 import { draftProblem } from '@feenote/domain/billing/draft-rules';
 import { router } from 'expo-router';
 
@@ -6,6 +6,7 @@ import { showToast } from '@/components/feedback/show-toast';
 import type { FormControl } from '@/components/form/field-props';
 import { useModalForm } from '@/components/form/useModalForm';
 import type { LocalEntry } from '@/features/entries/entry-summary';
+import { usePreviewUnsavedDraft } from '@/features/invoice-preview/hooks/useUnsavedDraft';
 import { useFinalize } from '@/features/invoices/hooks/useFinalize';
 import { messageOf } from '@/services/api/errors';
 import { useOnlineSave } from '@/services/queries/useOnlineSave';
@@ -19,6 +20,7 @@ import { type Selection, useSelection } from './useSelection';
 interface Builder {
   control: FormControl<BuilderValues>;
   selection: Selection;
+  preview: () => Promise<void>;
   saveDraft: () => Promise<void>;
   saveAndFinalize: () => Promise<void>;
 }
@@ -30,9 +32,10 @@ export function useBuilder(materials: Materials): Builder {
   const selection = useSelection(form.control, materials);
   const saveOnline = useOnlineSave('/invoices', invoiceSchema, materials.draft?.id);
   const { ask, finalize } = useFinalize();
+  const previewDraft = usePreviewUnsavedDraft();
   const { subtotal, total } = selection.sums;
 
-  function submit(proceed: (terms: Terms) => Promise<void>): Promise<void> {
+  function submit(proceed: (terms: Terms) => unknown): Promise<void> {
     return form.submit(async (terms) => {
       const problem = draftProblem(terms, subtotal);
       if (problem)
@@ -41,12 +44,14 @@ export function useBuilder(materials: Materials): Builder {
     });
   }
 
-  function store(terms: Terms): Promise<Invoice> {
+  function draftOf(terms: Terms): NewDraft {
     const idsOf = (kind: LocalEntry['kind']): string[] =>
       selection.ticked.filter((entry) => entry.local.kind === kind).map((entry) => entry.id);
     const entries = { timeEntryIds: idsOf('timeEntry'), expenseIds: idsOf('expense') };
-    return saveOnline({ ...terms, ...entries, caseId: materials.matter.id });
+    return { ...terms, ...entries, caseId: materials.matter.id };
   }
+
+  const store = (terms: Terms): Promise<Invoice> => saveOnline(draftOf(terms));
 
   function showInvoice({ id }: Invoice, message?: string): void {
     form.finish(message);
@@ -64,6 +69,7 @@ export function useBuilder(materials: Materials): Builder {
   return {
     control: form.control,
     selection,
+    preview: () => submit((terms) => previewDraft(draftOf(terms))),
     saveDraft: () => submit(async (terms) => showInvoice(await store(terms), 'Draft saved')),
     saveAndFinalize: () => submit(saveAndFinalize),
   };

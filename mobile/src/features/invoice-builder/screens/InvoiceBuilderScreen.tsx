@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { Loaded } from '@/components/feedback/Loaded';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { Loading } from '@/components/feedback/Loading';
 import { FormScreen } from '@/components/form/FormScreen';
 
 import { BuilderForm } from '../components/BuilderForm';
@@ -11,28 +12,37 @@ import { useMaterials } from '../queries';
 export function InvoiceBuilderScreen(): ReactNode {
   const params = useLocalSearchParams<{ id?: string; caseId?: string }>();
   const [caseId, setCaseId] = useState(params.caseId);
-  return (
-    <FormScreen title={params.id ? 'Edit draft' : 'New invoice'}>
-      {caseId ? (
-        <Builder caseId={caseId} draftId={params.id} onChangeCase={() => setCaseId(undefined)} />
-      ) : (
+  const title = params.id ? 'Edit draft' : 'New invoice';
+  if (!caseId) {
+    return (
+      <FormScreen title={title}>
         <CasesToBill onPick={setCaseId} />
-      )}
-    </FormScreen>
+      </FormScreen>
+    );
+  }
+  return (
+    <Builder
+      title={title}
+      caseId={caseId}
+      draftId={params.id}
+      onChangeCase={() => setCaseId(undefined)}
+    />
   );
 }
 
 interface BuilderProps {
+  title: string;
   caseId: string;
   draftId?: string;
   onChangeCase: () => void;
 }
 
-function Builder({ caseId, draftId, onChangeCase }: BuilderProps): ReactNode {
-  const query = useMaterials(caseId, draftId);
+function Builder({ title, caseId, draftId, onChangeCase }: BuilderProps): ReactNode {
+  const { data, error, refetch } = useMaterials(caseId, draftId);
+  if (data) return <BuilderForm title={title} materials={data} onChangeCase={onChangeCase} />;
   return (
-    <Loaded query={query}>
-      {(materials) => <BuilderForm materials={materials} onChangeCase={onChangeCase} />}
-    </Loaded>
+    <FormScreen title={title}>
+      {error ? <ErrorState error={error} onRetry={() => refetch()} /> : <Loading />}
+    </FormScreen>
   );
 }

@@ -1,37 +1,67 @@
+import { exportFormatSchema } from '@feenote/domain/api/documents';
 import type { Invoice } from '@feenote/domain/api/invoices';
-import { isUnpaid } from '@feenote/domain/billing/invoice-state';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { Grid } from '@/components/layout/Grid';
+import { ActionTile } from '@/components/layout/ActionTile';
+import type { MenuItem } from '@/components/layout/MenuSheet';
+import { MenuTile } from '@/components/layout/MenuTile';
+import { Row } from '@/components/layout/Row';
+import { openSendForm } from '@/features/sending/open-send-form';
 
-import { useFinalize } from '../hooks/useFinalize';
-import { useSharePdf } from '../hooks/useSharePdf';
+import { EXPORT_FORMATS } from '../export-formats';
+import { useExportInvoice } from '../hooks/useExportInvoice';
 
 export function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
-  const { id, caseId, status, total } = invoice;
-  const sharePdf = useSharePdf(invoice);
-  const { ask, finalize } = useFinalize();
-
+  const { id, caseId, status } = invoice;
+  const number = invoice.number ?? undefined;
+  const preview = (): void =>
+    router.navigate({ pathname: '/invoice-preview', params: { id, number } });
   const edit = (): void =>
     router.navigate({ pathname: '/invoice-builder', params: { id, caseId } });
-  const pay = (): void => router.navigate({ pathname: '/payment-form', params: { invoiceId: id } });
-
-  async function askAndFinalize(): Promise<void> {
-    if (await ask(invoice)) await finalize(id, total);
-  }
 
   return (
-    <>
-      <Grid minWidth={160}>
-        <Button label="Share PDF" icon="share-outline" variant="secondary" onPress={sharePdf} />
-        {status === 'draft' && (
-          <Button label="Edit" icon="create-outline" variant="secondary" onPress={edit} />
-        )}
-        {isUnpaid(invoice) && <Button label="Record payment" onPress={pay} />}
-      </Grid>
-      {status === 'draft' && <Button label="Finalize" onPress={askAndFinalize} />}
-    </>
+    <Row>
+      <ActionTile icon="eye-outline" label="Preview" onPress={preview} />
+      {status === 'draft' && <ActionTile icon="create-outline" label="Edit" onPress={edit} />}
+      {status !== 'draft' && status !== 'void' && <SendTile invoice={invoice} />}
+      <ExportTile invoice={invoice} />
+    </Row>
   );
+}
+
+function SendTile({ invoice }: { invoice: Invoice }): ReactNode {
+  const exportAs = useExportInvoice(invoice);
+  const items: MenuItem[] = [
+    {
+      icon: 'mail-outline',
+      label: 'Send by e-mail',
+      note: 'From the firm, and noted on the invoice',
+      action: () => openSendForm(invoice.id),
+    },
+    {
+      icon: 'share-outline',
+      label: 'Share PDF',
+      note: 'Through another app on this phone',
+      action: () => exportAs('pdf'),
+    },
+  ];
+  return (
+    <MenuTile
+      icon="paper-plane-outline"
+      label="Send"
+      title={`Send ${invoice.number}`}
+      items={items}
+    />
+  );
+}
+
+function ExportTile({ invoice }: { invoice: Invoice }): ReactNode {
+  const exportAs = useExportInvoice(invoice);
+  const title = `Export ${invoice.number ?? 'draft'}`;
+  const items = exportFormatSchema.options.map((format) => ({
+    ...EXPORT_FORMATS[format],
+    action: () => exportAs(format),
+  }));
+  return <MenuTile icon="download-outline" label="Export" title={title} items={items} />;
 }

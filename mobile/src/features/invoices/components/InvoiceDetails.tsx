@@ -10,6 +10,7 @@ import { LinkRow } from '@/components/layout/LinkRow';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/Text';
 import { InvoiceBooksRow } from '@/features/accounting/components/InvoiceBooksRow';
+import { SendingRow } from '@/features/sending/components/SendingRow';
 import { useFormats } from '@/services/useFormats';
 
 interface Props {
@@ -29,6 +30,9 @@ export function InvoiceDetails({ invoice, books }: Props): ReactNode {
           subtitle={period(invoice.periodStart, invoice.periodEnd)}
           href={`/invoices/${invoice.id}/lines`}
         />
+        {invoice.sendings.map((sending) => (
+          <SendingRow key={sending.id} sending={sending} />
+        ))}
         <LinkRow
           icon="briefcase-outline"
           tone="quiet"

@@ -9,6 +9,7 @@ import { ProblemNotice } from '@/features/accounting/components/ProblemNotice';
 import { useInvoiceInBooks } from '@/features/accounting/queries';
 import { DisputeNotice } from '@/features/payments/components/DisputeNotice';
 import { InvoicePayments } from '@/features/payments/components/InvoicePayments';
+import { UnsentNotice } from '@/features/sending/components/UnsentNotice';
 
 import { BalanceCard } from '../components/BalanceCard';
 import { ExcessNotice } from '../components/ExcessNotice';
@@ -16,6 +17,7 @@ import { InvoiceActions } from '../components/InvoiceActions';
 import { InvoiceDetails } from '../components/InvoiceDetails';
 import { InvoiceMenu } from '../components/InvoiceMenu';
 import { NextNumberNotice } from '../components/NextNumberNotice';
+import { NextStep } from '../components/NextStep';
 import { useInvoice } from '../queries';
 
 export function InvoiceScreen(): ReactNode {
@@ -34,6 +36,7 @@ export function InvoiceScreen(): ReactNode {
             <>
               <BalanceCard invoice={invoice} />
               {invoice.status === 'draft' && <NextNumberNotice />}
+              <UnsentNotice invoice={invoice} />
               <DisputeNotice invoice={invoice} />
               <ExcessNotice invoice={invoice} />
               {books?.problems.map((problem) => (
@@ -50,6 +53,7 @@ export function InvoiceScreen(): ReactNode {
           )}
         </Loaded>
       </ScrollPage>
+      {query.data && <NextStep invoice={query.data} />}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { InvoicePreviewScreen as default } from '@/features/invoice-preview/screens/InvoicePreviewScreen';

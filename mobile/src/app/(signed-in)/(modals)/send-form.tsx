@@ -1,0 +1,1 @@
+export { SendFormScreen as default } from '@/features/sending/screens/SendFormScreen';

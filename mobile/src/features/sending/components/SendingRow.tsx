@@ -1,0 +1,28 @@
+import type { Sending } from '@feenote/domain/api/invoices';
+import { localDay } from '@feenote/domain/days';
+import type { ReactNode } from 'react';
+
+import { IconTile } from '@/components/IconTile';
+import { joinDetails } from '@/components/join-details';
+import { ListRow } from '@/components/layout/ListRow';
+import { useFormats } from '@/services/useFormats';
+import type { Tone } from '@/theme/colors';
+
+const STANDINGS: Record<Sending['status'], { words: string; tone: Tone }> = {
+  waiting: { words: 'Waiting to send since', tone: 'caution' },
+  sent: { words: 'Sent', tone: 'quiet' },
+  failed: { words: 'Not sent', tone: 'bad' },
+};
+
+export function SendingRow({ sending }: { sending: Sending }): ReactNode {
+  const { shortDay, time } = useFormats();
+  const { words, tone } = STANDINGS[sending.status];
+  const instant = sending.sentAt ?? sending.createdAt;
+  return (
+    <ListRow
+      leading={<IconTile icon="mail-outline" tone={tone} />}
+      title={`${words} ${shortDay(localDay(new Date(instant)))}, ${time(instant)}`}
+      subtitle={joinDetails(sending.to, sending.reason ?? sending.fileNames.join(', '))}
+    />
+  );
+}

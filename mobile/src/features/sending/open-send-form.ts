@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openSendForm(invoiceId: string): void {
+  router.navigate({ pathname: '/send-form', params: { invoiceId } });
+}
