@@ -23,6 +23,7 @@ import { type LogOptions, privateLogger } from './http/logging.ts';
 import type { Routes } from './http/routes.ts';
 import { integrationRoutes } from './integrations/routes.ts';
 import { invoiceRoutes } from './invoices/routes.ts';
+import { ledesRoutes } from './ledes/routes.ts';
 import { messageRoutes } from './messages/routes.ts';
 import { webhookRoutes } from './online-payments/webhook-routes.ts';
 import { guardPages } from './pages/guard-pages.ts';
@@ -31,6 +32,7 @@ import { paymentRoutes } from './payments/routes.ts';
 import { portalPageRoutes } from './portal/page-routes.tsx';
 import { portalInviteRoutes, portalOriginRoutes } from './portal/routes.ts';
 import { receiptRoutes } from './receipts/routes.ts';
+import { sendingRoutes } from './sending/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
 
 export function buildApp(
@@ -71,6 +73,8 @@ function signedInApi(routes: Routes, parts: Parts): void {
   routes.register(receiptRoutes);
   invoiceRoutes(routes);
   documentRoutes(routes);
+  ledesRoutes(routes);
+  sendingRoutes(routes);
   paymentRoutes(routes);
   portalInviteRoutes(routes);
   messageRoutes(routes);

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits.ts';
-import { emailSchema, line } from './text.ts';
+import { ledesIdSchema, timekeeperTitleSchema } from './ledes.ts';
+import { emailSchema, line, orBlank } from './text.ts';
 import { idSchema, rateSchema } from './values.ts';
 
 export const MINIMUM_PASSWORD_LENGTH = 10;
@@ -24,7 +25,11 @@ export type User = z.infer<typeof userSchema>;
 export const userOrTeammateSchema = z.union([userSchema, teammateSchema]);
 
 /** A person as an admin sees them. They have joined once they have set a password. */
-export const memberSchema = userSchema.extend({ hasJoined: z.boolean() });
+export const memberSchema = userSchema.extend({
+  hasJoined: z.boolean(),
+  timekeeperId: z.string().nullable(),
+  timekeeperTitle: z.string().nullable(),
+});
 export type Member = z.infer<typeof memberSchema>;
 
 export const memberOrTeammateSchema = z.union([memberSchema, teammateSchema]);
@@ -40,10 +45,18 @@ export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 export const newUserSchema = profileSchema.extend({ email: emailSchema, role: roleSchema });
 export type NewUser = z.infer<typeof newUserSchema>;
 
-export const invitationSchema = newUserSchema.extend({ id: idSchema.optional() });
+export const memberFieldsSchema = newUserSchema.extend({
+  timekeeperId: orBlank(ledesIdSchema),
+  timekeeperTitle: orBlank(timekeeperTitleSchema),
+});
+export type MemberFields = z.infer<typeof memberFieldsSchema>;
+
+export const invitationSchema = memberFieldsSchema
+  .partial({ timekeeperId: true, timekeeperTitle: true })
+  .extend({ id: idSchema.optional() });
 export type Invitation = z.infer<typeof invitationSchema>;
 
-export const memberChangesSchema = newUserSchema.extend({ active: z.boolean() }).partial();
+export const memberChangesSchema = memberFieldsSchema.extend({ active: z.boolean() }).partial();
 export type MemberChanges = z.infer<typeof memberChangesSchema>;
 
 export const INVITE_DAYS = 7;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits.ts';
+import { ledesIdSchema } from './ledes.ts';
 import { searchQuerySchema } from './pages.ts';
-import { line } from './text.ts';
+import { line, orBlank } from './text.ts';
 import { amountSchema, idSchema, rateSchema } from './values.ts';
 
 const billingTypeSchema = z.enum(['hourly', 'flat'], 'Choose hourly or flat billing.');
@@ -39,6 +40,8 @@ const unbilledTotalsSchema = z.object({
 export type UnbilledTotals = z.infer<typeof unbilledTotalsSchema>;
 
 export const caseSchema = caseBasicsSchema.extend({
+  /** The client's own id for this matter, for LEDES. */
+  clientMatterId: z.string().nullable(),
   hourlyRate: z.number().nullable(),
   flatFee: z.number().nullable(),
   rates: z.array(z.object({ userId: z.string(), rate: z.number() })),
@@ -54,6 +57,7 @@ export const caseFieldsSchema = z.object({
   clientId: z.guid('Choose a client.').toLowerCase(),
   title: line(LIMITS.name).min(1, 'Enter a title.'),
   matterNo: line(LIMITS.code).min(1, 'Enter a matter number.'),
+  clientMatterId: orBlank(ledesIdSchema),
   billingType: billingTypeSchema,
   hourlyRate: rateSchema.nullable(),
   flatFee: amountSchema.nullable(),
@@ -66,7 +70,7 @@ export const caseFieldsSchema = z.object({
 export type CaseFields = z.infer<typeof caseFieldsSchema>;
 
 export const newCaseSchema = caseFieldsSchema
-  .partial({ hourlyRate: true, flatFee: true, rates: true, status: true })
+  .partial({ clientMatterId: true, hourlyRate: true, flatFee: true, rates: true, status: true })
   .extend({ id: idSchema.optional() });
 export type NewCase = z.infer<typeof newCaseSchema>;
 

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { UNIT_COST_EXTRA_DECIMALS } from '../currency.ts';
 import { LIMITS } from '../limits.ts';
-import { line, orBlank, paragraphs } from './text.ts';
+import { billingCodeSchema } from './ledes.ts';
+import { line, paragraphs } from './text.ts';
 import { caseChoiceSchema, daySchema, rateSchema } from './values.ts';
 import { hasAtMostDecimals } from '../typing/typed-numbers.ts';
 
-const billingCodeSchema = orBlank(line(20).toUpperCase()).default(null);
+const entryCodeSchema = billingCodeSchema.default(null);
 
 const entryFieldsSchema = z.object({
   caseId: caseChoiceSchema,
@@ -22,8 +23,8 @@ export const timeEntryFieldsSchema = entryFieldsSchema
       .min(1, 'Enter at least 1 minute.')
       .max(LIMITS.minutes, 'An entry cannot be over 24 hours.'),
     rateOverride: rateSchema.nullable().default(null),
-    taskCode: billingCodeSchema,
-    activityCode: billingCodeSchema,
+    taskCode: entryCodeSchema,
+    activityCode: entryCodeSchema,
   })
   .refine((entry) => !entry.billable || entry.description !== '', {
     path: ['description'],
@@ -44,7 +45,7 @@ export const expenseFieldsSchema = entryFieldsSchema
       .positive('Enter a quantity above zero.')
       .max(LIMITS.quantity, 'That quantity is too large.')
       .refine((quantity) => hasAtMostDecimals(quantity, 3), 'Use at most 3 decimals.'),
-    expenseCode: billingCodeSchema,
+    expenseCode: entryCodeSchema,
   })
   .refine((expense) => expense.unitCost * expense.quantity <= LIMITS.amount, {
     path: ['unitCost'],

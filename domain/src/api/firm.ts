@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { BILLING_INCREMENTS } from '../billing/duration.ts';
 import { isCurrency } from '../currency.ts';
 import { LIMITS } from '../limits.ts';
+import { ledesIdSchema } from './ledes.ts';
 import { emailSchema, line, orBlank, paragraphs } from './text.ts';
 import { taxPctSchema } from './values.ts';
 
@@ -52,7 +53,7 @@ export const firmFieldsSchema = z.object({
     .max(365, 'Terms run from 0 to 365 days.'),
   defaultTaxPct: taxPctSchema,
   billingIncrement: billingIncrementSchema,
-  ledesFirmId: orBlank(line(20)),
+  ledesFirmId: orBlank(ledesIdSchema),
 });
 
 export const firmChangesSchema = firmFieldsSchema.partial();

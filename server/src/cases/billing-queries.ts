@@ -18,9 +18,9 @@ export const HAS_UNBILLED_WORK = `(
 /** Adds what only an admin may see: fees, rates, the balance and the unbilled work. */
 export function withBilling(context: FirmContext, basics: CaseBasics): Case {
   const terms = context.database.one<
-    Pick<Case, 'hourlyRate' | 'flatFee' | 'createdAt' | 'balance'>
+    Pick<Case, 'clientMatterId' | 'hourlyRate' | 'flatFee' | 'createdAt' | 'balance'>
   >(
-    `SELECT hourlyRate, flatFee, createdAt,
+    `SELECT clientMatterId, hourlyRate, flatFee, createdAt,
        (SELECT total(total - paid) FROM invoices WHERE caseId = cases.id AND ${IS_UNPAID}) AS balance
      FROM cases WHERE firmId = :firmId AND id = :id`,
     { firmId: context.firmId, id: basics.id },

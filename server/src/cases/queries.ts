@@ -94,10 +94,11 @@ export function upsertCase(
   const searchText = searchable(fields.title, fields.matterNo);
   database.run(
     `INSERT INTO cases (id, firmId, clientId, title, matterNo, billingType, hourlyRate, flatFee,
-       status, searchText, createdAt, closedAt)
+       clientMatterId, status, searchText, createdAt, closedAt)
      VALUES (:id, :firmId, :clientId, :title, :matterNo, :billingType, :hourlyRate, :flatFee,
-       :status, :searchText, :now, iif(:status = 'closed', :now, NULL))
+       :clientMatterId, :status, :searchText, :now, iif(:status = 'closed', :now, NULL))
      ON CONFLICT (id) DO UPDATE SET clientId = :clientId, title = :title, matterNo = :matterNo,
+       clientMatterId = :clientMatterId,
        billingType = :billingType, hourlyRate = :hourlyRate, flatFee = :flatFee, status = :status,
        searchText = :searchText, closedAt = iif(:status = 'closed', coalesce(closedAt, :now), NULL)
      WHERE firmId = :firmId`,

@@ -21,6 +21,7 @@ import { stampEdit } from '../sync/versions.ts';
 
 export function addCase(context: UserContext, { id = newId(), ...given }: NewCase): Case {
   const fields: CaseFields = {
+    clientMatterId: null,
     hourlyRate: null,
     flatFee: null,
     rates: [],

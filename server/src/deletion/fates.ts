@@ -45,6 +45,7 @@ export const FATES: Record<string, Record<SubjectKind, Fate>> = {
   portal_sessions: CLIENTS_OWN,
   message_threads: CLIENTS_OWN,
   messages: CLIENTS_OWN,
+  invoice_sendings: CLIENTS_OWN,
 
   books_problems: {
     ...FIRM_RECORD,
@@ -86,7 +87,8 @@ export const FATES: Record<string, Record<SubjectKind, Fate>> = {
     user: blanked(
       'id = :id',
       `name = 'Former team member', email = id || '@erased.invalid', passwordHash = NULL,
-       role = 'timekeeper', active = 0, erasedAt = :now`,
+       timekeeperId = NULL, timekeeperTitle = NULL, role = 'timekeeper', active = 0,
+       erasedAt = :now`,
     ),
   },
   firms: { ...FIRM_RECORD, firm: erased('id = :id') },

@@ -26,7 +26,10 @@ export const ACTIVITY: Listing = {
 
 /** A table that is not here is declared as left out in `firm-export.test.ts`. */
 export const FIRM_TABLES: Listing[] = [
-  { table: 'users', columns: 'id, name, email, role, defaultRate, active, erasedAt' },
+  {
+    table: 'users',
+    columns: 'id, name, email, role, defaultRate, active, timekeeperId, timekeeperTitle, erasedAt',
+  },
   {
     table: 'clients',
     columns: `id, name, code, email, phone, address, portalEnabled, accountingRef, createdAt,
@@ -34,8 +37,8 @@ export const FIRM_TABLES: Listing[] = [
   },
   {
     table: 'cases',
-    columns: `id, clientId, title, matterNo, billingType, hourlyRate, flatFee, status, createdAt,
-      closedAt`,
+    columns: `id, clientId, title, matterNo, clientMatterId, billingType, hourlyRate, flatFee,
+      status, createdAt, closedAt`,
   },
   CASE_RATES,
   TIME_ENTRIES,
@@ -52,6 +55,11 @@ export const FIRM_TABLES: Listing[] = [
     columns: `id, invoiceId, position, kind, sourceId, hidden, date, description, quantity, minutes,
       rate, amount, userId, timekeeper, category, taskCode, activityCode, expenseCode`,
     key: 'invoiceId, position',
+  },
+  {
+    table: 'invoice_sendings',
+    columns: 'id, invoiceId, clientId, userId, recipient, createdAt, sentAt, setback',
+    derived: { formats: 'json(formats)' },
   },
   {
     table: 'payments',

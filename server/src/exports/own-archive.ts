@@ -4,6 +4,7 @@ import { pick } from 'es-toolkit';
 import { type Archive, type ArchiveFile, listFile, receiptFiles, recordFile } from './archive.ts';
 import { ACTIVITY, CASE_RATES, EXPENSES, TIME_ENTRIES } from './firm-tables.ts';
 import type { Listing } from './listing.ts';
+import { getMember } from '../accounts/team/queries.ts';
 import type { UserContext } from '../context.ts';
 import { getFirm } from '../firm/queries.ts';
 
@@ -44,7 +45,12 @@ export function ownArchive(context: UserContext): Archive {
 async function* ownFiles(userContext: UserContext): AsyncGenerator<ArchiveFile> {
   const { user } = userContext;
   const context = { ...userContext, subjectId: user.id };
-  yield recordFile('account', { ...user, firm: pick(getFirm(context), ['name', 'currency']) });
+  const ledesFields = pick(getMember(context, user.id), ['timekeeperId', 'timekeeperTitle']);
+  yield recordFile('account', {
+    ...user,
+    ...ledesFields,
+    firm: pick(getFirm(context), ['name', 'currency']),
+  });
   // The work tells of the firm's clients, whom a deactivated person may no longer read about.
   if (!user.active) return;
   yield* LISTINGS[user.role].map((listing) => listFile(context, listing));

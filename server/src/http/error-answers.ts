@@ -7,8 +7,8 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, fields } = explainError(error, request);
-  reply.code(status).send({ code, message, fields });
+  const refusal = explainError(error, request);
+  reply.code(refusal.status).send(refusal.toBody());
 }
 
 export function answerUnknownRoute(): never {

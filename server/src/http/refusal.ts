@@ -10,6 +10,10 @@ export class Refusal extends Error {
   ) {
     super(message);
   }
+
+  toBody(): ErrorBody {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
 }
 
 export function malformed(message: string, fields?: ErrorBody['fields']): Refusal {

@@ -4,7 +4,7 @@ import type { DraftFields } from '@feenote/domain/api/invoices';
 import { pick } from 'es-toolkit';
 
 import type { FirmContext } from '../context.ts';
-import type { DraftLine } from './line-queries.ts';
+import { type DraftLine, listLines } from './line-queries.ts';
 import { listUnbilledExpenses } from '../entries/expense-queries.ts';
 import { listUnbilledTime } from '../entries/time-queries.ts';
 
@@ -20,7 +20,11 @@ const BLANK_LINE = {
 };
 
 /** The lines that a draft comes to now. A chosen entry that can no longer be billed has none. */
-export function buildLines(context: FirmContext, matter: Case, draft: DraftFields): DraftLine[] {
+export function buildLines(
+  context: FirmContext,
+  matter: Case,
+  draft: DraftFields & { id?: string },
+): DraftLine[] {
   const period = { from: draft.periodStart, to: draft.periodEnd };
   const time = chosen(listUnbilledTime(context, matter.id, period), draft.timeEntryIds);
   const expenses = chosen(listUnbilledExpenses(context, matter.id, period), draft.expenseIds);
@@ -29,7 +33,22 @@ export function buildLines(context: FirmContext, matter: Case, draft: DraftField
     matter.billingType === 'hourly'
       ? time.map(timeLine)
       : [...flatFeeLines(matter, draft), ...time.map((entry) => coveredTimeLine(entry, draft))];
-  return [...feeLines, ...expenses.map(expenseLine)];
+  const lines = [...feeLines, ...expenses.map(expenseLine)];
+  return draft.id ? keepCodes(lines, listLines(context, draft.id)) : lines;
+}
+
+/** A code set on the draft stays where the source has none, as a flat fee never does. */
+function keepCodes(lines: DraftLine[], storedLines: DraftLine[]): DraftLine[] {
+  const storedBySource = new Map(storedLines.map((line) => [line.sourceId, line]));
+  return lines.map((line) => {
+    const stored = storedBySource.get(line.sourceId) ?? line;
+    return {
+      ...line,
+      taskCode: line.taskCode ?? stored.taskCode,
+      activityCode: line.activityCode ?? stored.activityCode,
+      expenseCode: line.expenseCode ?? stored.expenseCode,
+    };
+  });
 }
 
 function chosen<Entry extends { id: string }>(entries: Entry[], ids: string[]): Entry[] {

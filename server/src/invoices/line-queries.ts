@@ -42,6 +42,15 @@ export function replaceLines(
   }
 }
 
+export function updateLineCodes({ database, firmId }: FirmContext, line: InvoiceLine): void {
+  database.run(
+    `UPDATE invoice_lines
+     SET taskCode = :taskCode, activityCode = :activityCode, expenseCode = :expenseCode
+     WHERE firmId = :firmId AND id = :id`,
+    { ...line, firmId },
+  );
+}
+
 export function freezeTimekeepers({ database, firmId }: FirmContext, invoiceId: string): void {
   database.run(
     `UPDATE invoice_lines SET timekeeper = (SELECT name FROM users WHERE id = userId)

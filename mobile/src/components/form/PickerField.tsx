@@ -11,6 +11,8 @@ interface Props<Values extends FieldValues> extends FieldProps<Values, string> {
   optionOf: (value: string) => Option | undefined;
   search: OptionSearch;
   emptyMessage?: string;
+  /** Runs while the form still holds the earlier value. */
+  beforePick?: (value: string) => void;
 }
 
 /** Picks one of many records, which the caller looks up and searches. */
@@ -35,7 +37,10 @@ export function PickerField<Values extends FieldValues>(props: Props<Values>): R
           search={search}
           chosenValue={field.value}
           emptyMessage={emptyMessage}
-          onPick={field.onChange}
+          onPick={(value) => {
+            props.beforePick?.(value);
+            field.onChange(value);
+          }}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -7,6 +7,7 @@ import { PickerField } from './PickerField';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values, string> {
   options: Option[];
+  beforePick?: (value: string) => void;
 }
 
 /** Picks from a fixed list. A stored value that is not on the list shows as it is. */

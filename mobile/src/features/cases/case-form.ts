@@ -10,6 +10,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 export interface CaseValues extends Omit<CaseFields, 'hourlyRate' | 'flatFee' | 'rates'> {
+  clientMatterId: string;
   hourlyRate: string;
   flatFee: string;
   rates: { userId: string; rate: string }[];
@@ -23,6 +24,7 @@ export const CASE_STATUSES = [
 export const BLANK_CASE: Omit<CaseValues, 'clientId'> = {
   title: '',
   matterNo: '',
+  clientMatterId: '',
   billingType: 'hourly',
   hourlyRate: '',
   flatFee: '',
@@ -41,12 +43,13 @@ export function caseFormSchema({ money }: TypedNumbers): z.ZodType<CaseFields, C
       const message = flatFeeProblem(values);
       if (message) context.addIssue({ code: 'custom', path: ['flatFee'], message });
     });
-  return z.transform(withoutHiddenFields).pipe(fields);
+  return z.transform<CaseValues, unknown>(withoutHiddenFields).pipe(fields);
 }
 
 export function toCaseValues(matter: Case, { money }: TypedNumbers): CaseValues {
   return {
     ...matter,
+    clientMatterId: matter.clientMatterId ?? '',
     hourlyRate: money.encode(matter.hourlyRate),
     flatFee: money.encode(matter.flatFee),
     rates: matter.rates.map(({ userId, rate }) => ({ userId, rate: money.encode(rate) })),

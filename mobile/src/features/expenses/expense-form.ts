@@ -9,21 +9,6 @@ export interface ExpenseValues extends Omit<ExpenseFields, 'unitCost' | 'quantit
   isReceiptEdited: boolean;
 }
 
-export const EXPENSE_CATEGORIES = [
-  'Court fees',
-  'Mileage',
-  'Travel',
-  'Meals',
-  'Postage and courier',
-  'Copying and printing',
-  'Search and filing',
-  'Research',
-  'Transcripts',
-  'Service of process',
-  'Experts',
-  'Other',
-];
-
 export const BLANK_EXPENSE: Omit<ExpenseValues, 'caseId' | 'date'> = {
   category: '',
   description: '',

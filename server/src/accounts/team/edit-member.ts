@@ -1,7 +1,8 @@
 import type { Member, MemberChanges } from '@feenote/domain/api/accounts';
 
 import { mailInvitation } from './invitations.ts';
-import { deleteQueuedMail, getMember, updateMember } from './queries.ts';
+import { deleteQueuedMail, getMember } from './queries.ts';
+import { saveMember } from './save-member.ts';
 import { logActivity } from '../../activity/queries.ts';
 import type { UserContext } from '../../context.ts';
 import { requireSuccessor } from '../../deletion/successors.ts';
@@ -18,7 +19,7 @@ export function editMember(context: UserContext, id: string, changes: MemberChan
     if (isActiveAdmin(saved) && !isActiveAdmin(member)) requireSuccessor(context, id);
     if (member.email !== saved.email) checkNewAddress(context, member);
 
-    updateMember(context, member);
+    saveMember(context, member);
     if (member.email !== saved.email || member.active !== saved.active) renewLinks(context, member);
     // A deactivated person's sessions are refused, and must not come back to life with them.
     if (member.active && !saved.active) endSessionsOf(context, id, null);

@@ -1,6 +1,7 @@
 import { type Invitation, INVITE_DAYS, type Member, type User } from '@feenote/domain/api/accounts';
 
 import { getMember } from './queries.ts';
+import { saveMember } from './save-member.ts';
 import { logActivity } from '../../activity/queries.ts';
 import type { UserContext } from '../../context.ts';
 import { newId } from '../../database/ids.ts';
@@ -18,7 +19,11 @@ export function inviteMember(
 ): Member {
   return context.database.transaction(() => {
     const isNew = findVersion(context, 'user', id) === null;
-    if (isNew) mailInvitation(context, addUser(context, fields, id));
+    if (isNew) {
+      const user = addUser(context, fields, id);
+      saveMember(context, { ...getMember(context, id), ...fields });
+      mailInvitation(context, user);
+    }
     return getMember(context, id);
   });
 }

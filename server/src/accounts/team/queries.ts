@@ -10,7 +10,8 @@ import { notFound } from '../../http/refusal.ts';
 type MemberRow = Omit<Member, 'active' | 'hasJoined'> & { active: number; hasJoined: number };
 
 const SELECT_MEMBERS = `
-  SELECT id, firmId, name, email, role, defaultRate, active, passwordHash IS NOT NULL AS hasJoined
+  SELECT id, firmId, name, email, role, defaultRate, active, timekeeperId, timekeeperTitle,
+    passwordHash IS NOT NULL AS hasJoined
   FROM users`;
 const IS_ON_TEAM = 'firmId = :firmId AND erasedAt IS NULL';
 
@@ -38,9 +39,20 @@ export function listMembers(
 export function updateMember({ database, firmId }: FirmContext, member: Member): void {
   database.run(
     `UPDATE users
-     SET name = :name, email = :email, role = :role, defaultRate = :defaultRate, active = :active
+     SET name = :name, email = :email, role = :role, defaultRate = :defaultRate, active = :active,
+       timekeeperId = :timekeeperId, timekeeperTitle = :timekeeperTitle
      WHERE firmId = :firmId AND id = :id`,
     { ...member, firmId, active: Number(member.active) },
+  );
+}
+
+export function isTimekeeperIdTaken(
+  { database, firmId }: FirmContext,
+  { id, timekeeperId }: Member,
+): boolean {
+  return database.exists(
+    'SELECT 1 FROM users WHERE firmId = :firmId AND timekeeperId = :timekeeperId AND id <> :id',
+    { firmId, id, timekeeperId },
   );
 }
 

@@ -6,9 +6,11 @@ import { PickerField } from '@/components/form/PickerField';
 
 import { useCaseOptions } from '../hooks/useCaseOptions';
 
-export function CaseField<Values extends FieldValues>(
-  props: FieldProps<Values, string>,
-): ReactNode {
+interface Props<Values extends FieldValues> extends FieldProps<Values, string> {
+  beforePick?: (caseId: string) => void;
+}
+
+export function CaseField<Values extends FieldValues>(props: Props<Values>): ReactNode {
   const options = useCaseOptions();
   return <PickerField placeholder="Choose a case" {...options} {...props} />;
 }

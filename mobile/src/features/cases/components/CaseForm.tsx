@@ -8,6 +8,8 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { SegmentField } from '@/components/form/SegmentField';
 import { TextField } from '@/components/form/TextField';
 import { ClientField } from '@/features/clients/components/ClientField';
+import { IdField } from '@/features/ledes/components/IdField';
+import { useHasLedes } from '@/features/ledes/hooks/useHasLedes';
 
 import { CASE_STATUSES } from '../case-form';
 import { HourlyRateFields } from './HourlyRateFields';
@@ -21,6 +23,7 @@ const BILLING_TYPES = [
 export function CaseForm({ matter, clientId }: { matter?: Case; clientId: string }): ReactNode {
   const { control, save, remove } = useCaseForm(matter, clientId);
   const billingType = useWatch({ control, name: 'billingType' });
+  const hasLedes = useHasLedes();
   return (
     <FormBody control={control} footer={<Button label="Save" onPress={save} />}>
       <ClientField control={control} name="clientId" label="Client" />
@@ -32,6 +35,14 @@ export function CaseForm({ matter, clientId }: { matter?: Case; clientId: string
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {hasLedes && (
+        <IdField
+          control={control}
+          name="clientMatterId"
+          label="Client’s matter ID"
+          hint="For LEDES, if the client has issued one."
+        />
+      )}
       {matter && (
         <SegmentField
           control={control}

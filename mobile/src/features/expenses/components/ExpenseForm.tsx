@@ -14,26 +14,23 @@ import { Grid } from '@/components/layout/Grid';
 import { Group } from '@/components/layout/Group';
 import { CaseField } from '@/features/cases/components/CaseField';
 import { useEntryActions } from '@/features/entries/hooks/useEntryActions';
+import { CodeField } from '@/features/ledes/components/CodeField';
+import { useHasLedes } from '@/features/ledes/hooks/useHasLedes';
 import { ReceiptField } from '@/features/receipts/components/ReceiptField';
 import { useReceiptDraft } from '@/features/receipts/hooks/useReceiptDraft';
 import { useFormats } from '@/services/useFormats';
 import { useToday } from '@/services/useNow';
 import { type LocalRecord, shownFields } from '@/storage/local-record';
 
-import {
-  BLANK_EXPENSE,
-  EXPENSE_CATEGORIES,
-  expenseFormSchema,
-  toExpenseValues,
-} from '../expense-form';
+import { CATEGORY_OPTIONS } from '../categories';
+import { BLANK_EXPENSE, expenseFormSchema, toExpenseValues } from '../expense-form';
 import { ExpenseSaveBar } from './ExpenseSaveBar';
+import { useSuggestCode } from '../hooks/useSuggestCode';
 
 interface Props {
   opened: LocalRecord<'expense'>;
   likelyCaseId: string;
 }
-
-const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((name) => ({ value: name, label: name }));
 
 export function ExpenseForm({ opened, likelyCaseId }: Props): ReactNode {
   const { typed } = useFormats();
@@ -49,13 +46,20 @@ export function ExpenseForm({ opened, likelyCaseId }: Props): ReactNode {
   const { field: receiptEdited } = useController({ control, name: 'isReceiptEdited' });
   const receipt = useReceiptDraft(opened, () => receiptEdited.onChange(true));
   const { save, remove } = useEntryActions(opened, form, receipt.save);
+  const hasLedes = useHasLedes();
+  const suggestCode = useSuggestCode(form);
 
   return (
     <FormBody
       control={control}
       footer={<ExpenseSaveBar control={control} onSave={save} disabled={receipt.isPicking} />}
     >
-      <CaseField control={control} name="caseId" label="Case" />
+      <CaseField
+        control={control}
+        name="caseId"
+        label="Case"
+        beforePick={(caseId) => suggestCode({ caseId })}
+      />
       <Grid minWidth={140}>
         <DateField control={control} name="date" label="Date" />
         <SelectField
@@ -63,6 +67,7 @@ export function ExpenseForm({ opened, likelyCaseId }: Props): ReactNode {
           name="category"
           label="Category"
           options={CATEGORY_OPTIONS}
+          beforePick={(category) => suggestCode({ category })}
         />
       </Grid>
       <Grid minWidth={140}>
@@ -79,6 +84,7 @@ export function ExpenseForm({ opened, likelyCaseId }: Props): ReactNode {
       <ReceiptField opened={opened} draft={receipt} />
       <Group>
         <SwitchField control={control} name="billable" label="Billable" />
+        {hasLedes && <CodeField control={control} name="expenseCode" />}
       </Group>
       {existing && <Button label="Delete expense" variant="danger" onPress={remove} />}
     </FormBody>

@@ -35,11 +35,13 @@ function TabsAndModals(): ReactNode {
         <Stack.Screen name="(modals)/case-form" />
         <Stack.Screen name="(modals)/client-form" />
         <Stack.Screen name="(modals)/invoice-builder" />
+        <Stack.Screen name="(modals)/invoice-preview" />
         <Stack.Screen name="(modals)/letterhead-form" />
         <Stack.Screen name="(modals)/member-form" />
         <Stack.Screen name="(modals)/next-number-form" />
         <Stack.Screen name="(modals)/payment-form" />
         <Stack.Screen name="(modals)/refund-form" />
+        <Stack.Screen name="(modals)/send-form" />
         <Stack.Screen name="(modals)/stripe-form" />
         <Stack.Screen name="thread" options={{ presentation: 'card', animation: 'default' }} />
       </Stack.Protected>

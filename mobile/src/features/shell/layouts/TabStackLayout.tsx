@@ -15,6 +15,7 @@ export function TabStackLayout({ segment }: { segment: string }): ReactNode {
         <Stack.Screen name="clients/[id]" />
         <Stack.Screen name="invoices/index" />
         <Stack.Screen name="invoices/[id]/index" />
+        <Stack.Screen name="invoices/[id]/ledes" />
         <Stack.Screen name="invoices/[id]/lines" />
         <Stack.Screen name="messages" />
         <Stack.Screen name="payments" />

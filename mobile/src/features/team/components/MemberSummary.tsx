@@ -1,20 +1,25 @@
 import type { Member } from '@feenote/domain/api/accounts';
+import { TIMEKEEPER_TITLES } from '@feenote/domain/ledes/timekeeper-titles';
 import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/Avatar';
 import { IconTile } from '@/components/IconTile';
+import { joinDetails } from '@/components/join-details';
 import { Column } from '@/components/layout/Column';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/layout/ListRow';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/Text';
+import { useHasLedes } from '@/features/ledes/hooks/useHasLedes';
 import { useFormats } from '@/services/useFormats';
 
 import { ROLES } from '../member-labels';
 
 export function MemberSummary({ member }: { member: Member }): ReactNode {
   const { rate } = useFormats();
-  const { name, email, role, defaultRate } = member;
+  const { name, email, role, defaultRate, timekeeperId, timekeeperTitle } = member;
+  const hasLedes = useHasLedes();
+  const title = TIMEKEEPER_TITLES[timekeeperTitle ?? ''] ?? 'No title';
   return (
     <>
       <Row gap="medium">
@@ -39,6 +44,13 @@ export function MemberSummary({ member }: { member: Member }): ReactNode {
           title={rate(defaultRate)}
           subtitle="On cases with no rate of their own"
         />
+        {hasLedes && (
+          <ListRow
+            leading={<IconTile icon="id-card-outline" />}
+            title={joinDetails(timekeeperId ?? 'No ID', title)}
+            subtitle="Timekeeper ID and title, for LEDES"
+          />
+        )}
       </Group>
     </>
   );

@@ -1,9 +1,10 @@
 import {
   type Member,
+  type MemberFields,
+  memberFieldsSchema,
   memberSchema,
-  type NewUser,
-  newUserSchema,
 } from '@feenote/domain/api/accounts';
+import type { TypedNumbers } from '@feenote/domain/typing/typed-numbers';
 import { pickBy } from 'es-toolkit/object';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -16,8 +17,10 @@ import { useOnlineSave } from '@/services/queries/useOnlineSave';
 import { useMe } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
 
-interface MemberValues extends Omit<NewUser, 'defaultRate'> {
+interface MemberValues extends Omit<MemberFields, 'defaultRate'> {
   defaultRate: string;
+  timekeeperId: string;
+  timekeeperTitle: string;
 }
 
 interface MemberForm {
@@ -26,7 +29,14 @@ interface MemberForm {
 }
 
 // The rate starts empty and must be typed, so that nobody bills at zero by oversight.
-const BLANK_MEMBER: MemberValues = { name: '', email: '', role: 'timekeeper', defaultRate: '' };
+const BLANK_MEMBER: MemberValues = {
+  name: '',
+  email: '',
+  role: 'timekeeper',
+  defaultRate: '',
+  timekeeperId: '',
+  timekeeperTitle: '',
+};
 
 const STEP_DOWN_QUESTION: Question = {
   title: 'Stop being an admin?',
@@ -39,20 +49,22 @@ export function useMemberForm(member: Member | undefined): MemberForm {
   const [opened] = useState(member);
   const me = useMe();
   const { confirm } = useDevice();
-  const { money } = useFormats().typed;
+  const { typed } = useFormats();
   const saveOnline = useOnlineSave('/users', memberSchema, opened?.id);
-  const form = useModalForm<MemberValues, NewUser>(
-    newUserSchema.extend({ defaultRate: money.pipe(newUserSchema.shape.defaultRate) }),
-    opened ? { ...opened, defaultRate: money.encode(opened.defaultRate) } : BLANK_MEMBER,
+  const form = useModalForm<MemberValues, MemberFields>(
+    memberFieldsSchema.extend({
+      defaultRate: typed.money.pipe(memberFieldsSchema.shape.defaultRate),
+    }),
+    opened ? toMemberValues(opened, typed) : BLANK_MEMBER,
   );
 
-  async function invite(fields: NewUser): Promise<void> {
+  async function invite(fields: MemberFields): Promise<void> {
     const { id } = await saveOnline(fields);
     form.finish('Invitation sent');
     router.navigate(`/settings/team/${id}`);
   }
 
-  async function edit(fields: NewUser): Promise<void> {
+  async function edit(fields: MemberFields): Promise<void> {
     // Only what was edited, so that a new rate does not undo another admin's change of role.
     const changes = pickBy(fields, (value, name) => value !== opened?.[name]);
     const stepsDown = opened?.id === me.id && changes.role === 'timekeeper';
@@ -62,4 +74,13 @@ export function useMemberForm(member: Member | undefined): MemberForm {
   }
 
   return { control: form.control, save: () => form.submit(opened ? edit : invite) };
+}
+
+function toMemberValues(member: Member, { money }: TypedNumbers): MemberValues {
+  return {
+    ...member,
+    defaultRate: money.encode(member.defaultRate),
+    timekeeperId: member.timekeeperId ?? '',
+    timekeeperTitle: member.timekeeperTitle ?? '',
+  };
 }

@@ -7,6 +7,8 @@ import { SwitchField } from '@/components/form/SwitchField';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/layout/ListRow';
 import type { ExpectedRate } from '@/features/entries/expected-rate';
+import { CodeField } from '@/features/ledes/components/CodeField';
+import { useHasLedes } from '@/features/ledes/hooks/useHasLedes';
 import { useIsAdmin } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
 
@@ -20,6 +22,7 @@ interface Props {
 export function BillingFields({ control, rate }: Props): ReactNode {
   const formats = useFormats();
   const isAdmin = useIsAdmin();
+  const hasLedes = useHasLedes();
   const hasOverride = useWatch({ control, name: 'rateOverride' }) !== '';
   const [isOverriding, setIsOverriding] = useState(hasOverride);
   const canStartOverride = isAdmin && !isOverriding;
@@ -37,6 +40,8 @@ export function BillingFields({ control, rate }: Props): ReactNode {
             onPress={canStartOverride ? () => setIsOverriding(true) : undefined}
           />
         )}
+        {hasLedes && <CodeField control={control} name="taskCode" />}
+        {hasLedes && <CodeField control={control} name="activityCode" />}
       </Group>
       {isOverriding && (
         <MoneyField

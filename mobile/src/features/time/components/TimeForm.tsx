@@ -12,6 +12,7 @@ import { useFirmBasics, useIsAdmin } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
 import { type LocalRecord, serverRecord, shownFields } from '@/storage/local-record';
 
+import { useLastCodes } from '../hooks/useLastCodes';
 import { useLiveCharge } from '../hooks/useLiveCharge';
 import { createRounding, timeFormSchema, toTimeValues } from '../time-form';
 import { BillingFields } from './BillingFields';
@@ -32,19 +33,31 @@ export function TimeForm({ opened, initial, notice, onSaved }: Props): ReactNode
   const round = createRounding(useFirmBasics().billingIncrement, existing?.minutes);
   // A timekeeper sends no override, and the server keeps the one that an admin set.
   const rateOverride = isAdmin ? initial.rateOverride : null;
+  const lastCodesOn = useLastCodes();
+  const codes = existing ? {} : lastCodesOn(initial.caseId);
 
   const form = useModalForm(
     timeFormSchema(typed, round),
-    toTimeValues({ ...initial, rateOverride }, typed),
+    toTimeValues({ ...initial, ...codes, rateOverride }, typed),
   );
   const { control } = form;
   const { save, remove } = useEntryActions(opened, form, onSaved);
   const { rate, working, value } = useLiveCharge(control, serverRecord(opened), round);
 
+  /** A new entry's codes follow its case, unless the person has chosen others. */
+  function suggestCodes(caseId: string): void {
+    if (existing) return;
+    const suggested = lastCodesOn(form.getValues('caseId'));
+    const next = lastCodesOn(caseId);
+    for (const name of ['taskCode', 'activityCode'] as const) {
+      if (form.getValues(name) === suggested[name]) form.setValue(name, next[name]);
+    }
+  }
+
   return (
     <FormBody control={control} footer={<SaveBar working={working} value={value} onSave={save} />}>
       {notice}
-      <CaseField control={control} name="caseId" label="Case" />
+      <CaseField control={control} name="caseId" label="Case" beforePick={suggestCodes} />
       <WhenFields form={form} round={round} />
       <TextField
         control={control}

@@ -1,0 +1,1 @@
+export { LedesScreen as default } from '@/features/ledes/screens/LedesScreen';

@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+
+import { searchAmong } from '@/components/form/options';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/layout/ListRow';
+
+import { TITLE_OPTIONS } from '../options';
+import { type Detail, useSaveDetail } from '../queries';
+import { IdForm } from './IdForm';
+import { SavingPicker } from './SavingPicker';
+
+const LOOKS: Record<Detail['field'], { label: string; icon: IconName }> = {
+  ledesFirmId: { label: 'LEDES firm ID', icon: 'business-outline' },
+  code: { label: 'Client code', icon: 'people-outline' },
+  matterNo: { label: 'Matter number', icon: 'briefcase-outline' },
+  clientMatterId: { label: 'Client’s matter ID', icon: 'briefcase-outline' },
+  timekeeperId: { label: 'Timekeeper ID', icon: 'id-card-outline' },
+  timekeeperTitle: { label: 'Title', icon: 'ribbon-outline' },
+};
+
+/** A detail that is mended where it is listed. */
+export function DetailRow({ detail }: { detail: Detail }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const save = useSaveDetail(detail);
+  const { label, icon } = LOOKS[detail.field];
+  const isOptional = detail.field === 'clientMatterId';
+  const close = (): void => setIsOpen(false);
+
+  if (isOpen && detail.field !== 'timekeeperTitle') {
+    return (
+      <IdForm label={label} detail={detail} isOptional={isOptional} save={save} onClose={close} />
+    );
+  }
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={icon} tone={isOptional ? 'accent' : 'caution'} />}
+        title={label}
+        subtitle={detail.message}
+        chevron
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SavingPicker
+          title={label}
+          search={searchAmong(TITLE_OPTIONS)}
+          save={save}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
