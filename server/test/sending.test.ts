@@ -82,7 +82,7 @@ test('the invoice shows that an address was refused', async ({ server, send, sen
   server.mailbox.refuseWith = 550;
   await send();
 
-  expect(await sendings()).toMatchObject([failed('refused this address')]);
+  expect(await sendings()).toMatchObject([failed('address was refused')]);
 });
 
 describe('the portal', () => {

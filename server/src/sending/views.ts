@@ -5,7 +5,7 @@ import { invoiceFileName } from '@feenote/domain/file-names';
 const REASONS = {
   postponed: 'The mail server has not taken it yet. Feenote keeps trying.',
   expired: 'The mail server did not take it in five days of trying.',
-  addressRefused: 'The mail server refused this address. Check it and send again.',
+  addressRefused: 'This address was refused. Check it and send again.',
   contentRefused: 'The mail server refused the message. Its files may be too large.',
   voided: 'The invoice was voided before the mail left.',
 };
