@@ -70,7 +70,7 @@ test('the invoice shows when and to whom it went', async () => {
 
 test('a refused mail shows why, and leads back to the form', async () => {
   await openAfterSendingTo('ap@norvik.invalid');
-  await tap('The mail server refused this address. Check it and send again.');
+  await tap('This address was refused. Check it and send again.');
 
   await see('Send INV-1');
 });

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import { showToast } from '@/components/feedback/show-toast';
 import type { FormControl } from '@/components/form/field-props';
+import { useAfterClose } from '@/components/form/useAfterClose';
 import { useModalForm } from '@/components/form/useModalForm';
 import type { LocalEntry } from '@/features/entries/entry-summary';
 import { usePreviewUnsavedDraft } from '@/features/invoice-preview/hooks/useUnsavedDraft';
@@ -32,6 +33,7 @@ export function useBuilder(materials: Materials): Builder {
   const selection = useSelection(form.control, materials);
   const saveOnline = useOnlineSave('/invoices', invoiceSchema, materials.draft?.id);
   const { ask, finalize } = useFinalize();
+  const afterClose = useAfterClose();
   const previewDraft = usePreviewUnsavedDraft();
   const { subtotal, total } = selection.sums;
 
@@ -54,8 +56,8 @@ export function useBuilder(materials: Materials): Builder {
   const store = (terms: Terms): Promise<Invoice> => saveOnline(draftOf(terms));
 
   function showInvoice({ id }: Invoice, message?: string): void {
+    if (!materials.draft) afterClose(() => router.navigate(`/invoices/${id}`));
     form.finish(message);
-    if (!materials.draft) router.navigate(`/invoices/${id}`);
   }
 
   async function saveAndFinalize(terms: Terms): Promise<void> {

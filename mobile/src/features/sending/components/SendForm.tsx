@@ -11,7 +11,7 @@ import { useSendForm } from '../hooks/useSendForm';
 import type { Outgoing } from '../queries';
 import { AttachmentsField } from './AttachmentsField';
 
-const PORTAL_HINT = 'The portal’s address is added below. It signs nobody in.';
+const PORTAL_HINT = 'The mail ends with a portal link that is safe to forward.';
 
 export function SendForm({ outgoing }: { outgoing: Outgoing }): ReactNode {
   const { client, pdfWarning } = outgoing;
