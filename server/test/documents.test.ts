@@ -26,12 +26,10 @@ test('the PDF, the Word file and the preview say the same', async ({
   await pay(admin, invoice, { amount: 1_000 });
   const preview = await READERS.preview(admin, invoice);
 
-  // The PDF has a footer, and sets the notes to the left of the totals.
-  const notesFirst = preview.replace(/(Subtotal .*) (Notes .*)/, '$2 $1');
   expect(preview).toContain('Summary by timekeeper');
   expect(await READERS.Word(admin, invoice)).toBe(preview);
   expect(await READERS.PDF(admin, invoice)).toBe(
-    `${notesFirst} Hale · Invoice ${invoice.number} Page 1 of 1`,
+    `${preview} Hale · Invoice ${invoice.number} Page 1 of 1`,
   );
 });
 

@@ -1,11 +1,16 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { type Font, openSync } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 const INTER = 'inter/400Regular/Inter_400Regular.ttf';
 const INTER_BOLD = 'inter/600SemiBold/Inter_600SemiBold.ttf';
 const NOTO = 'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf';
 const NOTO_BOLD = 'noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf';
+
+// These two take most of the time to shape a word. One turns `->` into an arrow, and the other
+// joins accents to letters, which stored text has had done.
+const TEXT_FEATURES = { calt: false, ccmp: false };
 
 const require = createRequire(import.meta.url);
 
@@ -23,19 +28,16 @@ export function fontFor(character: string): 'text' | 'fallback' | undefined {
   return choices.find((name) => FONTS[name].normal.hasGlyphForCodePoint(codePoint));
 }
 
-function open(file: string): Font {
-  return openSync(require.resolve(`@expo-google-fonts/${file}`)) as Font;
+/** Features are set on the font, because in a style they turn off PDFKit's cache of shaped words. */
+function open(file: string, features: Record<string, boolean> = TEXT_FEATURES): Font {
+  const font = create(readFileSync(require.resolve(`@expo-google-fonts/${file}`))) as Font;
+  const layout = font.layout.bind(font);
+  font.layout = (text) => layout(text, { ...features });
+  return font;
 }
 
-/**
- * A font whose digits all have one width. Asking for that in a style would turn off PDFKit's cache
- * of shaped words. It needs a name of its own, or PDFKit takes it for the plain font.
- */
+/** Digits of one width. Without a name of its own, PDFKit would take it for the plain font. */
 function openTabular(file: string): Font {
-  const font = open(file);
-  const layout = font.layout.bind(font);
-  return Object.defineProperties(font, {
-    postscriptName: { value: `${font.postscriptName}-Tabular` },
-    layout: { value: (text: string) => layout(text, ['tnum']) },
-  });
+  const font = open(file, { ...TEXT_FEATURES, tnum: true, kern: false, mark: false, mkmk: false });
+  return Object.defineProperty(font, 'postscriptName', { value: `${font.postscriptName}-Tabular` });
 }

@@ -18,6 +18,7 @@ export const STYLES: StyleDictionary = {
   amountDue: { fontSize: 18, bold: true, color: COLORS.accent, marginTop: 3 },
   longAmountDue: { fontSize: 11, bold: true, color: COLORS.accent, margin: [0, 5, 0, 4] },
   quiet: { color: COLORS.quiet },
+  day: { color: COLORS.quiet, noWrap: true },
   figure: { alignment: 'right', noWrap: true, font: 'figures' },
   footer: { fontSize: 7.5, color: COLORS.quiet },
 };

@@ -1,18 +1,24 @@
-import type { ContentText, CustomTableLayout, Size, TableCell } from 'pdfmake/interfaces.js';
+import type {
+  Content,
+  ContentText,
+  CustomTableLayout,
+  Size,
+  TableCell,
+} from 'pdfmake/interfaces.js';
 
 import type { DocumentColumn, DocumentTable, Figure } from '../document-model.ts';
 import { COLORS } from '../look.ts';
 import { breakableRunsOf, runsOf } from './text.ts';
 
 const WIDTHS: Record<DocumentColumn['kind'], Size> = {
-  day: 60,
+  day: 62,
   name: 78,
   text: '*',
   figure: 'auto',
 };
 
 const CELL_STYLES: Record<DocumentColumn['kind'], string[]> = {
-  day: ['quiet'],
+  day: ['day'],
   name: ['quiet'],
   text: [],
   figure: ['figure'],

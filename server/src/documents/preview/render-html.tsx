@@ -74,7 +74,6 @@ function Addressees({ client, matter, amountDue }: InvoiceDocument): VNode {
 function Closing({ totals, notes }: InvoiceDocument): VNode {
   return (
     <footer>
-      <Figures figures={totals} />
       <div>
         {notes.map(({ title, text }) => (
           <section key={title}>
@@ -83,6 +82,7 @@ function Closing({ totals, notes }: InvoiceDocument): VNode {
           </section>
         ))}
       </div>
+      <Figures figures={totals} />
     </footer>
   );
 }

@@ -31,7 +31,6 @@ tbody tr { border-bottom: 1px solid ${COLORS.rule}; break-inside: avoid; }
 tbody tr:last-child { border-bottom: 0; }
 .total { font-weight: 600; }
 footer { grid-template-columns: 1fr 1fr; margin-top: 20px; }
-footer dl { order: 1; }
 footer dl div { padding: 6px 0; }
 footer section { padding: 8px 0; }
 .strong { border-top: 1px solid ${COLORS.rule}; font-size: 16px; font-weight: 600; }
@@ -56,6 +55,6 @@ td { order: 4; padding: 0; color: ${COLORS.quiet}; font-size: 13px; font-weight:
 .text { order: 1; flex: 1; }
 td:last-child { order: 2; }
 .figure:not(:last-child)::before { content: attr(data-heading) ' '; }
-footer dl { order: 0; }`;
+footer dl { order: -1; }`;
 
 export const STYLES = `${SHEET} @media screen and (max-width: 720px) { ${PHONE} }`;

@@ -23,6 +23,11 @@ export function paragraph(text: string, style: StyleId, options?: IParagraphOpti
   return new Paragraph({ ...options, style, children });
 }
 
+/** Errs towards no, because Word cuts off a row that may not split but is taller than a page. */
+export function isShort(text: string): boolean {
+  return text.length <= 500 && text.split('\n').length <= 10;
+}
+
 /** One line with a run at each end of this width. */
 export function spread(left: TextRun, right: TextRun, width: number, style: StyleId): Paragraph {
   return new Paragraph({

@@ -4,10 +4,11 @@ import { mapValues } from 'es-toolkit';
 
 import type { InvoiceDocument } from '../document-model.ts';
 import { bodyWidth, MARGIN, PAPER_SIZES } from '../look.ts';
+import { closing } from './closing.ts';
 import { addressees, letterhead } from './opening.ts';
 import { paragraph, spread, twips } from './parts.ts';
 import { STYLES } from './styles.ts';
-import { linesTable, totalsTable } from './tables.ts';
+import { linesTable } from './tables.ts';
 
 const MARGINS = {
   top: MARGIN,
@@ -32,7 +33,7 @@ export function renderWord(document: InvoiceDocument): Promise<Buffer> {
 }
 
 function body(document: InvoiceDocument): (Paragraph | Table)[] {
-  const { tables, totals, notes, paper } = document;
+  const { tables, paper } = document;
   const width = bodyWidth(paper);
   return [
     letterhead(document),
@@ -40,11 +41,9 @@ function body(document: InvoiceDocument): (Paragraph | Table)[] {
     addressees(document),
     ...tables.flatMap((table) => [paragraph(table.title, 'Heading1'), linesTable(table, width)]),
     gap(),
-    totalsTable(totals, width * 0.45),
-    ...notes.flatMap(({ title, text }) => [
-      paragraph(title, 'NoteTitle'),
-      paragraph(text, 'InvoiceText'),
-    ]),
+    closing(document),
+    // Word needs a paragraph after the last table. This one is too small to start a page.
+    new Paragraph({ spacing: { line: 20, lineRule: 'exact' } }),
   ];
 }
 

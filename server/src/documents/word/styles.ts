@@ -23,8 +23,9 @@ const PARAGRAPH_STYLES = {
   NoteTitle: {
     name: 'Note Title',
     run: LABEL,
-    paragraph: { keepNext: true, spacing: { before: 260, after: 60 } },
+    paragraph: { keepNext: true, spacing: { before: 100, after: 60 } },
   },
+  Note: { name: 'Note', paragraph: { spacing: { after: 160 } } },
   Amount: { name: 'Amount', paragraph: RIGHT },
   AmountLabel: { name: 'Amount Label', run: LABEL, paragraph: RIGHT },
   Total: { name: 'Total', run: { bold: true } },

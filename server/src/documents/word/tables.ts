@@ -3,7 +3,7 @@ import { sum } from 'es-toolkit';
 
 import type { DocumentColumn, DocumentTable, Figure } from '../document-model.ts';
 import { COLORS } from '../look.ts';
-import { fixedTable, paragraph, twips } from './parts.ts';
+import { fixedTable, isShort, paragraph, twips } from './parts.ts';
 import type { StyleId } from './styles.ts';
 
 type Kind = DocumentColumn['kind'];
@@ -66,11 +66,6 @@ function row(texts: string[], kinds: Kind[], look: RowLook, keepNext: boolean): 
       }),
   );
   return new TableRow({ children, tableHeader: look.repeats, cantSplit: texts.every(isShort) });
-}
-
-/** Errs towards no, because Word cuts off a row that may not split but is taller than a page. */
-function isShort(text: string): boolean {
-  return text.length <= 500 && text.split('\n').length <= 10;
 }
 
 /** Figures get the room that the longest needs, and the text gets what is left. */
