@@ -3,16 +3,17 @@ import { createRequire } from 'node:module';
 
 import { create, type Font } from 'fontkit';
 
-const INTER = 'inter/400Regular/Inter_400Regular.ttf';
-const INTER_BOLD = 'inter/600SemiBold/Inter_600SemiBold.ttf';
-const NOTO = 'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf';
-const NOTO_BOLD = 'noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf';
+const require = createRequire(import.meta.url);
+const INTER = require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+const INTER_BOLD = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+const NOTO =
+  require.resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf');
+const NOTO_BOLD =
+  require.resolve('@expo-google-fonts/noto-sans-sc/600SemiBold/NotoSansSC_600SemiBold.ttf');
 
 // These two take most of the time to shape a word. One turns `->` into an arrow, and the other
 // joins accents to letters, which stored text has had done.
 const TEXT_FEATURES = { calt: false, ccmp: false };
-
-const require = createRequire(import.meta.url);
 
 /** Opened once, because reading a font's tables takes longer than drawing a short invoice. */
 export const FONTS = {
@@ -30,7 +31,7 @@ export function fontFor(character: string): 'text' | 'fallback' | undefined {
 
 /** Features are set on the font, because in a style they turn off PDFKit's cache of shaped words. */
 function open(file: string, features: Record<string, boolean> = TEXT_FEATURES): Font {
-  const font = create(readFileSync(require.resolve(`@expo-google-fonts/${file}`))) as Font;
+  const font = create(readFileSync(file)) as Font;
   const layout = font.layout.bind(font);
   font.layout = (text) => layout(text, { ...features });
   return font;
