@@ -1,5 +1,6 @@
 import { addCase, addClient, finalInvoice, logTime } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
+import { screen } from '@testing-library/react-native';
 
 import { openAs } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
@@ -42,6 +43,16 @@ test('saving again after a lost reply makes one client, as last typed', async ()
   await see('Client saved');
 
   expect((await accepted(admin.get('/clients'))).items).toMatchObject([{ name: 'Norvik Marine' }]);
+});
+
+test('a new client opens in the tab that it was added from', async () => {
+  await openAs(admin);
+  await tapThrough('Clients', 'New');
+  await fill('Name', 'Norvik Marine');
+  await tap('Save');
+  await see('Outstanding');
+
+  expect(screen.getByRole('tab', { name: 'Clients' })).toBeSelected();
 });
 
 test('deleting a client returns to the list without it', async () => {

@@ -16,7 +16,7 @@ beforeEach(async () => {
 async function openInvoice() {
   const phone = await openAs(admin);
   await tapThrough('Invoices', 'Norvik Marine');
-  await see('Share PDF');
+  await see('Export');
   return phone;
 }
 

@@ -1,7 +1,12 @@
+import { setMaxListeners } from 'node:events';
+
 import { configure } from '@testing-library/react-native';
 
 // Generous, because Babel compiles each screen the first time that a test opens it.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Each request under way listens for its account's end, and Node takes over ten for a leak.
+setMaxListeners(100);
 
 // The server is real, so its replies arrive whenever they like, and not inside `act`.
 beforeEach(() => {

@@ -1,6 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -12,8 +12,8 @@ import { type SchemaForm, useSchemaForm } from './useSchemaForm';
 import { showToast } from '../feedback/show-toast';
 
 export interface ModalForm<Values extends FieldValues, Output> extends SchemaForm<Values, Output> {
-  /** Closes the form without asking, and says what was done. */
-  finish: (message?: string) => void;
+  /** Closes the form without asking, says what was done, and then takes any next step. */
+  finish: (message?: string, next?: () => void) => void;
   /** Asks first, then runs an action that needs no valid form. A failure shows in the form. */
   confirmThen: (question: Question, action: () => unknown) => Promise<void>;
 }
@@ -36,6 +36,10 @@ export function useModalForm<Values extends FieldValues, Output>(
   const form = useSchemaForm(schema, defaultValues);
   const { isDirty } = useFormState({ control: form.control });
   const isFinished = useRef(false);
+  const nextStep = useRef<() => void>(undefined);
+
+  // Only once the modal has gone: a link followed from it would open in the first tab.
+  useEffect(() => () => nextStep.current?.(), []);
 
   usePreventRemove(isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
@@ -43,8 +47,9 @@ export function useModalForm<Values extends FieldValues, Output>(
     else void confirm(DISCARD_QUESTION).then((isConfirmed) => isConfirmed && leave());
   });
 
-  function finish(message?: string): void {
+  function finish(message?: string, next?: () => void): void {
     isFinished.current = true;
+    nextStep.current = next;
     // The person may have closed it already, while a slow save was under way.
     if (navigation.isFocused()) router.back();
     if (message) showToast(message);

@@ -14,7 +14,7 @@ export interface Api {
   post: Call;
   patch: Call;
   delete: (url: string) => Promise<unknown>;
-  download: (method: 'GET' | 'POST', url: string) => Promise<FileContent>;
+  download: (method: 'GET' | 'POST', url: string, values?: object) => Promise<FileContent>;
   downloadArchive: (url: string) => Promise<FileContent>;
   upload: <Reply>(url: string, reply: z.ZodType<Reply>, file: FileContent) => Promise<Reply>;
 }
@@ -37,8 +37,8 @@ export function createApi(send: Send): Api {
     post: (url, reply, data = {}) => send({ method: 'POST', url, data }, reply),
     patch: (url, reply, data = {}) => send({ method: 'PATCH', url, data }, reply),
     delete: (url) => send({ method: 'DELETE', url }, noContent),
-    download: (method, url) => {
-      const data = method === 'POST' ? {} : undefined;
+    download: (method, url, values = {}) => {
+      const data = method === 'POST' ? values : undefined;
       return send({ method, url, data, responseType: 'arraybuffer' }, fileSchema);
     },
     downloadArchive: (url) =>

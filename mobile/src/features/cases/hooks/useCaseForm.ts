@@ -39,8 +39,7 @@ export function useCaseForm(matter: Case | undefined, clientId: string): CaseFor
     const repriceUnbilled =
       matter && couldReprice(matter, fields) && (await confirm(repriceQuestion(matter)));
     const { id } = await saveOnline({ ...fields, repriceUnbilled });
-    form.finish('Case saved');
-    if (!matter) router.navigate(`/cases/${id}`);
+    form.finish('Case saved', matter ? undefined : () => router.navigate(`/cases/${id}`));
   }
 
   function remove({ id, title }: Case): Promise<void> {

@@ -40,8 +40,7 @@ export function useClientForm(client: Client | undefined): ClientForm {
 
   async function save(fields: ClientFields): Promise<void> {
     const { id } = await saveOnline(fields);
-    form.finish('Client saved');
-    if (!client) router.navigate(`/clients/${id}`);
+    form.finish('Client saved', client ? undefined : () => router.navigate(`/clients/${id}`));
   }
 
   function remove({ id, name }: Client): Promise<void> {

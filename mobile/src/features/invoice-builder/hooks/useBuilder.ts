@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 
 import { showToast } from '@/components/feedback/show-toast';
 import type { FormControl } from '@/components/form/field-props';
-import { useAfterClose } from '@/components/form/useAfterClose';
 import { useModalForm } from '@/components/form/useModalForm';
 import type { LocalEntry } from '@/features/entries/entry-summary';
 import { usePreviewUnsavedDraft } from '@/features/invoice-preview/hooks/useUnsavedDraft';
@@ -33,7 +32,6 @@ export function useBuilder(materials: Materials): Builder {
   const selection = useSelection(form.control, materials);
   const saveOnline = useOnlineSave('/invoices', invoiceSchema, materials.draft?.id);
   const { ask, finalize } = useFinalize();
-  const afterClose = useAfterClose();
   const previewDraft = usePreviewUnsavedDraft();
   const { subtotal, total } = selection.sums;
 
@@ -56,8 +54,7 @@ export function useBuilder(materials: Materials): Builder {
   const store = (terms: Terms): Promise<Invoice> => saveOnline(draftOf(terms));
 
   function showInvoice({ id }: Invoice, message?: string): void {
-    if (!materials.draft) afterClose(() => router.navigate(`/invoices/${id}`));
-    form.finish(message);
+    form.finish(message, materials.draft ? undefined : () => router.navigate(`/invoices/${id}`));
   }
 
   async function saveAndFinalize(terms: Terms): Promise<void> {

@@ -3,7 +3,6 @@ import { type SendingFields, sendingFieldsSchema } from '@feenote/domain/api/sen
 import { coverMessage } from '@feenote/domain/billing/cover-message';
 
 import type { FormControl } from '@/components/form/field-props';
-import { useAfterClose } from '@/components/form/useAfterClose';
 import { useModalForm } from '@/components/form/useModalForm';
 import type { Question } from '@/device/device';
 import { useDevice } from '@/device/useDevice';
@@ -31,7 +30,6 @@ export function useSendForm({ invoice, client }: Outgoing): SendForm {
   const { confirm } = useDevice();
   const formats = useFormats();
   const change = useOnlineChange();
-  const afterClose = useAfterClose();
   const id = useNewId();
   const [last] = invoice.sendings;
   const likely: SendingFields = {
@@ -49,8 +47,7 @@ export function useSendForm({ invoice, client }: Outgoing): SendForm {
 
   async function offerToMend(error: unknown): Promise<void> {
     if (!isLedesGap(error) || !(await confirm(MEND_QUESTION))) throw error;
-    afterClose(() => openLedesGaps(invoice.id));
-    form.finish();
+    form.finish(undefined, () => openLedesGaps(invoice.id));
   }
 
   return {

@@ -60,8 +60,7 @@ export function useMemberForm(member: Member | undefined): MemberForm {
 
   async function invite(fields: MemberFields): Promise<void> {
     const { id } = await saveOnline(fields);
-    form.finish('Invitation sent');
-    router.navigate(`/settings/team/${id}`);
+    form.finish('Invitation sent', () => router.navigate(`/settings/team/${id}`));
   }
 
   async function edit(fields: MemberFields): Promise<void> {
