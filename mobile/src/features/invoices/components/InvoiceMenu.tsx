@@ -9,12 +9,15 @@ import { IconButton } from '@/components/IconButton';
 import { type MenuItem, MenuSheet } from '@/components/layout/MenuSheet';
 import { useDevice } from '@/device/useDevice';
 import { useVoidWarning } from '@/features/accounting/hooks/useVoidWarning';
+import { useHasLedes } from '@/features/ledes/hooks/useHasLedes';
 import { useOnlineChange } from '@/services/queries/useOnlineChange';
 
+import { openLedesGaps } from '../ledes-gaps';
 import { invoiceUrl } from '../queries';
 
 export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const codesItem = useCodesItem(invoice);
   const deleteItem = useDeleteItem(invoice);
   const voidItem = useVoidItem(invoice);
   if (invoice.status === 'void') return null;
@@ -24,12 +27,18 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactNode {
       {isOpen && (
         <MenuSheet
           title={invoice.number ?? 'Draft'}
-          items={[invoice.status === 'draft' ? deleteItem : voidItem]}
+          items={compact([codesItem, invoice.status === 'draft' ? deleteItem : voidItem])}
           onClose={() => setIsOpen(false)}
         />
       )}
     </>
   );
+}
+
+function useCodesItem({ id }: Invoice): MenuItem | null {
+  const hasLedes = useHasLedes();
+  if (!hasLedes) return null;
+  return { icon: 'pricetags-outline', label: 'LEDES codes', action: () => openLedesGaps(id) };
 }
 
 function useDeleteItem({ id }: Invoice): MenuItem {
