@@ -20,6 +20,7 @@ export const activitySchema = z.object({
     'cancelled',
     'declined',
     'erased',
+    'completed',
   ]),
   entityType: z.enum([
     'firm',
@@ -33,6 +34,8 @@ export const activitySchema = z.object({
     'message',
     'integration',
     'deletionRequest',
+    'task',
+    'event',
   ]),
   entityId: z.string(),
   at: z.string(),
