@@ -40,9 +40,9 @@ export function newExpense(fields) {
   return newRecord('expense', { ...record, ...cost, ...fields });
 }
 
-/** A change to a saved entry, based on the version given. Null fields delete it. */
+/** A change to a saved entry, task or event, based on the version given. Null fields delete it. */
 export function changeOf(entry, fields) {
-  const kind = 'minutes' in entry ? 'timeEntry' : 'expense';
+  const kind = kindOf(entry);
   const record = fields && { ...entry, ...fields };
   return { changeId: newId(), kind, id: entry.id, updatedAt: entry.updatedAt, record };
 }
@@ -122,11 +122,17 @@ async function caseWithOneHour(admin, hourlyRate, clientId) {
   return matter;
 }
 
-function newRecord(kind, record) {
+function kindOf(record) {
+  if ('assigneeId' in record) return 'task';
+  if ('allDay' in record) return 'event';
+  return 'minutes' in record ? 'timeEntry' : 'expense';
+}
+
+export function newRecord(kind, record) {
   return { changeId: newId(), kind, id: newId(), updatedAt: null, record };
 }
 
-async function save(person, change) {
+export async function save(person, change) {
   const { outcome, message, record } = await push(person, change);
   if (outcome !== 'saved') throw new Error(`The change ended as ${outcome}: ${message}`);
   return record;

@@ -8,6 +8,7 @@ import { passwordPageRoutes } from './accounts/password-page-routes.tsx';
 import { accountRoutes } from './accounts/routes.ts';
 import { signInRoutes } from './accounts/sign-in-routes.ts';
 import { activityRoutes } from './activity/routes.ts';
+import { eventRoutes } from './agenda/routes.ts';
 import { caseRoutes } from './cases/routes.ts';
 import { clientRoutes } from './clients/routes.ts';
 import type { Parts } from './context.ts';
@@ -70,6 +71,7 @@ function signedInApi(routes: Routes, parts: Parts): void {
   clientRoutes(routes);
   caseRoutes(routes);
   syncRoutes(routes);
+  eventRoutes(routes);
   routes.register(receiptRoutes);
   invoiceRoutes(routes);
   documentRoutes(routes);

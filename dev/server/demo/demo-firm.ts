@@ -9,6 +9,7 @@ import { firmToday } from '@feenote/server/firm/today';
 import { connectStripe } from '@feenote/server/online-payments/connect-stripe';
 
 import type { DevServer } from '../dev-server.ts';
+import { planCase, planWithNoCase } from './demo-agenda.ts';
 import { syncWithQuickBooks } from './demo-books.ts';
 import { converse, payOnline } from './demo-portal.ts';
 import { localTimeZone } from '../empty-firm.ts';
@@ -26,6 +27,7 @@ export async function addDemoFirmOnce(server: DevServer): Promise<void> {
   const team = foundFirm(parts);
   await connectStripe(team.dana, 'rk_test_demo');
   await fillBooks(team, stripe);
+  planWithNoCase(team);
   for (const { user } of Object.values(team)) {
     await giveTestLogin(backdated(parts, FOUNDED_DAYS_AGO), user);
   }
@@ -60,6 +62,7 @@ async function fillBooks(team: Team, stripe: StripeStandIn): Promise<void> {
     return client.cases.flatMap((demoCase) => {
       const caseId = addCase(founder, { ...demoCase.fields, clientId }).id;
       captureWork(team, caseId, demoCase);
+      planCase(team, caseId, demoCase.fields.title);
       return demoCase.invoices.map((invoice) => ({ ...invoice, caseId }));
     });
   });

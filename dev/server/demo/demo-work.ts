@@ -1,4 +1,4 @@
-import type { EditableKind } from '@feenote/domain/api/sync';
+import type { Change, EditableKind } from '@feenote/domain/api/sync';
 import { plusDays } from '@feenote/domain/days';
 import { viewUnbilled } from '@feenote/server/cases/case-views';
 import type { Parts, UserContext } from '@feenote/server/context';
@@ -55,8 +55,11 @@ export function bill(admin: UserContext, caseId: string, invoice: DemoInvoice): 
 }
 
 function capture(author: UserContext, kind: EditableKind, fields: object): void {
-  const record = { ...fields, date: firmToday(author) };
+  pushNew(author, kind, { ...fields, date: firmToday(author) });
+}
+
+export function pushNew(author: UserContext, kind: EditableKind, record: Change['record']): void {
   const change = { changeId: newId(), kind, id: newId(), updatedAt: null, record };
   const [result] = pushChanges(author, [change]);
-  if (result?.outcome !== 'saved') throw new Error(`Demo entry refused: ${result?.message}`);
+  if (result?.outcome !== 'saved') throw new Error(`Demo ${kind} refused: ${result?.message}`);
 }

@@ -42,6 +42,8 @@ export const deletionOutlookSchema = z.object({
     expenses: z.number(),
     invoices: z.number(),
     messages: z.number(),
+    /** A user's own with no case. For a client or the firm, those on its cases. */
+    tasksAndEvents: z.number(),
   }),
   /** The connected services that hold copies, by name. Feenote cannot erase those. */
   alsoHeldBy: z.array(z.string()),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Day } from '../days.ts';
 import { LIMITS } from '../limits.ts';
 import { userOrTeammateSchema } from './accounts.ts';
 import { caseBasicsSchema } from './cases.ts';
@@ -10,7 +11,9 @@ import {
   type TimeEntryFields,
   timeEntrySchema,
 } from './entries.ts';
+import { type EventFields, eventSchema } from './events.ts';
 import { firmBasicsSchema } from './firm.ts';
+import { type TaskFields, taskSchema } from './tasks.ts';
 import { idSchema } from './values.ts';
 
 /** How far back a phone's offline copy reaches. */
@@ -23,13 +26,22 @@ export const DAYS_BACKUPS_KEPT = 21;
 export interface FieldsByKind {
   timeEntry: TimeEntryFields;
   expense: ExpenseFields;
+  task: TaskFields;
+  event: EventFields;
 }
 export type EditableKind = keyof FieldsByKind;
-export const EDITABLE_KINDS = ['timeEntry', 'expense'] as const satisfies EditableKind[];
+export const EDITABLE_KINDS = [
+  'timeEntry',
+  'expense',
+  'task',
+  'event',
+] as const satisfies EditableKind[];
 
 const recordSchemas = {
   timeEntry: timeEntrySchema,
   expense: expenseSchema,
+  task: taskSchema,
+  event: eventSchema,
   firm: firmBasicsSchema,
   user: userOrTeammateSchema,
   client: clientBasicsSchema,
@@ -37,6 +49,11 @@ const recordSchemas = {
 };
 export type SyncedKind = keyof typeof recordSchemas;
 export type RecordByKind = { [Kind in SyncedKind]: z.infer<(typeof recordSchemas)[Kind]> };
+
+/** Whether colleagues' phones pull a record of this kind too, and can change it. */
+export function isSharedKind(kind: SyncedKind): boolean {
+  return kind === 'task' || kind === 'event';
+}
 
 const changeSchema = z.object({
   changeId: z.string().min(1).max(64),
@@ -64,7 +81,7 @@ const changeResultSchema = z.object({
   changeId: z.string(),
   outcome: z.enum(['saved', 'conflict', 'refused']),
   updatedAt: z.number().nullable(),
-  record: z.union([timeEntrySchema, expenseSchema]).nullable(),
+  record: z.union([timeEntrySchema, expenseSchema, taskSchema, eventSchema]).nullable(),
   message: z.string().nullable(),
 });
 export type ChangeResult = z.infer<typeof changeResultSchema>;
@@ -89,6 +106,8 @@ const pulled = z.object({ id: z.string(), updatedAt: z.number() });
 const pulledChangeSchema: z.ZodType<PulledChange, PulledChange> = z.discriminatedUnion('kind', [
   pulled.extend({ kind: z.literal('timeEntry'), record: recordSchemas.timeEntry.nullable() }),
   pulled.extend({ kind: z.literal('expense'), record: recordSchemas.expense.nullable() }),
+  pulled.extend({ kind: z.literal('task'), record: recordSchemas.task.nullable() }),
+  pulled.extend({ kind: z.literal('event'), record: recordSchemas.event.nullable() }),
   pulled.extend({ kind: z.literal('firm'), record: recordSchemas.firm.nullable() }),
   pulled.extend({ kind: z.literal('user'), record: recordSchemas.user.nullable() }),
   pulled.extend({ kind: z.literal('client'), record: recordSchemas.client.nullable() }),
@@ -111,6 +130,13 @@ export const epochSchema = z.object({ epoch: z.string(), gaps: z.array(gapSchema
 
 export function isStampLost(stamp: number, gaps: Gap[]): boolean {
   return gaps.some((gap) => stamp > gap.lastKeptStamp && stamp <= gap.lastLostStamp);
+}
+
+/** Whether a copy that reaches back to `oldestDay` holds the record. An open task never ages. */
+export function isKeptOnPhone(record: RecordByKind[EditableKind], oldestDay: Day): boolean {
+  if ('date' in record) return record.date >= oldestDay;
+  if ('end' in record) return record.end >= oldestDay;
+  return record.doneAt === null || record.doneAt >= oldestDay;
 }
 
 /** Whether saving these fields would leave the record as it is. Null stands for deleted. */

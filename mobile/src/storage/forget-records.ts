@@ -1,4 +1,4 @@
-import { DAYS_KEPT_ON_PHONE, EDITABLE_KINDS } from '@feenote/domain/api/sync';
+import { DAYS_KEPT_ON_PHONE, EDITABLE_KINDS, isKeptOnPhone } from '@feenote/domain/api/sync';
 import { type Day, localDay, plusDays } from '@feenote/domain/days';
 
 import { type LocalRecord, serverRecord } from './local-record';
@@ -20,7 +20,7 @@ export function forgetOldRecords(records: Records): void {
   const oldestDay = plusDays(localDay(new Date()), -DAYS_KEPT_ON_PHONE);
   forgetSynced(records, (local) => {
     const record = serverRecord(local);
-    return !record || record.date < oldestDay;
+    return !record || !isKeptOnPhone(record, oldestDay);
   });
   forgetCasesClosedBefore(records, oldestDay);
   forgetOldVersions(records);
@@ -35,7 +35,7 @@ function forgetCasesClosedBefore({ cases, editable }: Records, oldestDay: Day): 
   cases.write(longClosed.filter(({ id }) => !usedIds.has(id)).map(({ id }) => [id, null]));
 }
 
-function caseIdsOf({ server, change, waiting }: LocalRecord): (string | undefined)[] {
+function caseIdsOf({ server, change, waiting }: LocalRecord): (string | null | undefined)[] {
   return [server?.record?.caseId, change?.fields?.caseId, waiting?.fields?.caseId];
 }
 

@@ -25,6 +25,8 @@ export interface Records {
   editable: { [Kind in EditableKind]: Table<LocalRecord<Kind>> };
   /** By the id of the expense. */
   receipts: Table<WaitingReceipt>;
+  /** By the id of the event: its copy in this phone's own calendar. Outlives a sign-out. */
+  deviceEvents: Table<{ deviceEventId: string; copied: string }>;
   /** Where the next pull starts. */
   cursor: Slot<{ since: number }>;
   /** The server's history that the stamps in this store belong to. */
@@ -45,8 +47,11 @@ export function openRecords(storage: KeyValueStorage): Records {
     editable: {
       timeEntry: openTable(storage, 'timeEntry'),
       expense: openTable(storage, 'expense'),
+      task: openTable(storage, 'task'),
+      event: openTable(storage, 'event'),
     },
     receipts: openTable(storage, 'receipt'),
+    deviceEvents: openTable(storage, 'deviceEvent'),
     cursor: openSlot(storage, 'cursor'),
     epoch: openSlot(storage, 'epoch'),
     savedVersions: openTable(storage, 'savedVersion'),

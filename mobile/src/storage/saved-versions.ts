@@ -1,4 +1,9 @@
-import { DAYS_BACKUPS_KEPT, EDITABLE_KINDS } from '@feenote/domain/api/sync';
+import {
+  DAYS_BACKUPS_KEPT,
+  EDITABLE_KINDS,
+  isSharedKind,
+  type PulledChange,
+} from '@feenote/domain/api/sync';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { LocalRecord, SavedVersion } from './local-record';
@@ -26,6 +31,15 @@ export function listCopies({ editable }: Records): SavedVersion[] {
 export function forgetOldVersions(records: Records): void {
   const old = records.savedVersions.all().filter((version) => !isRecent(records, version));
   records.savedVersions.write(old.map(({ id }) => [id, null]));
+}
+
+/** Keeps no wording of a task or an event that was since deleted, erased or made private. */
+export function forgetWithdrawnVersions({ savedVersions }: Records, changes: PulledChange[]): void {
+  const withdrawn = changes.filter(({ kind, id, updatedAt, record }) => {
+    const remembered = savedVersions.get(id);
+    return isSharedKind(kind) && !record && remembered && remembered.updatedAt < updatedAt;
+  });
+  savedVersions.write(withdrawn.map(({ id }) => [id, null]));
 }
 
 function copyIn({ kind, id, server }: LocalRecord): SavedVersion[] {

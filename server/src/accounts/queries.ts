@@ -81,3 +81,7 @@ export function setPasswordHash({ database }: Parts, user: User, passwordHash: s
 function toUser(row: UserRow): User {
   return { ...row, active: row.active === 1 };
 }
+
+export function isUserErased({ database }: FirmContext, id: string): boolean {
+  return database.exists('SELECT 1 FROM users WHERE id = :id AND erasedAt IS NOT NULL', { id });
+}

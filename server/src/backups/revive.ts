@@ -64,8 +64,8 @@ function tellAdmins(context: FirmContext, backedUpAt: Date): void {
   const time = format(new TZDate(backedUpAt, getFirm(context).timeZone), `PP 'at' p`);
   const paragraphs = [
     `Your firm’s data is as it was on ${time}.`,
-    'Ask everyone to sign in again on their phone, which then sends back the time and expenses ' +
-      'that they saved since. Card payments are fetched from Stripe.',
+    'Ask everyone to sign in again on their phone, which then sends back the time, expenses, ' +
+      'tasks and events that they saved since. Card payments are fetched from Stripe.',
     'Enter again any later clients, cases, invoices and other payments. Check Settings > Team, ' +
       'since later deactivations and changes of role or password were undone.',
     'Before the next invoice is finalized, Feenote asks you to confirm its number.',

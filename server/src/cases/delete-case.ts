@@ -1,4 +1,5 @@
 import { logActivity } from '../activity/queries.ts';
+import { hasAgenda } from '../agenda/queries.ts';
 import type { FirmContext } from '../context.ts';
 import { deleteCaseRow, getCaseBasics, hasEntries, hasInvoices } from './queries.ts';
 import { wrongState } from '../http/refusal.ts';
@@ -12,6 +13,10 @@ export function deleteCase(context: FirmContext, id: string): void {
     }
     if (hasInvoices(context, id)) {
       throw wrongState('has_invoices', `${title} has invoices, so it can only be closed.`);
+    }
+    if (hasAgenda(context, id)) {
+      const message = `${title} has tasks or events. Delete or move them first, or close the case.`;
+      throw wrongState('has_tasks_or_events', message);
     }
 
     deleteCaseRow(context, id);

@@ -6,7 +6,7 @@ import type { FirmContext } from '../context.ts';
 import { HAS_UNBILLED_WORK } from './billing-queries.ts';
 import { allOf, rowOrClientHoldsWords, wordsParameter } from '../database/conditions.ts';
 import { cursorParameters, PAGE_LIMIT, toPage } from '../database/paging.ts';
-import { notFound } from '../http/refusal.ts';
+import { notFound, wrongState } from '../http/refusal.ts';
 
 type CaseRow = CaseBasics & { searchText: string };
 
@@ -29,6 +29,12 @@ export function getCaseBasics(context: FirmContext, id: string): CaseBasics {
   const basics = findCaseBasics(context, id);
   if (!basics) throw notFound('case');
   return basics;
+}
+
+export function checkCaseIsOpen(context: FirmContext, id: string): void {
+  if (getCaseBasics(context, id).status === 'closed') {
+    throw wrongState('case_closed', 'This case is closed. An admin can reopen it.');
+  }
 }
 
 export function listCaseBasics(

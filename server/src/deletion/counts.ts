@@ -1,5 +1,6 @@
 import type { DeletionOutlook } from '@feenote/domain/api/deletion';
 
+import { AGENDA } from '../agenda/queries.ts';
 import type { FirmContext } from '../context.ts';
 
 type Counts = DeletionOutlook['counts'];
@@ -14,7 +15,8 @@ export function countUserRecords({ database, firmId }: FirmContext, userId: stri
        (SELECT count(invoiceId) FROM (
           SELECT invoiceId FROM time_entries WHERE ${isTheirs}
           UNION SELECT invoiceId FROM expenses WHERE ${isTheirs})) AS invoices,
-       (SELECT count(*) FROM messages WHERE ${isTheirs}) AS messages`,
+       (SELECT count(*) FROM messages WHERE ${isTheirs}) AS messages,
+       (SELECT count(*) FROM ${AGENDA} WHERE userId = :userId AND caseId IS NULL) AS tasksAndEvents`,
     { firmId, userId },
   );
 }
@@ -27,7 +29,9 @@ export function countClientRecords({ database, firmId }: FirmContext, clientId: 
        (SELECT count(*) FROM time_entries WHERE ${isOnTheirCase}) AS timeEntries,
        (SELECT count(*) FROM expenses WHERE ${isOnTheirCase}) AS expenses,
        (SELECT count(*) FROM invoices WHERE ${isTheirs}) AS invoices,
-       (SELECT count(*) FROM messages WHERE ${isTheirs}) AS messages`,
+       (SELECT count(*) FROM messages WHERE ${isTheirs}) AS messages,
+       (SELECT count(*) FROM tasks WHERE ${isOnTheirCase})
+         + (SELECT count(*) FROM events WHERE ${isOnTheirCase}) AS tasksAndEvents`,
     { firmId, clientId },
   );
 }
@@ -39,7 +43,8 @@ export function countFirmRecords({ database, firmId }: FirmContext): Counts {
        (SELECT count(*) FROM expenses WHERE firmId = :firmId) AS expenses,
        (SELECT count(*) FROM invoices WHERE firmId = :firmId) AS invoices,
        (SELECT count(*) FROM messages
-        WHERE clientId IN (SELECT id FROM clients WHERE firmId = :firmId)) AS messages`,
+        WHERE clientId IN (SELECT id FROM clients WHERE firmId = :firmId)) AS messages,
+       (SELECT count(caseId) FROM ${AGENDA} WHERE firmId = :firmId) AS tasksAndEvents`,
     { firmId },
   );
 }

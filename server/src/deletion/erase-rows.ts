@@ -1,4 +1,5 @@
 import { countClientRecords, hasBilling } from './counts.ts';
+import { eraseClientAgenda, passOnOpenTasks, withdrawPrivateAgenda } from './erase-agenda.ts';
 import { FATES } from './fates.ts';
 import { listOpenRows, saveRequest, type StoredRequest, type SubjectKind } from './queries.ts';
 import { listProblemsOf } from '../accounting/problems/queries.ts';
@@ -32,14 +33,19 @@ export function eraseRows(context: FirmContext, request: StoredRequest): void {
 
 function eraseUser(context: FirmContext, request: StoredRequest): void {
   const accounts = context.database.all<Account>(`${SELECT_ACCOUNTS} AND id = :subjectId`, request);
+  withdrawPrivateAgenda(context, request.subjectId);
   applyFates(context, request, accounts);
+  passOnOpenTasks(context, request.subjectId);
   stampErasure(context, 'user', request.subjectId);
 }
 
 function eraseClient(context: FirmContext, request: StoredRequest): void {
   const clientId = request.subjectId;
   applyFates(context, request, []);
-  if (!hasBilling(countClientRecords(context, clientId))) return deleteClient(context, clientId);
+  if (!hasBilling(countClientRecords(context, clientId))) {
+    eraseClientAgenda(context, clientId);
+    return deleteClient(context, clientId);
+  }
 
   stampErasure(context, 'client', clientId);
   // The sync words the problem afresh, or finds that it went with the details.

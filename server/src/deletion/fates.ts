@@ -18,6 +18,7 @@ const withAddress = erased('emailHash IN (SELECT value FROM json_each(:emailHash
 const FIRM_RECORD = { user: kept, client: kept, firm: withFirm };
 const USERS_OWN = { user: withUser, client: kept, firm: withTeam };
 const CLIENTS_OWN = { user: kept, client: withClient, firm: withFirm };
+const PRIVATE_WITHOUT_CASE = { ...FIRM_RECORD, user: erased('userId = :id AND caseId IS NULL') };
 const NAMELESS = { user: kept, client: kept, firm: kept };
 
 /**
@@ -64,6 +65,9 @@ export const FATES: Record<string, Record<SubjectKind, Fate>> = {
   checkouts: FIRM_RECORD,
   activity: FIRM_RECORD,
   record_versions: FIRM_RECORD,
+  record_shares: FIRM_RECORD,
+  tasks: PRIVATE_WITHOUT_CASE,
+  events: PRIVATE_WITHOUT_CASE,
   loose_receipts: FIRM_RECORD,
   time_entries: FIRM_RECORD,
   expenses: FIRM_RECORD,

@@ -35,8 +35,9 @@ function eraseAgain(context: FirmContext, entry: LedgerEntry): void {
   const request = saveRequest(context, { ...entry, status: 'erased', nextStepAt });
   markTokensErased(context, entry.id, entry.refreshHashes);
   if (!hasSubject(context, entry)) return;
-  eraseRows(context, request);
+  // First, so that there is an admin to take their tasks.
   if (entry.kind === 'user') handOverAgain(context, entry);
+  eraseRows(context, request);
 }
 
 /** One who joined after the backup is not in it. */

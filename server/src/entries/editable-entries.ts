@@ -2,7 +2,7 @@ import { expenseFieldsSchema, timeEntryFieldsSchema } from '@feenote/domain/api/
 import { expenseAmount, timeAmount } from '@feenote/domain/billing/amounts';
 import { entryRate, overrideAfterEdit } from '@feenote/domain/billing/rates';
 
-import { getCaseBasics } from '../cases/queries.ts';
+import { checkCaseIsOpen } from '../cases/queries.ts';
 import { getStandingRates } from '../cases/rate-queries.ts';
 import type { UserContext } from '../context.ts';
 import { deleteExpense, findExpense, upsertExpense } from './expense-queries.ts';
@@ -51,8 +51,6 @@ export function checkEntryIsOpen(
     throw wrongState('invoiced', 'This entry is on a final invoice, so it cannot change.');
   }
   for (const entry of [saved, fields]) {
-    if (entry && getCaseBasics(context, entry.caseId).status === 'closed') {
-      throw wrongState('case_closed', 'This case is closed. An admin can reopen it.');
-    }
+    if (entry) checkCaseIsOpen(context, entry.caseId);
   }
 }

@@ -13,6 +13,16 @@ export const EXPENSES: Listing = {
   derived: { receipt: `iif(receiptId IS NULL, NULL, 'receipts/' || id || '.jpg')` },
 };
 
+export const TASKS: Listing = {
+  table: 'tasks',
+  columns: 'id, caseId, userId, title, assigneeId, dueDate, priority, done, doneAt',
+};
+
+export const EVENTS: Listing = {
+  table: 'events',
+  columns: 'id, caseId, userId, title, allDay, start, end, location, reminderMin',
+};
+
 export const CASE_RATES: Listing = {
   table: 'case_rates',
   columns: 'caseId, userId, rate',
@@ -23,6 +33,12 @@ export const ACTIVITY: Listing = {
   table: 'activity',
   columns: 'id, userId, action, entityType, entityId, at',
 };
+
+// A task or an event with no case is private, from admins too, and so is what was done to it.
+const IS_ON_CASE = 'caseId IS NOT NULL';
+const IS_FIRMS_ACTIVITY = `(entityType NOT IN ('task', 'event') OR EXISTS (
+  SELECT 1 FROM record_shares AS shares
+  WHERE kind = entityType AND shares.id = entityId AND audienceId = :firmId AND ended = 0))`;
 
 /** A table that is not here is declared as left out in `firm-export.test.ts`. */
 export const FIRM_TABLES: Listing[] = [
@@ -43,6 +59,8 @@ export const FIRM_TABLES: Listing[] = [
   CASE_RATES,
   TIME_ENTRIES,
   EXPENSES,
+  { ...TASKS, only: IS_ON_CASE },
+  { ...EVENTS, only: IS_ON_CASE },
   {
     table: 'invoices',
     columns: `id, clientId, caseId, status, number, issueDate, dueDate, periodStart, periodEnd,
@@ -67,7 +85,7 @@ export const FIRM_TABLES: Listing[] = [
       reversal, dispute`,
   },
   { table: 'messages', columns: 'id, clientId, sender, userId, body, sentAt, readAt' },
-  ACTIVITY,
+  { ...ACTIVITY, only: IS_FIRMS_ACTIVITY },
   {
     table: 'deletion_requests',
     columns: 'id, kind, subjectId, status, requestedAt, eraseOn, dueOn, changedAt',

@@ -30,7 +30,16 @@ interface WalkedRow {
 }
 
 const ROWS_IN_STEP = 500;
-const FLAGS = ['active', 'billable', 'hidden', 'holdsFlatFee', 'portalEnabled', 'showHours'];
+const FLAGS = [
+  'active',
+  'allDay',
+  'billable',
+  'done',
+  'hidden',
+  'holdsFlatFee',
+  'portalEnabled',
+  'showHours',
+];
 
 /** Yields the records as JSON texts. Between steps it holds no lock, and other requests run. */
 export async function* walk(context: ExportContext, listing: Listing): AsyncGenerator<string[]> {

@@ -2,7 +2,7 @@ import type { User } from '@feenote/domain/api/accounts';
 import { pick } from 'es-toolkit';
 
 import { type Archive, type ArchiveFile, listFile, receiptFiles, recordFile } from './archive.ts';
-import { ACTIVITY, CASE_RATES, EXPENSES, TIME_ENTRIES } from './firm-tables.ts';
+import { ACTIVITY, CASE_RATES, EVENTS, EXPENSES, TASKS, TIME_ENTRIES } from './firm-tables.ts';
 import type { Listing } from './listing.ts';
 import { getMember } from '../accounts/team/queries.ts';
 import type { UserContext } from '../context.ts';
@@ -21,6 +21,8 @@ const WORK: Listing[] = [
   { ...TIME_ENTRIES, derived: CASE_NAMES, ...BY_USER },
   { ...EXPENSES, derived: { ...EXPENSES.derived, ...CASE_NAMES }, ...BY_USER },
   { ...CASE_RATES, derived: CASE_NAMES, only: IS_OWN },
+  { ...TASKS, derived: CASE_NAMES, only: ':subjectId IN (userId, assigneeId)' },
+  { ...EVENTS, derived: CASE_NAMES, ...BY_USER },
 ];
 
 const OWN_ACTIVITY = { ...ACTIVITY, within: IS_OWN, key: 'at, id' };
@@ -29,7 +31,7 @@ const OWN_ACTIVITY = { ...ACTIVITY, within: IS_OWN, key: 'at, id' };
 const LISTINGS: Record<User['role'], Listing[]> = {
   timekeeper: [
     ...WORK,
-    { ...OWN_ACTIVITY, only: `entityType IN ('user', 'timeEntry', 'expense')` },
+    { ...OWN_ACTIVITY, only: `entityType IN ('user', 'timeEntry', 'expense', 'task', 'event')` },
   ],
   admin: [
     ...WORK,

@@ -12,6 +12,7 @@ import {
   type Recovery,
   recoveryIn,
 } from './recovery.ts';
+import { replaceShare } from './shares.ts';
 import { stampEdit, type Version } from './versions.ts';
 import { Refusal } from '../http/refusal.ts';
 
@@ -51,25 +52,31 @@ function readEdit<Kind extends EditableKind>(
   change: Change,
   version: Version | null,
 ): Edit {
-  const { kind, id, record } = change;
+  const { kind, id } = change;
   const saved = editable.find(context, id);
-  const fields = record && editable.readFields(context, record, saved);
-  // An admin's correction leaves the record with the person who made it.
+  const fields = change.record && editable.readFields(context, change.record, saved);
+  // A colleague's edit leaves the record with the person who made it.
   const ownerId = version?.ownerId ?? ownerOfNewRecord(context, change);
+  const record = fields && { ...fields, id, userId: ownerId };
 
   function write(): number {
-    if (fields) {
-      editable.save(context, { ...fields, id, userId: ownerId }, saved);
-      logActivity(context, saved ? 'updated' : 'created', kind, id);
+    const updatedAt = stampEdit(context, kind, id, ownerId);
+    if (record) {
+      editable.save(context, record, saved);
+      const editAction = editable.nameEdit?.(record, saved) ?? 'updated';
+      logActivity(context, saved ? editAction : 'created', kind, id);
+      const audienceId = editable.audienceOf?.(context, record);
+      if (audienceId) replaceShare(context, { kind, id, audienceId, updatedAt });
     } else {
       editable.delete(context, id);
       logActivity(context, 'deleted', kind, id);
     }
-    return stampEdit(context, kind, id, ownerId);
+    return updatedAt;
   }
 
-  const check = (): void => editable.check(context, fields, saved);
-  return { change, version, ownerId, changesNothing: matchesRecord(fields, saved), check, write };
+  const check = (): void => editable.check(context, record, saved);
+  const changesNothing = matchesRecord(fields, saved);
+  return { change, version, ownerId, changesNothing, check, write };
 }
 
 function saveUnlessConflict(context: UserContext, edit: Edit): Outcome {

@@ -1,13 +1,20 @@
 import {
   DAYS_KEPT_ON_PHONE,
+  type EditableKind,
+  isKeptOnPhone,
   type Pull,
   type PulledChange,
+  type RecordByKind,
   type SyncedKind,
 } from '@feenote/domain/api/sync';
 import { type Day, plusDays } from '@feenote/domain/days';
 
 import { findUser } from '../accounts/queries.ts';
 import { withoutColleagueDetails } from '../accounts/user-views.ts';
+import { type AgendaItem, isSeenByCaller } from '../agenda/audience.ts';
+import { findEvent } from '../agenda/event-queries.ts';
+import { hasAgendaSince } from '../agenda/queries.ts';
+import { findTask } from '../agenda/task-queries.ts';
 import { findCaseBasics } from '../cases/queries.ts';
 import { findClientBasics } from '../clients/queries.ts';
 import type { UserContext } from '../context.ts';
@@ -19,7 +26,7 @@ import { firmToday } from '../firm/today.ts';
 
 const CHANGES_IN_PULL = 1_000;
 
-/** Reads a record as this person's phone keeps it. Null if it is gone, or older than `oldestDay`. */
+/** Reads a record as this person's phone keeps it. Null if it is gone, hidden or too old. */
 type Reader = (context: UserContext, id: string, oldestDay: Day) => PulledChange['record'];
 
 const readers: Record<SyncedKind, Reader> = {
@@ -31,10 +38,13 @@ const readers: Record<SyncedKind, Reader> = {
   },
   case(context, id, oldestDay) {
     const basics = findCaseBasics(context, id);
-    return basics?.closedAt && basics.closedAt < oldestDay ? null : basics;
+    const isLongClosed = basics?.closedAt && basics.closedAt < oldestDay;
+    return isLongClosed && !hasAgendaSince(context, id, oldestDay) ? null : basics;
   },
   timeEntry: (context, id, oldestDay) => ifRecent(findTimeEntry(context, id), oldestDay),
   expense: (context, id, oldestDay) => ifRecent(findExpense(context, id), oldestDay),
+  task: (context, id, oldestDay) => ifRecent(ifSeen(context, findTask(context, id)), oldestDay),
+  event: (context, id, oldestDay) => ifRecent(ifSeen(context, findEvent(context, id)), oldestDay),
 };
 
 export function pullChanges(context: UserContext, since = 0): Omit<Pull, 'epoch'> {
@@ -51,6 +61,13 @@ export function pullChanges(context: UserContext, since = 0): Omit<Pull, 'epoch'
   };
 }
 
-function ifRecent<Entry extends { date: Day }>(entry: Entry | null, oldestDay: Day): Entry | null {
-  return entry && entry.date >= oldestDay ? entry : null;
+function ifRecent<Saved extends RecordByKind[EditableKind]>(
+  record: Saved | null,
+  oldestDay: Day,
+): Saved | null {
+  return record && isKeptOnPhone(record, oldestDay) ? record : null;
+}
+
+function ifSeen<Item extends AgendaItem>(context: UserContext, item: Item | null): Item | null {
+  return item && isSeenByCaller(context, item) ? item : null;
 }

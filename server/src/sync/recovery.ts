@@ -1,4 +1,4 @@
-import { type Change, isStampLost } from '@feenote/domain/api/sync';
+import { type Change, isSharedKind, isStampLost } from '@feenote/domain/api/sync';
 
 import { listGaps } from './epoch.ts';
 import type { Version } from './versions.ts';
@@ -46,11 +46,15 @@ export function markRecovered(
   );
 }
 
-/** An admin's phone can bring back a colleague's entry, which stays the colleague's. */
-export function ownerOfNewRecord(context: UserContext, { ownerId, updatedAt }: Change): string {
+/** A colleague's record that a phone brings back stays theirs. For an entry that takes an admin. */
+export function ownerOfNewRecord(
+  context: UserContext,
+  { kind, ownerId, updatedAt }: Change,
+): string {
   const { user } = context;
   if (!ownerId || ownerId === user.id || !isLost(context, updatedAt)) return user.id;
-  if (user.role !== 'admin') throw notAllowed('This is not yours to change.');
+  if (!isSharedKind(kind) && user.role !== 'admin')
+    throw notAllowed('This is not yours to change.');
   if (!findUser(context, ownerId)) throw notFound('person');
   return ownerId;
 }

@@ -28,17 +28,23 @@ export function listVersionsSince(
   return database.all(
     `SELECT kind, id, updatedAt FROM record_versions
      WHERE firmId = :firmId AND ownerId IS NULL AND updatedAt > :since
-     UNION ALL
+     UNION
      SELECT kind, id, updatedAt FROM record_versions
      WHERE firmId = :firmId AND ownerId = :userId AND updatedAt > :since
-     ORDER BY updatedAt LIMIT :limit`,
+     UNION
+     SELECT kind, id, updatedAt FROM record_shares
+     WHERE firmId = :firmId AND audienceId = :firmId AND updatedAt > :since
+     UNION
+     SELECT kind, id, updatedAt FROM record_shares
+     WHERE firmId = :firmId AND audienceId = :userId AND updatedAt > :since
+     ORDER BY updatedAt, kind, id LIMIT :limit`,
     { firmId, userId: user.id, since, limit },
   );
 }
 
 /**
- * Tells phones that a record was made, edited or deleted: the owner's phones, or without an owner
- * everyone's. An edit based on an earlier stamp will conflict.
+ * Tells phones that a record was made, edited or deleted: those of its owner and its audience, or
+ * without an owner everyone's. An edit based on an earlier stamp will conflict.
  */
 export function stampEdit(
   context: FirmContext,
@@ -54,6 +60,10 @@ export function stampEdit(
        SET updatedAt = :stamp, editedAt = :stamp, recoveredStamp = NULL, recoveredEpoch = NULL
        WHERE firmId = :firmId`,
     { kind, id, firmId: context.firmId, ownerId, stamp },
+  );
+  context.database.run(
+    'UPDATE record_shares SET updatedAt = :stamp WHERE kind = :kind AND id = :id AND ended = 0',
+    { kind, id, stamp },
   );
   return stamp;
 }

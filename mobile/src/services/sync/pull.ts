@@ -6,6 +6,7 @@ import {
 } from '@feenote/domain/api/sync';
 
 import type { Records } from '@/storage/records';
+import { forgetWithdrawnVersions } from '@/storage/saved-versions';
 
 import type { SyncParts } from './sync-parts';
 import { withServerCopy } from './transitions';
@@ -42,6 +43,7 @@ function storeChanges(records: Records, changes: PulledChange[]): void {
   updateRecords(records, changes, (local, change) =>
     isOfKind(change, local.kind) ? withServerCopy(local, change) : local,
   );
+  forgetWithdrawnVersions(records, changes);
 }
 
 function rowsOf<Kind extends SyncedKind>(

@@ -1,4 +1,4 @@
-import { EDITABLE_KINDS, type EditableKind } from '@feenote/domain/api/sync';
+import { EDITABLE_KINDS, type EditableKind, isSharedKind } from '@feenote/domain/api/sync';
 
 import { blankRecord, type LocalRecord, serverRecord } from '@/storage/local-record';
 import type { Records } from '@/storage/records';
@@ -29,5 +29,6 @@ export function updateRecords<Target extends { kind: string; id: string }>(
 /** A colleague's entry is held only while an admin's correction is unsent. No pull updates it. */
 function isWorthKeeping(local: LocalRecord, records: Records): boolean {
   if (isGone(local)) return false;
+  if (isSharedKind(local.kind)) return true;
   return local.change !== null || serverRecord(local)?.userId === records.me.get()?.id;
 }

@@ -1,0 +1,12 @@
+import { eventQuerySchema, eventSchema } from '@feenote/domain/api/events';
+import { pageOf } from '@feenote/domain/api/pages';
+
+import { listEvents } from './event-queries.ts';
+import type { Routes } from '../http/routes.ts';
+
+export function eventRoutes(routes: Routes): void {
+  routes.get('/events', {
+    schema: { querystring: eventQuerySchema, response: { 200: pageOf(eventSchema) } },
+    handler: ({ caller, query }) => listEvents(caller, query),
+  });
+}
