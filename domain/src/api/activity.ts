@@ -1,8 +1,23 @@
 import { z } from 'zod';
 
+import { expenseSchema, timeEntrySchema } from './entries.ts';
+import { eventSchema } from './events.ts';
+import { taskSchema } from './tasks.ts';
+
+/** What a record is called today, and what it belongs to. */
+const entitySchema = z.object({
+  name: z.string().nullable(),
+  parentType: z.enum(['firm', 'user', 'client', 'case', 'invoice']),
+  parentId: z.string().nullable(),
+  parentName: z.string().nullable(),
+});
+export type Entity = z.infer<typeof entitySchema>;
+
 export const activitySchema = z.object({
   id: z.string(),
+  /** Null where a client, a provider or the server itself acted. */
   userId: z.string().nullable(),
+  userName: z.string().nullable(),
   action: z.enum([
     'created',
     'updated',
@@ -38,6 +53,16 @@ export const activitySchema = z.object({
     'event',
   ]),
   entityId: z.string(),
+  /** Null once the record is deleted, or out of this person's view. */
+  entity: entitySchema.nullable(),
   at: z.string(),
 });
 export type Activity = z.infer<typeof activitySchema>;
+
+/** The whole record behind an item, for a phone that has no copy of it to open. */
+export const loggedRecordSchema = z.union([
+  timeEntrySchema,
+  expenseSchema,
+  taskSchema,
+  eventSchema,
+]);

@@ -1,12 +1,23 @@
-import { activitySchema } from '@feenote/domain/api/activity';
+import { activitySchema, loggedRecordSchema } from '@feenote/domain/api/activity';
 import { pageOf, pageQuerySchema } from '@feenote/domain/api/pages';
+import { EDITABLE_KINDS } from '@feenote/domain/api/sync';
+import { z } from 'zod';
 
-import { listActivity } from './queries.ts';
-import type { Routes } from '../http/routes.ts';
+import { listActivity } from './feed.ts';
+import { getLoggedRecord } from './logged-record.ts';
+import { idParams, type Routes } from '../http/routes.ts';
 
 export function activityRoutes(routes: Routes): void {
   routes.get('/activity', {
     schema: { querystring: pageQuerySchema, response: { 200: pageOf(activitySchema) } },
     handler: ({ caller, query }) => listActivity(caller, query),
+  });
+
+  routes.get('/activity/:kind/:id', {
+    schema: {
+      params: idParams.extend({ kind: z.enum(EDITABLE_KINDS) }),
+      response: { 200: loggedRecordSchema },
+    },
+    handler: ({ caller, params }) => getLoggedRecord(caller, params.kind, params.id),
   });
 }
