@@ -1,4 +1,5 @@
 import type { Teammate, User } from '@feenote/domain/api/accounts';
+import type { Activity } from '@feenote/domain/api/activity';
 import type { CaseBasics } from '@feenote/domain/api/cases';
 import type { ClientBasics } from '@feenote/domain/api/clients';
 import type { FirmBasics } from '@feenote/domain/api/firm';
@@ -34,12 +35,19 @@ export interface Records {
   savedVersions: Table<SavedVersion>;
   lastCaseId: Slot<string>;
   timer: Slot<RunningTimer>;
+  /** Read under one role, so it goes when that changes or the person signs out. */
+  recentActivity: Slot<Activity[]>;
 }
 
 export function openRecords(storage: KeyValueStorage): Records {
   if (!storage.getString('format')) storage.set('format', FORMAT_VERSION);
+  const me = openSlot<User>(storage, 'me');
+  const recentActivity = openSlot<Activity[]>(storage, 'recentActivity');
+  me.store.subscribe((now, before) => {
+    if (before && now?.role !== before.role) recentActivity.set(null);
+  });
   return {
-    me: openSlot(storage, 'me'),
+    me,
     firm: openSlot(storage, 'firm'),
     team: openTable(storage, 'user'),
     clients: openTable(storage, 'client'),
@@ -57,6 +65,7 @@ export function openRecords(storage: KeyValueStorage): Records {
     savedVersions: openTable(storage, 'savedVersion'),
     lastCaseId: openSlot(storage, 'lastCaseId'),
     timer: openSlot(storage, 'timer'),
+    recentActivity,
   };
 }
 

@@ -1,7 +1,10 @@
-import { addCase, logTime } from '@feenote/dev/testing/builders';
+import { addTask } from '@feenote/dev/testing/agenda';
+import { addCase, logTime, today } from '@feenote/dev/testing/builders';
+import { plusDays } from '@feenote/domain/days';
 import { screen } from '@testing-library/react-native';
 
-import { openAs } from '../support/app';
+import { killAndReopen, openAs, seeHome } from '../support/app';
+import { goOffline, see } from '../support/gestures';
 import { newFirm } from '../support/server';
 
 test('the week’s chart tells a screen reader its hours', async () => {
@@ -14,4 +17,28 @@ test('the week’s chart tells a screen reader its hours', async () => {
   expect(screen.getByRole('img', { name: /^This week/ })).toHaveAccessibleName(
     /: 1\.5 h billable, 0\.5 h non-billable\./,
   );
+});
+
+test('Home lists one’s own open tasks for today, and counts the overdue', async () => {
+  const { admin, timekeeper } = await newFirm();
+  await addTask(admin, { title: 'Serve notice', dueDate: today() });
+  await addTask(admin, { dueDate: today(), done: true });
+  await addTask(admin, { dueDate: today(), assigneeId: timekeeper.id });
+  await addTask(admin, { dueDate: plusDays(today(), -1) });
+  await openAs(admin);
+
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Done: Serve notice');
+  await see('1 task is overdue');
+});
+
+test('the last 10 activity items are still there after a restart with no signal', async () => {
+  const { admin } = await newFirm();
+  for (let count = 0; count < 11; count += 1) await addTask(admin);
+  const phone = await openAs(admin);
+  await see('Recent activity');
+  await goOffline(phone);
+  killAndReopen(phone);
+  await seeHome();
+
+  expect(screen.getAllByText(/^You added the task/)).toHaveLength(10);
 });

@@ -7,9 +7,19 @@ import { themedStyles, useTheme } from '@/theme/theme';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+
+interface BubbleProps {
+  icon: ReactNode;
+  text?: string;
+  onUndo?: () => void;
+}
+
+const TICK = <Icon name="checkmark-circle" color="good" />;
 
 const CONFIG: ToastConfig = {
-  good: ({ text1 }) => <Bubble icon={<Icon name="checkmark-circle" color="good" />} text={text1} />,
+  good: ({ text1 }) => <Bubble icon={TICK} text={text1} />,
+  undo: ({ text1, onPress }) => <Bubble icon={TICK} text={text1} onUndo={onPress} />,
   bad: ({ text1 }) => <Bubble icon={<Icon name="alert-circle" color="bad" />} text={text1} />,
 };
 
@@ -20,12 +30,17 @@ export function Toasts(): ReactNode {
   return <Toast config={CONFIG} topOffset={insets.top + space.tiny} />;
 }
 
-function Bubble({ icon, text }: { icon: ReactNode; text?: string }): ReactNode {
+function Bubble({ icon, text, onUndo }: BubbleProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.bubble}>
       {icon}
       <Text variant="strong">{text}</Text>
+      {onUndo && (
+        <View style={styles.undo}>
+          <TextButton label="Undo" onPress={onUndo} />
+        </View>
+      )}
     </View>
   );
 }
@@ -44,4 +59,6 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 6px 20px -6px ${colors.scrim}`,
   },
+  // The touch area reaches the bubble's edges, and makes it no taller.
+  undo: { marginVertical: -space.medium, marginLeft: space.small },
 }));

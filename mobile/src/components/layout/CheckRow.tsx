@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { Icon } from '../Icon';
+import { CheckMark } from '../CheckMark';
 import { ListRow } from './ListRow';
 
 interface Props extends ComponentProps<typeof ListRow> {
@@ -8,10 +8,6 @@ interface Props extends ComponentProps<typeof ListRow> {
 }
 
 export function CheckRow({ isTicked, ...props }: Props): ReactNode {
-  const box = isTicked ? (
-    <Icon name="checkbox" color="accent" size={24} />
-  ) : (
-    <Icon name="square-outline" size={24} />
-  );
+  const box = <CheckMark isTicked={isTicked} />;
   return <ListRow role="checkbox" aria-checked={isTicked} leading={box} {...props} />;
 }

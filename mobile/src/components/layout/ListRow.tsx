@@ -12,6 +12,8 @@ import { Touchable } from '../Touchable';
 interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   titleColor?: TextColor;
+  /** Sets the title as running text, with room for more lines. */
+  isSentence?: boolean;
   subtitle?: string | null;
   leading?: ReactNode;
   /** At the far end: a sum in bold, a quiet value, a badge, and then anything else. */
@@ -25,14 +27,18 @@ interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria
 
 export function ListRow(props: Props): ReactNode {
   const { title, titleColor, subtitle, leading, amount, value, badge, ...rest } = props;
-  const { trailing, chevron, onPress, ...accessibility } = rest;
+  const { isSentence, trailing, chevron, onPress, ...accessibility } = rest;
   const styles = useStyles();
 
   const content = (
     <>
       {leading}
       <View style={styles.words}>
-        <Text variant="strong" color={titleColor} numberOfLines={2}>
+        <Text
+          variant={isSentence ? 'detail' : 'strong'}
+          color={titleColor}
+          numberOfLines={isSentence ? 5 : 2}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -9,6 +9,8 @@ import { useUnsentCount } from '@/services/sync/useUnsentCount';
 const PLACES: Record<EditableKind, { one: string; many: string; href: Href }> = {
   timeEntry: { one: 'time entry needs', many: 'time entries need', href: '/timesheet' },
   expense: { one: 'expense needs', many: 'expenses need', href: '/timesheet?kind=expense' },
+  task: { one: 'task needs', many: 'tasks need', href: '/tasks' },
+  event: { one: 'event needs', many: 'events need', href: '/calendar' },
 };
 
 /** Points to changes that the server did not take, so that none goes unnoticed. */

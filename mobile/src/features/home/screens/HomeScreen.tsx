@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
+import { RecentActivity } from '@/features/activity/components/RecentActivity';
+import { ComingUp } from '@/features/calendar/components/ComingUp';
 import { useMyEntries } from '@/features/entries/hooks/useMyEntries';
 import { RefusedReceipts } from '@/features/receipts/components/RefusedReceipts';
+import { DueToday } from '@/features/tasks/components/DueToday';
 import { useIsAdmin } from '@/services/session/useAccount';
 import { useToday } from '@/services/useNow';
 
@@ -32,7 +35,10 @@ export function HomeScreen(): ReactNode {
         <FirstCase />
         <TodayCard week={week} today={today} />
         <QuickActions />
+        <DueToday />
+        <ComingUp />
         <TodaysTime entries={week.filter((entry) => entry.date === today)} />
+        <RecentActivity />
       </ScrollPage>
     </Screen>
   );
