@@ -1,4 +1,5 @@
 import { connectBooks } from '@feenote/dev/testing/accounting';
+import { addEvent, addTask } from '@feenote/dev/testing/agenda';
 import {
   addCase,
   addClient,
@@ -23,8 +24,14 @@ export async function useEveryFeature(server, admin, clientFields) {
   const rates = [{ userId: admin.id, rate: 25_000 }];
   const { id: caseId } = await addCase(admin, { clientId: client.id, rates });
   await logTime(admin, { caseId });
+  await addTask(admin, { caseId });
+  await addEvent(admin);
   await addReceipt(admin, await addExpense(admin, { caseId }));
-  const payment = await payOnline(admin, await finalInvoice(admin, { caseId }));
+  const invoice = await finalInvoice(admin, { caseId });
+  await accepted(
+    admin.post(`/invoices/${invoice.id}/send`, { to: client.email ?? 'ap@norvik.example' }),
+  );
+  const payment = await payOnline(admin, invoice);
   await server.runJobs();
   await accepted(admin.post(`/payments/${payment.id}/refund`, { amount: 100 }));
   await server.runJobs();

@@ -27,7 +27,13 @@ test('the outlook counts the person’s own work', async ({ admin, timekeeper, c
   await finalInvoice(admin, { caseId });
 
   const { counts } = await outlookOf(admin);
-  expect(counts).toEqual({ timeEntries: 1, expenses: 1, invoices: 1, messages: 0 });
+  expect(counts).toEqual({
+    timeEntries: 1,
+    expenses: 1,
+    invoices: 1,
+    messages: 0,
+    tasksAndEvents: 0,
+  });
 });
 
 test('a timekeeper learns of no invoice or service', async ({ admin, timekeeper, caseId }) => {

@@ -15,13 +15,13 @@ const TABLES_LEFT_OUT = {
   'hold secrets or their hashes': `sessions, session_tokens, password_links, password_attempts,
     portal_links, portal_sessions, erased_tokens, integrations, books_consents, mail_queue`,
   'keep phones and files in step': `server_state, record_versions, change_outcomes, restores,
-    loose_receipts`,
+    record_shares, loose_receipts`,
   'keep connected services in step': `checkouts, books_setups, books_queue, books_attempts,
     books_payments, books_problems`,
   'repeat what is exported': 'message_threads',
 };
 const COLUMNS_LEFT_OUT = `firmId, passwordHash, searchText, receiptId, announced, accountingDigest,
-  nextStepAt, failures`;
+  nextStepAt, failures, privateToId, sharedWithId`;
 
 const exportLink = async (admin) => (await accepted(admin.post('/firm/export-link'))).url;
 const firmExport = async (admin) => readZip(admin, await exportLink(admin));

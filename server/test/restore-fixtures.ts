@@ -1,3 +1,4 @@
+import { changeOf } from '@feenote/dev/testing/builders';
 import { signIn } from '@feenote/dev/testing/people';
 import { startRestorableServer } from '@feenote/dev/testing/restorable-server';
 
@@ -17,4 +18,8 @@ export const test = stripeTest
 
 export function signInAgain(server, { email, password }) {
   return signIn(server.url, { email, password });
+}
+
+export function recoveryOf(entry, lostEpoch = 'first') {
+  return { ...changeOf(entry, {}), lostEpoch, ownerId: entry.userId };
 }

@@ -3,17 +3,13 @@ import { accepted } from '@feenote/dev/testing/people';
 import { isStampLost } from '@feenote/domain/api/sync';
 import { expect } from 'vitest';
 
-import { signInAgain, test as restoreTest } from './restore-fixtures.ts';
+import { recoveryOf, signInAgain, test as restoreTest } from './restore-fixtures.ts';
 
 /** `kept` is an entry as the backup has it, and `lost` is its next version. */
 const test = restoreTest
   .extend('kept', ({ admin, caseId }) => logTime(admin, { caseId }))
   .extend('backup', ({ server, kept: _kept }) => server.backUp())
   .extend('lost', ({ admin, kept, backup: _backup }) => editEntry(admin, kept, { minutes: 45 }));
-
-function recoveryOf(entry, lostEpoch = 'first') {
-  return { ...changeOf(entry, {}), lostEpoch, ownerId: entry.userId };
-}
 
 test('a restore starts a new epoch', async ({ admin, backup, restore }) => {
   const { epoch } = await accepted(admin.get('/sync'));

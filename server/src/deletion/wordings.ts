@@ -18,7 +18,7 @@ export const RECEIVED: Record<SubjectKind, Wording> = {
   user: ({ firm, day }) => ({
     subject: `Your data will be erased on ${day}`,
     paragraphs: [
-      `We received your request to delete your Feenote account at ${firm}. On ${day}, your name, e-mail address, password and sign-ins will be erased.`,
+      `We received your request to delete your Feenote account at ${firm}. On ${day}, your name, e-mail address, password and sign-ins will be erased, and so will your tasks and events that have no case.`,
       'The firm keeps your time and expenses without your name. Issued invoices stay as issued.',
       'Until then you can cancel, or erase at once, in Settings > Delete my data.',
     ],
@@ -34,7 +34,7 @@ export const RECEIVED: Record<SubjectKind, Wording> = {
   firm: ({ firm, day }) => ({
     subject: `${firm} closes in Feenote on ${day}`,
     paragraphs: [
-      `An admin has asked to close ${firm} in Feenote. On ${day}, everything in it will be erased: every account, yours too, and all clients, cases, time, expenses, receipts and invoices.`,
+      `An admin has asked to close ${firm} in Feenote. On ${day}, everything in it will be erased: every account, yours too, and all clients, cases, tasks, events, time, expenses, receipts and invoices.`,
       'Until then an admin can download the firm’s records, or cancel, in Settings.',
     ],
   }),
@@ -53,7 +53,7 @@ export const ERASED: Record<SubjectKind, Wording> = {
   user: ({ firm }) => ({
     subject: 'Your data has been erased',
     paragraphs: [
-      `Your Feenote account at ${firm} is gone, with your name, e-mail address, password and sign-ins. Your phone clears its copy when it next connects.`,
+      `Your Feenote account at ${firm} is gone, with your name, e-mail address, password and sign-ins, and your tasks and events that had no case. Your phone clears its copy when it next connects.`,
       'The firm keeps your time and expenses without your name. Issued invoices stay as issued.',
     ],
     footnote: LAST_WORD,

@@ -36,9 +36,7 @@ export const ACTIVITY: Listing = {
 
 // A task or an event with no case is private, from admins too, and so is what was done to it.
 const IS_ON_CASE = 'caseId IS NOT NULL';
-const IS_FIRMS_ACTIVITY = `(entityType NOT IN ('task', 'event') OR EXISTS (
-  SELECT 1 FROM record_shares AS shares
-  WHERE kind = entityType AND shares.id = entityId AND audienceId = :firmId AND ended = 0))`;
+const IS_FIRMS_ACTIVITY = 'privateToId IS NULL';
 
 /** A table that is not here is declared as left out in `firm-export.test.ts`. */
 export const FIRM_TABLES: Listing[] = [

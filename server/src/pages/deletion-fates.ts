@@ -12,6 +12,12 @@ const ACCOUNT: Fate = {
   detail: 'And the data on every signed-in phone',
 };
 
+const OWN_AGENDA: Fate = {
+  icon: 'calendar',
+  title: 'Tasks and events',
+  detail: 'Yours, with no case',
+};
+
 const ENTRIES: Fate = {
   icon: 'clock',
   title: 'Time entries and expenses',
@@ -40,6 +46,7 @@ const WHOLE_CLIENT: Fate = {
 export const GENERAL_FATES: FateLists = {
   erased: [
     ACCOUNT,
+    OWN_AGENDA,
     {
       icon: 'message',
       title: 'A client’s contact details and messages',
@@ -51,7 +58,11 @@ export const GENERAL_FATES: FateLists = {
 
 export const FIRM_FATES: FateLists = {
   erased: [
-    { icon: 'person', title: 'Every account and client', detail: 'With their cases and messages' },
+    {
+      icon: 'person',
+      title: 'Every account and client',
+      detail: 'With their cases, tasks, events and messages',
+    },
     { icon: 'clock', title: 'All time entries and expenses', detail: 'With their receipts' },
     {
       icon: 'document',
@@ -72,7 +83,14 @@ export function userFates({ counts }: DeletionOutlook): FateLists {
   const time = formatCount(counts.timeEntries, 'time entry', 'time entries');
   const entries = { ...ENTRIES, title: `${time}, ${formatCount(counts.expenses, 'expense')}` };
   const hasRecords = counts.timeEntries + counts.expenses + counts.invoices > 0;
-  return { erased: [ACCOUNT], kept: hasRecords ? [entries, INVOICES] : [] };
+  const agenda = {
+    ...OWN_AGENDA,
+    title: formatCount(counts.tasksAndEvents, 'task or event', 'tasks and events'),
+  };
+  return {
+    erased: counts.tasksAndEvents > 0 ? [ACCOUNT, agenda] : [ACCOUNT],
+    kept: hasRecords ? [entries, INVOICES] : [],
+  };
 }
 
 export function clientFates({ keepsRecords, alsoHeldBy }: ClientOutlook): FateLists {

@@ -2,6 +2,7 @@ import type { ClientOutlook } from '@feenote/domain/api/deletion';
 import { formatCount } from '@feenote/domain/formats';
 import type { ReactNode } from 'react';
 
+import { agendaKind } from '../agenda-kind';
 import { describeWork } from '../describe-work';
 import { FateSection } from './FateSection';
 
@@ -19,12 +20,13 @@ const WHOLE_CLIENT = {
 
 export function ClientFate({ outlook }: { outlook: ClientOutlook }): ReactNode {
   const { counts, keepsRecords } = outlook;
+  const agenda = agendaKind(counts, 'On their cases');
   return (
     <>
       <FateSection
         fate="erased"
         kinds={[
-          keepsRecords ? CONTACT : WHOLE_CLIENT,
+          ...(keepsRecords ? [CONTACT] : [WHOLE_CLIENT, agenda]),
           {
             icon: 'chatbubbles-outline',
             title: formatCount(counts.messages, 'message'),
@@ -42,6 +44,7 @@ export function ClientFate({ outlook }: { outlook: ClientOutlook }): ReactNode {
               title: 'Their name and cases',
               subtitle: describeWork(counts),
             },
+            agenda,
             {
               icon: 'document-text-outline',
               title: formatCount(counts.invoices, 'invoice'),

@@ -6,7 +6,7 @@ import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/layout/ListRow';
 import { Section } from '@/components/layout/Section';
 
-interface Kind {
+export interface Kind {
   icon: IconName;
   title: string;
   subtitle: string;

@@ -2,6 +2,7 @@ import type { DeletionOutlook } from '@feenote/domain/api/deletion';
 import { formatCount } from '@feenote/domain/formats';
 import type { ReactNode } from 'react';
 
+import { agendaKind } from '../agenda-kind';
 import { describeWork } from '../describe-work';
 import { FateSection } from './FateSection';
 
@@ -21,6 +22,7 @@ export function FirmFate({ counts }: Pick<DeletionOutlook, 'counts'>): ReactNode
           subtitle: 'With their receipts',
           count: counts.timeEntries + counts.expenses,
         },
+        agendaKind(counts, 'On cases. Everyone’s private ones go too'),
         {
           icon: 'document-text-outline',
           title: formatCount(counts.invoices, 'invoice'),

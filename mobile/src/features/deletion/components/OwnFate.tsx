@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useIsAdmin } from '@/services/session/useAccount';
 
+import { agendaKind } from '../agenda-kind';
 import { describeWork } from '../describe-work';
 import { FateSection } from './FateSection';
 
@@ -20,6 +21,7 @@ export function OwnFate({ counts }: Pick<OwnOutlook, 'counts'>): ReactNode {
             title: 'Your name, e-mail and password',
             subtitle: 'And every link that was mailed to you',
           },
+          agendaKind(counts, 'Yours, with no case'),
           {
             icon: 'phone-portrait-outline',
             title: 'Feenote’s data on your phones',

@@ -16,7 +16,7 @@ export function UnsentWarning(): ReactNode {
           tone="caution"
           icon="cloud-offline-outline"
           title={`${formatCount(unsentCount, 'change has', 'changes have')} not reached the firm`}
-          message="Unsent work is lost when this phone is wiped. Check your Timesheet first."
+          message="Unsent work is lost when this phone is wiped. Check your Timesheet, Tasks and Calendar first."
         />
       )}
       {timer && (

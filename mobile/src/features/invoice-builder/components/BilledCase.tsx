@@ -1,4 +1,5 @@
 import type { Case } from '@feenote/domain/api/cases';
+import { isSharedKind } from '@feenote/domain/api/sync';
 import { formatCount } from '@feenote/domain/formats';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -26,7 +27,10 @@ export function BilledCase({ control, matter, onChange }: Props): ReactNode {
   const { confirm } = useDevice();
   const { isDirty } = useFormState({ control });
   const undecidedCount = useUnsentCount(
-    (local) => local.setback !== null && shownFields(local)?.caseId === matter.id,
+    (local) =>
+      !isSharedKind(local.kind) &&
+      local.setback !== null &&
+      shownFields(local)?.caseId === matter.id,
   );
   const change = useAction(async () => {
     if (!isDirty || (await confirm(DISCARD_QUESTION))) onChange?.();

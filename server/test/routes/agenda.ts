@@ -1,0 +1,1 @@
+export const ROUTES = [{ route: 'GET /events', role: 'anyone' }];
