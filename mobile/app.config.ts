@@ -34,12 +34,23 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#1C56BE' },
     // A backup would bring the encrypted store back without its key.
     allowBackup: false,
+    // Without it, Android may hold a reminder back to save power.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   },
   plugins: [
     'expo-router',
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Feenote adds the events that you choose to your calendar, and keeps them up to date.',
+        remindersPermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/icon-notification.png', color: '#1C56BE' }],
     [
       'expo-image-picker',
       {

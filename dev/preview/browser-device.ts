@@ -1,9 +1,10 @@
 import type { Device, NamedFile } from '@/device/device';
 
 import { pickBrowserPhoto } from './browser-photos';
+import { browserCalendar, browserReminders } from './browser-schedule';
 import { eraseBrowserStorages, openBrowserFolder, openBrowserStorage } from './browser-storage';
-import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserDocumentView } from './BrowserDocumentView';
+import { BrowserDatePicker, BrowserTimePicker } from './BrowserPickers';
 import { BrowserWebView } from './BrowserWebView';
 import { isOn, SWITCH_EVENT } from './switches';
 
@@ -17,6 +18,7 @@ export const browserDevice: Device = {
   region: {
     locale: navigator.language,
     decimalMark: (1.5).toLocaleString(navigator.language).includes(',') ? ',' : '.',
+    firstWeekday: 0,
   },
   secrets: {
     get: (name) => Promise.resolve(secrets.getString(name) ?? null),
@@ -47,7 +49,10 @@ export const browserDevice: Device = {
     document.documentElement.style.colorScheme =
       appearance === 'system' ? 'light dark' : appearance;
   },
+  calendar: browserCalendar,
+  reminders: browserReminders,
   DatePicker: BrowserDatePicker,
+  TimePicker: BrowserTimePicker,
   WebView: BrowserWebView,
   DocumentView: BrowserDocumentView,
 };

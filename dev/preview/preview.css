@@ -58,6 +58,20 @@ div:has(> input[role='switch']) {
   }
 }
 
+.reminder {
+  position: fixed;
+  top: 8px;
+  left: 50%;
+  width: min(400px, 94vw);
+  padding: 14px 16px;
+  border: 0;
+  border-radius: 16px;
+  box-shadow: 0 6px 20px #0006;
+  text-align: left;
+  white-space: pre-line;
+  translate: -50%;
+}
+
 /* There is no room beside the phone. */
 @media (width < 820px) {
   #switches {

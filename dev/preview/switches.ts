@@ -2,7 +2,12 @@ import axios, { AxiosError } from 'axios';
 
 import { openBrowserStorage } from './browser-storage';
 
-const LABELS = { airplaneMode: 'Airplane mode', cameraRefused: 'Refuse the camera' };
+const LABELS = {
+  airplaneMode: 'Airplane mode',
+  cameraRefused: 'Refuse the camera',
+  calendarRefused: 'Refuse the calendar',
+  notificationsRefused: 'Refuse notifications',
+};
 type Switch = keyof typeof LABELS;
 
 // Stored, so that a reload stands for restarting the app on a phone that is still offline.
@@ -18,7 +23,7 @@ export function isOn(name: Switch): boolean {
 export function addSwitches(): void {
   const panel = document.createElement('aside');
   panel.id = 'switches';
-  panel.append('This phone', checkboxFor('airplaneMode'), checkboxFor('cameraRefused'));
+  panel.append('This phone', ...(Object.keys(LABELS) as Switch[]).map(checkboxFor));
   document.body.append(panel);
 
   const send = axios.getAdapter('xhr');

@@ -4,6 +4,8 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { Appearance } from '@/theme/colors';
 
+import type { DeviceCalendar, Reminders } from './schedule';
+
 /** Everything that the app asks of the phone. An entry point builds one and hands it in. */
 export interface Device {
   apiUrl: string;
@@ -37,7 +39,10 @@ export interface Device {
   confirm: (question: Question) => Promise<boolean>;
   /** Makes the system's own dialogs, pickers and keyboard follow the app's appearance. */
   setAppearance: (appearance: Appearance) => void;
+  calendar: DeviceCalendar;
+  reminders: Reminders;
   DatePicker: ComponentType<DatePickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
   WebView: ComponentType<WebViewProps>;
   DocumentView: ComponentType<DocumentViewProps>;
 }
@@ -45,6 +50,8 @@ export interface Device {
 export interface Region {
   locale: string;
   decimalMark: DecimalMark;
+  /** The day that a week starts on, from 0 for Sunday. */
+  firstWeekday: number;
 }
 
 export interface Secrets {
@@ -93,6 +100,13 @@ export interface Question {
 export interface DatePickerProps {
   day: Day;
   onPick: (day: Day) => void;
+  onCancel: () => void;
+}
+
+/** Opens when it mounts. Only the hour and minute of what it picks count. */
+export interface TimePickerProps {
+  time: Date;
+  onPick: (time: Date) => void;
   onCancel: () => void;
 }
 

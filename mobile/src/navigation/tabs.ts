@@ -42,12 +42,12 @@ const TABS = {
     icon: 'document-text-outline',
     activeIcon: 'document-text',
   },
-  timesheet: {
-    group: '(timesheet)',
-    anchor: 'timesheet',
-    label: 'Timesheet',
-    icon: 'time-outline',
-    activeIcon: 'time',
+  calendar: {
+    group: '(calendar)',
+    anchor: 'calendar',
+    label: 'Calendar',
+    icon: 'calendar-outline',
+    activeIcon: 'calendar',
   },
   more: {
     group: '(more)',
@@ -61,7 +61,7 @@ const TABS = {
 /** The tabs on each side of the add button. */
 export const TABS_BY_ROLE: Record<Role, { left: Tab[]; right: Tab[] }> = {
   admin: { left: [TABS.home, TABS.clients], right: [TABS.invoices, TABS.more] },
-  timekeeper: { left: [TABS.home, TABS.cases], right: [TABS.timesheet, TABS.more] },
+  timekeeper: { left: [TABS.home, TABS.cases], right: [TABS.calendar, TABS.more] },
 };
 
 export const TAB_ANCHORS = mapValues(TABS, ({ anchor }) => ({ anchor }));

@@ -29,7 +29,7 @@ describe('an admin who is demoted elsewhere', () => {
     await demote();
     await tap('Norvik Marine');
 
-    await see('Timesheet');
+    await see('Calendar');
     await seeNo('Invoices');
     await seeNo(/INV-1/);
   });

@@ -55,7 +55,7 @@ test('an admin gets the tabs for billing', async () => {
 test('a timekeeper gets the tabs for their own work', async () => {
   await openAs(timekeeper);
 
-  expect(tabNames()).toEqual(['Home', 'Cases', 'Timesheet', 'More']);
+  expect(tabNames()).toEqual(['Home', 'Cases', 'Calendar', 'More']);
 });
 
 test('after signing out, the app reopens on Sign in', async () => {

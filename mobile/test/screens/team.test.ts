@@ -80,7 +80,7 @@ test('an admin who steps down gets a timekeeper’s tabs', async () => {
   await addAdmin(admin);
   await openTeam('Admin · You', 'Edit', 'Timekeeper', 'Save');
 
-  await see('Timesheet');
+  await see('Calendar');
   await seeNo('Team member');
 });
 

@@ -4,6 +4,7 @@ import { inspect } from 'node:util';
 import { photo } from '@feenote/dev/testing/builders';
 import { TextInput, View } from 'react-native';
 
+import { newSchedule } from './schedule';
 import { server } from './server';
 import { startSignal } from './signal';
 
@@ -21,10 +22,11 @@ export async function newPhone(overrides = {}) {
   const keychain = new Map();
   const stores = new Map();
   const folders = new Map();
+  const { calendar, reminders, ...schedule } = newSchedule();
 
   const device = {
     apiUrl: signal.url,
-    region: { locale: 'en-US', decimalMark: '.' },
+    region: { locale: 'en-US', decimalMark: '.', firstWeekday: 0 },
     secrets: {
       get: jest.fn(async (name) => keychain.get(name) ?? null),
       set: async (name, value) => void keychain.set(name, value),
@@ -48,7 +50,15 @@ export async function newPhone(overrides = {}) {
     openBrowserSheet: jest.fn(async () => {}),
     confirm: jest.fn(async () => true),
     setAppearance: jest.fn(),
+    calendar,
+    reminders,
     DatePicker: ({ onPick }) => <TextInput aria-label="Date picker" onChangeText={onPick} />,
+    TimePicker: ({ onPick }) => (
+      <TextInput
+        aria-label="Time picker"
+        onChangeText={(time) => onPick(new Date(`2000-01-01T${time}`))}
+      />
+    ),
     WebView: (props) => <View aria-label="Web view" {...props} />,
     DocumentView: ({ label, html }) => <View aria-label={label} html={html} />,
     ...overrides,
@@ -65,6 +75,7 @@ export async function newPhone(overrides = {}) {
   /** All that the phone holds, names included, as text to search. */
   const contents = () => inspect([keychain, stores, folders], IN_FULL);
   return {
+    ...schedule,
     device,
     signal,
     keychain,

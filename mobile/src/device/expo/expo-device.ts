@@ -1,12 +1,13 @@
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Appearance, AppState, Share } from 'react-native';
 import { z } from 'zod';
 
 import type { Device, Region } from '../device';
+import { calendar } from './calendar';
 import { clearCaches } from './clear-caches';
 import { confirm } from './confirm';
 import { DatePicker } from './DatePicker';
@@ -14,8 +15,10 @@ import { DocumentView } from './DocumentView';
 import { eraseFolder, openFolder } from './open-folder';
 import { pickPhoto } from './pick-photo';
 import { printPdf } from './print-pdf';
+import { createReminders } from './reminders';
 import { shareFile } from './share-file';
 import { eraseStorages, openStorage, secrets } from './storage';
+import { TimePicker } from './TimePicker';
 import { watchForeground, watchNetwork } from './watchers';
 import { WebView } from './WebView';
 
@@ -45,7 +48,10 @@ export function createExpoDevice(): Device {
     confirm,
     setAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    calendar,
+    reminders: createReminders(),
     DatePicker,
+    TimePicker,
     WebView,
     DocumentView,
   };
@@ -54,5 +60,11 @@ export function createExpoDevice(): Device {
 /** The app speaks English, with the dates and figures of the phone's region. */
 function readRegion(): Region {
   const [{ regionCode, decimalSeparator }] = getLocales();
-  return { locale: `en-${regionCode ?? 'US'}`, decimalMark: decimalSeparator === ',' ? ',' : '.' };
+  const [{ firstWeekday }] = getCalendars();
+  return {
+    locale: `en-${regionCode ?? 'US'}`,
+    decimalMark: decimalSeparator === ',' ? ',' : '.',
+    // The system counts from 1 for Sunday.
+    firstWeekday: (firstWeekday ?? 1) - 1,
+  };
 }

@@ -1,6 +1,11 @@
 import { type TimeEntryFields, timeEntryFieldsSchema } from '@feenote/domain/api/entries';
+import type { EventFields } from '@feenote/domain/api/events';
 import { hoursToMinutes, roundUpToIncrement } from '@feenote/domain/billing/duration';
+import type { Day } from '@feenote/domain/days';
+import { covers, spanOf } from '@feenote/domain/event-days';
 import type { TypedNumbers } from '@feenote/domain/typing/typed-numbers';
+import { minutesInDay } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { z } from 'zod';
 
 export interface TimeValues extends Omit<TimeEntryFields, 'minutes' | 'rateOverride'> {
@@ -19,6 +24,15 @@ export const BLANK_TIME: Omit<TimeEntryFields, 'caseId' | 'date'> = {
   taskCode: null,
   activityCode: null,
 };
+
+/** The entry that an event suggests. One of a day or longer does not say how long was worked. */
+export function timeSpentAt(event: EventFields, today: Day): TimeEntryFields {
+  const span = spanOf(event);
+  const entry = { ...BLANK_TIME, caseId: event.caseId ?? '', description: event.title };
+  const minutes = differenceInMinutes(event.end, event.start);
+  if (!event.allDay && minutes < minutesInDay) return { ...entry, date: span.firstDay, minutes };
+  return { ...entry, date: covers(span, today) ? today : span.firstDay };
+}
 
 /** Turns the minutes worked into the minutes billed. */
 export type Rounding = (minutes: number) => number;

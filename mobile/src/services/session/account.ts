@@ -3,6 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Device } from '@/device/device';
 import type { Api } from '@/services/api/api';
+import { DeviceCopies } from '@/services/calendar/device-copies';
+import { keepReminders, type ReminderKeeper } from '@/services/calendar/reminders';
 import { newId } from '@/services/ids';
 import { createQueryClient } from '@/services/queries/query-client';
 import { receiptFolderOf } from '@/services/receipts/receipt-queue';
@@ -24,6 +26,8 @@ export interface Account extends AccountParts {
   sync: Rounds;
   editor: Editor;
   receipts: Receipts;
+  reminders: ReminderKeeper;
+  deviceCopies: DeviceCopies;
   queries: QueryClient;
   /** Brings the store and the online lists up to date. Never rejects. */
   catchUp: () => Promise<unknown>;
@@ -31,11 +35,13 @@ export interface Account extends AccountParts {
 
 /** Starts keeping the account in step with the server, until the signal aborts. */
 export function openAccount(device: Device, parts: AccountParts, signal: AbortSignal): Account {
-  const account = createAccount(device, parts);
-  const { sync, receipts, queries } = account;
+  const account = createAccount(device, parts, signal);
+  const { sync, receipts, reminders, deviceCopies, queries } = account;
   const stops = [
     sync.stop,
     receipts.uploads.stop,
+    reminders.stop,
+    parts.records.editable.event.store.subscribe(() => deviceCopies.followEdits()),
     ...watchForChances(device, account),
     () => queries.clear(),
   ];
@@ -44,7 +50,7 @@ export function openAccount(device: Device, parts: AccountParts, signal: AbortSi
   return account;
 }
 
-function createAccount(device: Device, parts: AccountParts): Account {
+function createAccount(device: Device, parts: AccountParts, signal: AbortSignal): Account {
   const queries = createQueryClient();
   const syncParts = { ...parts, newId: () => newId(device) };
   const folder = device.openFolder(receiptFolderOf(parts.userId));
@@ -53,17 +59,24 @@ function createAccount(device: Device, parts: AccountParts): Account {
   const editor = createEditor(syncParts, sync, ({ kind, id }) => {
     if (kind === 'expense') receipts.discard(id);
   });
+  const reminders = keepReminders(device, parts.records, parts.userId);
+  const deviceCopies = new DeviceCopies(device.calendar, parts.records);
 
   function onRound(hasChanged: boolean): void {
+    // Signing out empties the store, which must not pass for its events being deleted.
+    if (signal.aborted) return;
     if (hasChanged) void queries.invalidateQueries();
     if (receipts.uploads.status() === 'idle') receipts.uploads.soon();
+    reminders.topUp();
+    deviceCopies.followDeletes();
+    deviceCopies.followEdits();
   }
 
   function catchUp(): Promise<unknown> {
     return Promise.allSettled([sync.now(), queries.invalidateQueries()]);
   }
 
-  return { ...parts, sync, editor, receipts, queries, catchUp };
+  return { ...parts, sync, editor, receipts, reminders, deviceCopies, queries, catchUp };
 }
 
 function watchForChances(device: Device, account: Account): (() => void)[] {

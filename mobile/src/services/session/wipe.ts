@@ -18,6 +18,7 @@ export async function wipe(device: Device, userId: string): Promise<void> {
  * Whatever the app hands to the system, such as a reminder, is taken back here.
  */
 export async function vacate(device: Device): Promise<void> {
+  await device.reminders.clear();
   await device.clearCaches();
   // Last, because it tells a repeated wipe whose the rest was.
   await removeSession(device.secrets);

@@ -22,6 +22,8 @@ export function AddSheet({ onClose }: { onClose: () => void }): ReactNode {
       <Row>
         <ActionTile icon="time-outline" label="Time" onPress={() => open('/time-form')} />
         <ActionTile icon="receipt-outline" label="Expense" onPress={() => open('/expense-form')} />
+        <ActionTile icon="checkbox-outline" label="Task" onPress={() => open('/task-form')} />
+        <ActionTile icon="calendar-outline" label="Event" onPress={() => open('/event-form')} />
       </Row>
       {timer ? (
         <Section title="Your timer">

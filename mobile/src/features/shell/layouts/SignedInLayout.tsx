@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useOpenReminders } from '@/features/calendar/hooks/useOpenReminders';
 import { useClearSavedTimer } from '@/features/timer/hooks/useClearSavedTimer';
 import { MODAL_OPTIONS } from '@/navigation/screen-options';
 import { useAppServices } from '@/services/app-services';
@@ -26,6 +27,7 @@ export function SignedInLayout(): ReactNode {
 function TabsAndModals(): ReactNode {
   const isAdmin = useIsAdmin();
   useClearSavedTimer();
+  useOpenReminders();
   return (
     <Stack screenOptions={MODAL_OPTIONS}>
       <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />

@@ -24,7 +24,7 @@ export function TabsLayout(): ReactNode {
         </Tabs.Protected>
         <Tabs.Protected guard={!isAdmin}>
           <Tabs.Screen name="(cases)" />
-          <Tabs.Screen name="(timesheet)" />
+          <Tabs.Screen name="(calendar)" />
         </Tabs.Protected>
         <Tabs.Screen name="(more)" />
       </Tabs>

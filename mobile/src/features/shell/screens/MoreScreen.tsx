@@ -15,14 +15,15 @@ export function MoreScreen(): ReactNode {
     <Screen>
       <Header title="More" />
       <ScrollPage>
-        {isAdmin && (
-          <Group>
-            <LinkRow icon="briefcase-outline" title="Cases" href="/cases" />
-            <LinkRow icon="time-outline" title="Timesheet" href="/timesheet" />
-            <LinkRow icon="cash-outline" title="Payments" href="/payments" />
-            <MessagesLink />
-          </Group>
-        )}
+        <Group>
+          {isAdmin && <LinkRow icon="briefcase-outline" title="Cases" href="/cases" />}
+          <LinkRow icon="time-outline" title="Timesheet" href="/timesheet" />
+          {isAdmin && <LinkRow icon="calendar-outline" title="Calendar" href="/calendar" />}
+          <LinkRow icon="checkbox-outline" title="Tasks" href="/tasks" />
+          {isAdmin && <LinkRow icon="cash-outline" title="Payments" href="/payments" />}
+          {isAdmin && <MessagesLink />}
+          <LinkRow icon="pulse-outline" title="Activity" href="/activity" />
+        </Group>
         <Group>
           <LinkRow icon="settings-outline" tone="quiet" title="Settings" href="/settings" />
         </Group>

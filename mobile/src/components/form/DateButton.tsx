@@ -1,0 +1,38 @@
+import type { Day } from '@feenote/domain/days';
+import { type ReactNode, useState } from 'react';
+
+import { useDevice } from '@/device/useDevice';
+import { useFormats } from '@/services/useFormats';
+
+import { PickerButton } from './PickerButton';
+
+interface Props {
+  label: string;
+  hint?: string;
+  error?: string;
+  day: Day;
+  onPick: (day: Day) => void;
+}
+
+export function DateButton({ day, onPick, ...field }: Props): ReactNode {
+  const { DatePicker } = useDevice();
+  const formats = useFormats();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function pick(picked: Day): void {
+    setIsOpen(false);
+    onPick(picked);
+  }
+
+  return (
+    <>
+      <PickerButton
+        {...field}
+        chosen={{ label: formats.day(day) }}
+        icon="calendar-outline"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <DatePicker day={day} onPick={pick} onCancel={() => setIsOpen(false)} />}
+    </>
+  );
+}

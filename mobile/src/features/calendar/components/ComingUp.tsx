@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Section } from '@/components/layout/Section';
+import { TextButton } from '@/components/TextButton';
+
+import { useEvents } from '../hooks/useEvents';
+import { useIsOver } from '../hooks/useIsOver';
+import { EventGroup } from './EventGroup';
+
+const SHOWN_COUNT = 3;
+
+export function ComingUp(): ReactNode {
+  const isOver = useIsOver();
+  const events = useEvents((event) => !isOver(event));
+  if (events.length === 0) return null;
+  return (
+    <Section
+      prominent
+      title="Coming up"
+      aside={
+        <TextButton label="See all" onPress={() => router.navigate('/calendar?view=agenda')} />
+      }
+    >
+      <EventGroup events={events.slice(0, SHOWN_COUNT)} />
+    </Section>
+  );
+}

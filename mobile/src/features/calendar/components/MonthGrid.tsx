@@ -1,0 +1,117 @@
+import { type Day, localNoon, plusDays } from '@feenote/domain/days';
+import { covers, type DaySpan } from '@feenote/domain/event-days';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Card } from '@/components/layout/Card';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/Text';
+import { useDevice } from '@/device/useDevice';
+import { useFormats } from '@/services/useFormats';
+import { themedStyles } from '@/theme/theme';
+
+import { monthOf, weeksOf } from '../month';
+import { DayCell } from './DayCell';
+
+interface Props {
+  chosenDay: Day;
+  today: Day;
+  events: DaySpan[];
+  onChoose: (day: Day) => void;
+}
+
+export function MonthGrid({ chosenDay, today, events, onChoose }: Props): ReactNode {
+  const styles = useStyles();
+  const month = monthOf(chosenDay);
+  const weeks = weeksOf(month, useDevice().region.firstWeekday);
+
+  const cell = (day: Day): ReactNode => (
+    <Column key={day} flex={1}>
+      {covers(month, day) && (
+        <DayCell
+          day={day}
+          eventCount={events.filter((event) => covers(event, day)).length}
+          isToday={day === today}
+          isChosen={day === chosenDay}
+          onChoose={onChoose}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <Card flush>
+      <MonthTitle month={month} today={today} onChoose={onChoose} />
+      <View style={styles.weeks}>
+        <Initials week={weeks[0] ?? []} />
+        {weeks.map((week) => (
+          <Row key={week[0]} gap="none">
+            {week.map(cell)}
+          </Row>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+interface TitleProps extends Pick<Props, 'today' | 'onChoose'> {
+  month: DaySpan;
+}
+
+function MonthTitle({ month, today, onChoose }: TitleProps): ReactNode {
+  const styles = useStyles();
+  const { locale } = useDevice().region;
+
+  function turnTo(day: Day): void {
+    const next = monthOf(day);
+    onChoose(covers(next, today) ? today : next.firstDay);
+  }
+
+  return (
+    <View style={styles.title}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous month"
+        onPress={() => turnTo(plusDays(month.firstDay, -1))}
+      />
+      <Text variant="action" role="heading" aria-live="polite">
+        {localNoon(month.firstDay).toLocaleDateString(locale, { month: 'long', year: 'numeric' })}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label="Next month"
+        onPress={() => turnTo(plusDays(month.lastDay, 1))}
+      />
+    </View>
+  );
+}
+
+function Initials({ week }: { week: Day[] }): ReactNode {
+  const styles = useStyles();
+  const { dayInitial } = useFormats();
+  return (
+    <View style={styles.initials} aria-hidden>
+      {week.map((day) => (
+        <Column key={day} flex={1} align="center">
+          <Text variant="label" color="quiet">
+            {dayInitial(day)}
+          </Text>
+        </Column>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.medium,
+    paddingTop: space.tiny,
+  },
+  weeks: { paddingHorizontal: space.tiny, paddingBottom: space.small },
+  initials: { flexDirection: 'row', paddingBottom: space.tiny },
+}));
