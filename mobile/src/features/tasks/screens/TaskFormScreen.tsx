@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useOpenedRecord } from '@/services/sync/useOpenedRecord';
+import { shownFields } from '@/storage/local-record';
 
 import { TaskForm } from '../components/TaskForm';
 
@@ -12,7 +13,7 @@ export function TaskFormScreen(): ReactNode {
   const opened = useOpenedRecord('task', id);
   return (
     <FormScreen title={id ? 'Task' : 'Add task'}>
-      {opened ? (
+      {opened && (!id || shownFields(opened)) ? (
         <TaskForm opened={opened} caseId={caseId} />
       ) : (
         <EmptyState
