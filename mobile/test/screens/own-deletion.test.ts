@@ -1,3 +1,4 @@
+import { addEvent, addTask } from '@feenote/dev/testing/agenda';
 import { addCase, addExpense, logTime } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { createFormats } from '@feenote/domain/formats';
@@ -34,6 +35,13 @@ async function eraseNowAs({ password }) {
   await fill('Your password', password);
   await tap('Erase now');
 }
+
+test('a person sees that their tasks and events with no case are erased', async () => {
+  await Promise.all([addTask(timekeeper), addEvent(timekeeper), addTask(timekeeper, { caseId })]);
+  await open(timekeeper, 'Delete my data');
+
+  await see('2 tasks and events');
+});
 
 test('a person sees what the firm keeps of their work, and downloads it', async () => {
   await Promise.all([logTime(timekeeper, { caseId }), addExpense(timekeeper, { caseId })]);
