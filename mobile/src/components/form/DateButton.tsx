@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useDevice } from '@/device/useDevice';
 import { useFormats } from '@/services/useFormats';
+import { useToday } from '@/services/useNow';
 
 import { PickerButton } from './PickerButton';
 
@@ -10,13 +11,16 @@ interface Props {
   label: string;
   hint?: string;
   error?: string;
-  day: Day;
+  day: Day | null;
+  /** Shown while there is no day. */
+  placeholder?: string;
   onPick: (day: Day) => void;
 }
 
 export function DateButton({ day, onPick, ...field }: Props): ReactNode {
   const { DatePicker } = useDevice();
   const formats = useFormats();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
   function pick(picked: Day): void {
@@ -28,11 +32,11 @@ export function DateButton({ day, onPick, ...field }: Props): ReactNode {
     <>
       <PickerButton
         {...field}
-        chosen={{ label: formats.day(day) }}
+        chosen={day === null ? undefined : { label: formats.day(day) }}
         icon="calendar-outline"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <DatePicker day={day} onPick={pick} onCancel={() => setIsOpen(false)} />}
+      {isOpen && <DatePicker day={day ?? today} onPick={pick} onCancel={() => setIsOpen(false)} />}
     </>
   );
 }

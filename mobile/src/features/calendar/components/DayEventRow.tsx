@@ -1,8 +1,8 @@
 import type { Day } from '@feenote/domain/days';
+import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { joinDetails } from '@/components/join-details';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/Text';
@@ -28,14 +28,11 @@ interface Props {
 /** An event under the heading of one of its days. */
 export function DayEventRow({ event, day, today }: Props): ReactNode {
   const styles = useStyles();
-  const subtitle = joinDetails(useCaseOf(event)?.title, event.location);
+  const subtitle = compact([useCaseOf(event)?.title, event.location]).join('\n');
   const logTime = useLogTime(event.local);
-  const offersLogTime =
-    logTime !== null &&
-    !event.allDay &&
-    day === event.firstDay &&
-    day <= today &&
-    !event.local.change;
+  const isWorkToLog = !event.allDay && day === event.firstDay && day <= today;
+  // An unsent event needs the room for its badge.
+  const offersLogTime = logTime !== null && isWorkToLog && !event.local.change;
 
   return (
     <Row gap="none">

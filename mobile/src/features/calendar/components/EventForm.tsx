@@ -67,6 +67,7 @@ export function EventForm({ opened, initial }: Props): ReactNode {
       <DateTimeField control={control} name="end" label="End" hidesTime={allDay} />
       <TextField control={control} name="location" label="Location" placeholder="Optional" />
       <ReminderField control={control} creatorId={creatorOf(opened, userId)} />
+      {isCopied && <AccessNotice to="calendar" />}
       <Group>
         <SwitchField
           control={control}
@@ -75,7 +76,6 @@ export function EventForm({ opened, initial }: Props): ReactNode {
           hint="The copy follows later changes."
         />
       </Group>
-      {isCopied && <AccessNotice to="calendar" />}
       {isSaved && <Button label="Delete event" variant="danger" onPress={remove} />}
     </FormBody>
   );
