@@ -44,17 +44,24 @@ describe.each([
     expect(spanOf(between('23:00', '24:00'))).toEqual(ONE_DAY);
   });
 
-  test('an all-day deadline reaches the device calendar as that one day', () => {
-    const expected = Platform.select({
-      android: {
-        startDate: new Date('2027-03-15T00:00Z'),
-        endDate: new Date('2027-03-16T00:00Z'),
-        timeZone: 'UTC',
-      },
-      ios: { startDate: at('00:00'), endDate: at('23:59:59.999'), timeZone },
-    });
+  test('an all-day deadline reaches iOS’s calendar as that one local day', () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
 
-    expect(calendarDates(deadline)).toEqual(expected);
+    expect(calendarDates(deadline)).toEqual({
+      startDate: at('00:00'),
+      endDate: at('23:59:59.999'),
+      timeZone,
+    });
+  });
+
+  test('an all-day deadline reaches Android’s calendar as UTC midnights', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    expect(calendarDates(deadline)).toEqual({
+      startDate: new Date('2027-03-15T00:00Z'),
+      endDate: new Date('2027-03-16T00:00Z'),
+      timeZone: 'UTC',
+    });
   });
 
   test('time for a late call is logged on the call’s day', () => {
