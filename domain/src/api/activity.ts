@@ -1,9 +1,5 @@
 import { z } from 'zod';
 
-import { expenseSchema, timeEntrySchema } from './entries.ts';
-import { eventSchema } from './events.ts';
-import { taskSchema } from './tasks.ts';
-
 /** What a record is called today, and what it belongs to. */
 const entitySchema = z.object({
   name: z.string().nullable(),
@@ -58,11 +54,3 @@ export const activitySchema = z.object({
   at: z.string(),
 });
 export type Activity = z.infer<typeof activitySchema>;
-
-/** The whole record behind an item, for a phone that has no copy of it to open. */
-export const loggedRecordSchema = z.union([
-  timeEntrySchema,
-  expenseSchema,
-  taskSchema,
-  eventSchema,
-]);

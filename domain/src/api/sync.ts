@@ -77,11 +77,18 @@ export const pushSchema = z.object({
   epoch: z.string().nullish(),
 });
 
+export const editableRecordSchema = z.union([
+  timeEntrySchema,
+  expenseSchema,
+  taskSchema,
+  eventSchema,
+]);
+
 const changeResultSchema = z.object({
   changeId: z.string(),
   outcome: z.enum(['saved', 'conflict', 'refused']),
   updatedAt: z.number().nullable(),
-  record: z.union([timeEntrySchema, expenseSchema, taskSchema, eventSchema]).nullable(),
+  record: editableRecordSchema.nullable(),
   message: z.string().nullable(),
 });
 export type ChangeResult = z.infer<typeof changeResultSchema>;

@@ -1,6 +1,6 @@
-import { activitySchema, loggedRecordSchema } from '@feenote/domain/api/activity';
+import { activitySchema } from '@feenote/domain/api/activity';
 import { pageOf, pageQuerySchema } from '@feenote/domain/api/pages';
-import { EDITABLE_KINDS } from '@feenote/domain/api/sync';
+import { EDITABLE_KINDS, editableRecordSchema } from '@feenote/domain/api/sync';
 import { z } from 'zod';
 
 import { listActivity } from './feed.ts';
@@ -16,7 +16,7 @@ export function activityRoutes(routes: Routes): void {
   routes.get('/activity/:kind/:id', {
     schema: {
       params: idParams.extend({ kind: z.enum(EDITABLE_KINDS) }),
-      response: { 200: loggedRecordSchema },
+      response: { 200: editableRecordSchema },
     },
     handler: ({ caller, params }) => getLoggedRecord(caller, params.kind, params.id),
   });

@@ -17,7 +17,11 @@ export const editableTasks: Editable<'task'> = {
   audienceOf,
 
   readFields: (_context, pushed) => parseFields(taskFieldsSchema, pushed),
-  nameEdit: (fields, saved) => (fields.done && !saved?.done ? 'completed' : 'updated'),
+
+  nameEdit({ done }, saved) {
+    if (done === saved?.done) return 'updated';
+    return done ? 'completed' : 'reopened';
+  },
 
   check(context, task, saved) {
     checkPlacement(context, task, saved);

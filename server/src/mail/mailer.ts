@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 
-import type { FirmLetter } from './letter.ts';
 import { letterAsHtml } from './letter-html.tsx';
+import type { FirmLetter } from './letter.ts';
 
 export type Mailer = (letter: FirmLetter) => Promise<unknown>;
 

@@ -16,7 +16,7 @@ import { editableEvents, editableTasks } from '../agenda/editable-agenda.ts';
 import { editableExpenses, editableTime } from '../entries/editable-entries.ts';
 import { eraseLooseReceipts } from '../receipts/receipt-files.ts';
 
-const editables: { [Kind in EditableKind]: Editable<Kind> } = {
+export const editables: { [Kind in EditableKind]: Editable<Kind> } = {
   timeEntry: editableTime,
   expense: editableExpenses,
   task: editableTasks,

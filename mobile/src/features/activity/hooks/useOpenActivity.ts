@@ -1,5 +1,5 @@
-import { type Activity, loggedRecordSchema } from '@feenote/domain/api/activity';
-import { EDITABLE_KINDS } from '@feenote/domain/api/sync';
+import type { Activity } from '@feenote/domain/api/activity';
+import { EDITABLE_KINDS, editableRecordSchema } from '@feenote/domain/api/sync';
 import { router } from 'expo-router';
 
 import { useAction } from '@/components/useAction';
@@ -20,7 +20,7 @@ export function useOpenActivity(activity: Activity): (() => void) | undefined {
   async function fetchIfMissing(): Promise<void> {
     const kind = EDITABLE_KINDS.find((each) => each === entityType);
     if (!kind || records.editable[kind].get(entityId)) return;
-    const record = await api.get(`/activity/${kind}/${entityId}`, loggedRecordSchema);
+    const record = await api.get(`/activity/${kind}/${entityId}`, editableRecordSchema);
     handOver(fromServer(kind, record));
   }
 

@@ -45,7 +45,7 @@ export function useCaseForm(matter: Case | undefined, clientId: string): CaseFor
   function remove({ id, title }: Case): Promise<void> {
     const question = {
       title: `Delete ${title}?`,
-      message: 'This cannot be undone. A case with time, expenses or invoices can only be closed.',
+      message: 'This cannot be undone. A case that holds any work or invoices can only be closed.',
       confirmLabel: 'Delete',
       isDestructive: true,
     };

@@ -46,7 +46,7 @@ export function useClientForm(client: Client | undefined): ClientForm {
   function remove({ id, name }: Client): Promise<void> {
     const question = {
       title: `Delete ${name}?`,
-      message: 'Its cases go with it. A client with time, expenses or invoices cannot be deleted.',
+      message: 'Its cases go with it. They must hold no work or invoices.',
       confirmLabel: 'Delete',
       isDestructive: true,
     };
