@@ -1,3 +1,5 @@
+import './dev/testing/midday-zone.cjs';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 

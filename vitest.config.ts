@@ -1,3 +1,5 @@
+import './dev/testing/midday-zone.cjs';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({

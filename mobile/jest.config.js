@@ -1,3 +1,5 @@
+require('../dev/testing/midday-zone.cjs');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const [packagesLeftAlone, ...otherPatterns] = transformIgnorePatterns;
