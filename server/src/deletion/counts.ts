@@ -37,14 +37,15 @@ export function countClientRecords({ database, firmId }: FirmContext, clientId: 
 }
 
 export function countFirmRecords({ database, firmId }: FirmContext): Counts {
+  const isTeams = 'userId IN (SELECT id FROM users WHERE firmId = :firmId)';
   return database.one(
     `SELECT
-       (SELECT count(*) FROM time_entries WHERE firmId = :firmId) AS timeEntries,
-       (SELECT count(*) FROM expenses WHERE firmId = :firmId) AS expenses,
+       (SELECT count(*) FROM time_entries WHERE ${isTeams}) AS timeEntries,
+       (SELECT count(*) FROM expenses WHERE ${isTeams}) AS expenses,
        (SELECT count(*) FROM invoices WHERE firmId = :firmId) AS invoices,
        (SELECT count(*) FROM messages
         WHERE clientId IN (SELECT id FROM clients WHERE firmId = :firmId)) AS messages,
-       (SELECT count(caseId) FROM ${AGENDA} WHERE firmId = :firmId) AS tasksAndEvents`,
+       (SELECT count(caseId) FROM ${AGENDA} WHERE ${isTeams}) AS tasksAndEvents`,
     { firmId },
   );
 }

@@ -1,3 +1,4 @@
+import { shutFirm } from './closed-firms.ts';
 import { countClientRecords, hasBilling } from './counts.ts';
 import { eraseClientAgenda, passOnOpenTasks, withdrawPrivateAgenda } from './erase-agenda.ts';
 import { FATES } from './fates.ts';
@@ -34,6 +35,7 @@ export function eraseRows(context: FirmContext, request: StoredRequest): void {
 function eraseUser(context: FirmContext, request: StoredRequest): void {
   const accounts = context.database.all<Account>(`${SELECT_ACCOUNTS} AND id = :subjectId`, request);
   withdrawPrivateAgenda(context, request.subjectId);
+  markSessionsErased(context, request, accounts);
   applyFates(context, request, accounts);
   passOnOpenTasks(context, request.subjectId);
   stampErasure(context, 'user', request.subjectId);
@@ -53,28 +55,43 @@ function eraseClient(context: FirmContext, request: StoredRequest): void {
 }
 
 function eraseFirm(context: FirmContext, request: StoredRequest): void {
-  applyFates(context, request, context.database.all<Account>(SELECT_ACCOUNTS, request));
+  const accounts = context.database.all<Account>(SELECT_ACCOUNTS, request);
+  markSessionsErased(context, request, accounts);
+  shutFirm(context, fateParameters(context, request, accounts));
   for (const overtaken of listOpenRows(context)) {
     saveRequest(context, { ...overtaken, status: 'erased', nextStepAt: request.nextStepAt });
   }
 }
 
-function applyFates(context: FirmContext, request: StoredRequest, accounts: Account[]): void {
-  const { database, clock } = context;
+function markSessionsErased(
+  context: FirmContext,
+  request: StoredRequest,
+  accounts: Account[],
+): void {
   const refreshHashes = accounts.flatMap(({ id }) => listRefreshHashes(context, id));
   markTokensErased(context, request.id, refreshHashes);
+}
 
-  const subject = {
+function fateParameters(
+  { clock }: FirmContext,
+  request: StoredRequest,
+  accounts: Account[],
+): object {
+  return {
     id: request.subjectId,
     emailHashes: JSON.stringify(accounts.map(({ email }) => fingerprint(email))),
     now: clock().toISOString(),
   };
+}
+
+function applyFates(context: FirmContext, request: StoredRequest, accounts: Account[]): void {
+  const subject = fateParameters(context, request, accounts);
   for (const [table, fates] of Object.entries(FATES)) {
     const fate = fates[request.kind];
     if (fate.is === 'kept') continue;
     const change =
       fate.is === 'erased' ? `DELETE FROM ${table}` : `UPDATE ${table} SET ${fate.set}`;
-    database.run(`${change} WHERE ${fate.where}`, subject);
+    context.database.run(`${change} WHERE ${fate.where}`, subject);
   }
 }
 

@@ -7,7 +7,16 @@ const kept: Fate = { is: 'kept' };
 const erased = (where: string): Fate => ({ is: 'erased', where });
 const blanked = (where: string, set: string): Fate => ({ is: 'blanked', where, set });
 
-const IN_TEAM = 'userId IN (SELECT id FROM users WHERE firmId = :id)';
+const TEAM = '(SELECT id FROM users WHERE firmId = :id)';
+const IN_TEAM = `userId IN ${TEAM}`;
+
+export const BLANK_CLIENT = `email = NULL, phone = NULL, address = NULL, portalEnabled = 0,
+  accountingDigest = NULL, erasedAt = :now`;
+
+// The rate stays, or repricing a case would make their unbilled time worth nothing.
+export const BLANK_USER = `name = 'Former team member', email = id || '@erased.invalid',
+  passwordHash = NULL, timekeeperId = NULL, timekeeperTitle = NULL, role = 'timekeeper', active = 0,
+  erasedAt = :now`;
 
 const withUser = erased('userId = :id');
 const withClient = erased('clientId = :id');
@@ -18,7 +27,9 @@ const withAddress = erased('emailHash IN (SELECT value FROM json_each(:emailHash
 const FIRM_RECORD = { user: kept, client: kept, firm: withFirm };
 const USERS_OWN = { user: withUser, client: kept, firm: withTeam };
 const CLIENTS_OWN = { user: kept, client: withClient, firm: withFirm };
-const PRIVATE_WITHOUT_CASE = { ...FIRM_RECORD, user: erased('userId = :id AND caseId IS NULL') };
+// These tables have an index by user, and none by firm.
+const TEAMS_WORK = { ...FIRM_RECORD, firm: withTeam };
+const PRIVATE_WITHOUT_CASE = { ...TEAMS_WORK, user: erased('userId = :id AND caseId IS NULL') };
 const NAMELESS = { user: kept, client: kept, firm: kept };
 
 /**
@@ -64,36 +75,24 @@ export const FATES: Record<string, Record<SubjectKind, Fate>> = {
   restores: FIRM_RECORD,
   checkouts: FIRM_RECORD,
   activity: FIRM_RECORD,
-  record_versions: FIRM_RECORD,
+  record_versions: {
+    ...FIRM_RECORD,
+    firm: erased(`(ownerId IS NULL AND firmId = :id) OR ownerId IN ${TEAM}`),
+  },
   record_shares: FIRM_RECORD,
   tasks: PRIVATE_WITHOUT_CASE,
   events: PRIVATE_WITHOUT_CASE,
   loose_receipts: FIRM_RECORD,
-  time_entries: FIRM_RECORD,
-  expenses: FIRM_RECORD,
+  time_entries: TEAMS_WORK,
+  expenses: TEAMS_WORK,
   payments: FIRM_RECORD,
-  invoice_lines: FIRM_RECORD,
+  // A line that names nobody goes with its invoice.
+  invoice_lines: TEAMS_WORK,
   invoices: FIRM_RECORD,
-  case_rates: FIRM_RECORD,
+  case_rates: TEAMS_WORK,
   cases: FIRM_RECORD,
 
-  clients: {
-    ...FIRM_RECORD,
-    client: blanked(
-      'id = :id',
-      `email = NULL, phone = NULL, address = NULL, portalEnabled = 0, accountingDigest = NULL,
-       erasedAt = :now`,
-    ),
-  },
-  users: {
-    ...FIRM_RECORD,
-    // The rate stays, or repricing a case would make their unbilled time worth nothing.
-    user: blanked(
-      'id = :id',
-      `name = 'Former team member', email = id || '@erased.invalid', passwordHash = NULL,
-       timekeeperId = NULL, timekeeperTitle = NULL, role = 'timekeeper', active = 0,
-       erasedAt = :now`,
-    ),
-  },
+  clients: { ...FIRM_RECORD, client: blanked('id = :id', BLANK_CLIENT) },
+  users: { ...FIRM_RECORD, user: blanked('id = :id', BLANK_USER) },
   firms: { ...FIRM_RECORD, firm: erased('id = :id') },
 };

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import { emptyInSteps, listShutFirmIds } from './closed-firms.ts';
 import { carryOut } from './erase.ts';
 import { mailReminder } from './letters.ts';
 import { listDue, postponeRequest, saveRequest, type StoredRequest } from './queries.ts';
@@ -9,11 +10,22 @@ import type { FirmContext, Parts } from '../context.ts';
 import type { Job } from '../jobs/runner.ts';
 
 /** A task for each request, so that one that fails stops no other. */
-export const deletions: Job = (parts) =>
+const dueRequests: Job = (parts) =>
   listDue(parts, 'received').map((request) => ({
     name: `deletion request ${request.id}`,
     run: () => orTryLater(parts, [request], () => takeNextStep(parts, request)),
   }));
+
+const shutFirms: Job = (parts) =>
+  listShutFirmIds(parts).map((firmId) => ({
+    name: `emptying of ${firmId}`,
+    run: (stopping) => emptyInSteps({ ...parts, firmId }, stopping),
+  }));
+
+export const deletions: Job = (parts, log) => [
+  ...dueRequests(parts, log),
+  ...shutFirms(parts, log),
+];
 
 export const scrubbing: Job = (parts, log) => [{ name: 'scrub', run: () => scrubDue(parts, log) }];
 

@@ -1,3 +1,4 @@
+import { emptyShutFirmsAtOnce } from './closed-firms.ts';
 import { eraseRows } from './erase-rows.ts';
 import { type LedgerEntry, readLedger } from './ledger-file.ts';
 import { findOpenRow, findRequest, listDue, saveRequest } from './queries.ts';
@@ -13,6 +14,7 @@ import { stampRefresh } from '../sync/versions.ts';
  * its backup. It mails nobody and calls no provider, since that was done the first time.
  */
 export function eraseAgainFromLedger(parts: Parts): Promise<void> {
+  emptyShutFirmsAtOnce(parts);
   for (const entry of readLedger(parts)) {
     parts.database.transaction(() => replay({ ...parts, firmId: entry.firmId }, entry));
   }
@@ -38,6 +40,7 @@ function eraseAgain(context: FirmContext, entry: LedgerEntry): void {
   // First, so that there is an admin to take their tasks.
   if (entry.kind === 'user') handOverAgain(context, entry);
   eraseRows(context, request);
+  emptyShutFirmsAtOnce(context);
 }
 
 /** One who joined after the backup is not in it. */

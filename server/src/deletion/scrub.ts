@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { listShutFirmIds } from './closed-firms.ts';
 import { noteInLedger } from './ledger-file.ts';
 import { listDue, saveRequest, type StoredRequest } from './queries.ts';
 import type { Parts } from '../context.ts';
@@ -8,12 +9,16 @@ import { eraseFirmReceipts, eraseLooseReceipts } from '../receipts/receipt-files
 
 const DAYS_TO_WAIT_FOR_LAST_MAIL = 2;
 
-/** A scrub waits for the last mail, whose address it must take too, but not for ever. */
+/**
+ * A scrub waits until a closed firm is empty. It also waits for the last mail, whose address it
+ * must take too, but not for ever.
+ */
 export function listReadyToScrub(parts: Parts): StoredRequest[] {
   const waitedSince = subDays(parts.clock(), DAYS_TO_WAIT_FOR_LAST_MAIL).toISOString();
-  return listDue(parts, 'erased').filter(
-    ({ id, changedAt }) => changedAt <= waitedSince || !hasMailOfRequest(parts, id),
-  );
+  const shutFirmIds = listShutFirmIds(parts);
+  return listDue(parts, 'erased')
+    .filter(({ firmId }) => !shutFirmIds.includes(firmId))
+    .filter(({ id, changedAt }) => changedAt <= waitedSince || !hasMailOfRequest(parts, id));
 }
 
 /** Drops a last mail that never went out, and repeats what a crash may have cut short. */
