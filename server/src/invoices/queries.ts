@@ -43,6 +43,18 @@ export function getInvoiceSummary(context: FirmContext, id: string): InvoiceSumm
   return toSummary(row, firmToday(context));
 }
 
+/** In the order of the ids. */
+export function listInvoiceSummaries(context: FirmContext, ids: string[]): InvoiceSummary[] {
+  // The `+` keeps SQLite from going through all of the firm's invoices by an index on `firmId`.
+  const rows = context.database.all<InvoiceRow>(
+    `${SELECT_INVOICES} JOIN json_each(:ids) AS wanted ON wanted.value = invoices.id
+     WHERE +invoices.firmId = :firmId ORDER BY wanted.key`,
+    { firmId: context.firmId, ids: JSON.stringify(ids) },
+  );
+  const today = firmToday(context);
+  return rows.map((row) => toSummary(row, today));
+}
+
 export function getInvoice(context: FirmContext, id: string): Invoice {
   const summary = getInvoiceSummary(context, id);
   const lines = listLines(context, id);

@@ -5,10 +5,10 @@ import type { FirmContext, Parts } from '../context.ts';
 import { portalClosed } from './links.ts';
 import type { Visit } from './visit.ts';
 import { allOf } from '../database/conditions.ts';
-import { cursorParameters, mapPage, pageLimit, toPage } from '../database/paging.ts';
+import { cursorParameters, pageLimit, toPage } from '../database/paging.ts';
 import { notFound } from '../http/refusal.ts';
 import { IS_UNPAID } from '../invoices/conditions.ts';
-import { getInvoiceSummary } from '../invoices/queries.ts';
+import { listInvoiceSummaries } from '../invoices/queries.ts';
 import { cardOffer } from '../online-payments/portal-checkout.ts';
 
 export interface PortalInvoice extends InvoiceSummary {
@@ -37,9 +37,10 @@ export function getPortalContext(parts: Parts, clientId: string): FirmContext {
 
 export function getPortalInvoice(visit: Visit, id: string): PortalInvoice {
   const parameters = { firmId: visit.firmId, clientId: visit.client.id, id };
-  const listing = visit.database.get<Listing>(`${SELECT_VISIBLE} AND id = :id`, parameters);
-  if (!listing) throw notFound('invoice');
-  return toPortalInvoice(visit, listing);
+  const listings = visit.database.all<Listing>(`${SELECT_VISIBLE} AND id = :id`, parameters);
+  const [invoice] = toPortalInvoices(visit, listings);
+  if (!invoice) throw notFound('invoice');
+  return invoice;
 }
 
 export function listPortalInvoices(visit: Visit, { cursor }: PageQuery): Page<PortalInvoice> {
@@ -49,10 +50,14 @@ export function listPortalInvoices(visit: Visit, { cursor }: PageQuery): Page<Po
     { firmId: visit.firmId, clientId: visit.client.id, ...cursorParameters(cursor) },
   );
   const page = toPage(listings, 'sortKey', INVOICES_IN_PAGE);
-  return mapPage(page, (listing) => toPortalInvoice(visit, listing));
+  return { ...page, items: toPortalInvoices(visit, page.items) };
 }
 
-function toPortalInvoice(visit: Visit, { id, caseTitle }: Listing): PortalInvoice {
-  const invoice = getInvoiceSummary(visit, id);
-  return { ...invoice, caseTitle, card: cardOffer(visit, invoice) };
+function toPortalInvoices(visit: Visit, listings: Listing[]): PortalInvoice[] {
+  const printedTitles = new Map(listings.map(({ id, caseTitle }) => [id, { caseTitle }]));
+  return listInvoiceSummaries(visit, [...printedTitles.keys()]).map((invoice) => ({
+    ...invoice,
+    ...printedTitles.get(invoice.id),
+    card: cardOffer(visit, invoice),
+  }));
 }
