@@ -1,5 +1,5 @@
 import { escapeRegExp } from 'es-toolkit';
-import { get } from 'es-toolkit/compat';
+import get from 'es-toolkit/compat/get';
 
 import { Fault } from './faults.ts';
 import { type Condition, parseQuery } from './parse-query.ts';

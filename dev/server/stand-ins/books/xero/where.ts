@@ -1,4 +1,4 @@
-import { get } from 'es-toolkit/compat';
+import get from 'es-toolkit/compat/get';
 
 import { badRequest } from './errors.ts';
 import type { Shown } from './wire.ts';
