@@ -25,7 +25,10 @@ export function WebView(props: WebViewProps): ReactNode {
       // The library's own list matches by prefix, and hands what it refuses to any app at all.
       originWhitelist={['*']}
       // A checkout draws its card fields and the bank's challenge in frames from other origins.
-      onShouldStartLoadWithRequest={(request) => !request.isTopFrame || onNavigate(request.url)}
+      // Android asks only about the page itself, and leaves `isTopFrame` out despite its type.
+      onShouldStartLoadWithRequest={(request) =>
+        request.isTopFrame === false || onNavigate(request.url)
+      }
       onOpenWindow={({ nativeEvent }) => onNavigate(nativeEvent.targetUrl)}
       onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
       allowsBackForwardNavigationGestures
