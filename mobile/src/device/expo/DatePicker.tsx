@@ -6,16 +6,18 @@ import { Platform } from 'react-native';
 import { useTheme } from '@/theme/theme';
 
 import type { DatePickerProps } from '../device';
+import { PickerDialog } from './PickerDialog';
 import { PickerModal } from './PickerModal';
 
 export const DatePicker = Platform.OS === 'ios' ? CalendarSheet : CalendarDialog;
 
 function CalendarDialog({ day, onPick, onCancel }: DatePickerProps): ReactNode {
   return (
-    <DateTimePicker
+    <PickerDialog
+      mode="date"
       value={localNoon(day)}
-      onValueChange={(_event, date) => onPick(localDay(date))}
-      onDismiss={onCancel}
+      onPick={(date) => onPick(localDay(date))}
+      onCancel={onCancel}
     />
   );
 }

@@ -5,19 +5,13 @@ import { Platform } from 'react-native';
 import { useTheme } from '@/theme/theme';
 
 import type { TimePickerProps } from '../device';
+import { PickerDialog } from './PickerDialog';
 import { PickerModal } from './PickerModal';
 
 export const TimePicker = Platform.OS === 'ios' ? WheelSheet : ClockDialog;
 
 function ClockDialog({ time, onPick, onCancel }: TimePickerProps): ReactNode {
-  return (
-    <DateTimePicker
-      mode="time"
-      value={time}
-      onValueChange={(_event, picked) => onPick(picked)}
-      onDismiss={onCancel}
-    />
-  );
+  return <PickerDialog mode="time" value={time} onPick={onPick} onCancel={onCancel} />;
 }
 
 function WheelSheet({ time, onPick, onCancel }: TimePickerProps): ReactNode {
