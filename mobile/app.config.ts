@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+} from 'expo/config-plugins';
 
 // A development build has an id of its own, so that it installs beside the released app.
 const isDevelopment = process.env.APP_VARIANT === 'development';
@@ -36,6 +41,8 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Without it, Android may hold a reminder back to save power.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template asks to draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     'expo-router',
@@ -75,8 +82,18 @@ const config: ExpoConfig = {
   extra: { apiUrl },
 };
 
-export default withAndroidManifest(config, (android) => {
-  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults);
-  application.$['android:usesCleartextTraffic'] = isDevelopment ? 'true' : 'false';
-  return android;
-});
+const withCleartextRule: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (android) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults);
+    application.$['android:usesCleartextTraffic'] = isDevelopment ? 'true' : 'false';
+    return android;
+  });
+
+// Reminders are local, but their library also claims the right to receive push messages.
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (ios) => {
+    delete ios.modResults['aps-environment'];
+    return ios;
+  });
+
+export default withoutPush(withCleartextRule(config));

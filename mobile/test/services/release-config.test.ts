@@ -25,7 +25,7 @@ test('a development build takes the dev server’s address', () => {
 });
 
 describe('a release’s native settings', () => {
-  let application, infoPlist;
+  let application, permissions, infoPlist, entitlements;
   beforeAll(async () => {
     const env = {
       ...process.env,
@@ -37,7 +37,8 @@ describe('a release’s native settings', () => {
     const { stdout } = await promisify(execFile)(process.execPath, command, { env });
     const { android, ios } = JSON.parse(stdout)._internal.modResults;
     application = android.manifest.manifest.application[0].$;
-    infoPlist = ios.infoPlist;
+    permissions = android.manifest.manifest['uses-permission'].map(({ $ }) => $);
+    ({ infoPlist, entitlements } = ios);
   });
 
   test('allow no cleartext on iOS', () => {
@@ -49,6 +50,17 @@ describe('a release’s native settings', () => {
 
   test('allow no cleartext on Android', () => {
     expect(application['android:usesCleartextTraffic']).toBe('false');
+  });
+
+  test('claim no entitlement on iOS', () => {
+    expect(entitlements).toEqual({});
+  });
+
+  test('do not ask to draw over other apps on Android', () => {
+    expect(permissions).toContainEqual({
+      'android:name': 'android.permission.SYSTEM_ALERT_WINDOW',
+      'tools:node': 'remove',
+    });
   });
 
   test('keep the store out of Android’s backup and transfer', () => {
