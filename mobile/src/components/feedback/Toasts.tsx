@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastProps } from 'react-native-toast-message';
 
 import { themedStyles, useTheme } from '@/theme/theme';
 
@@ -23,11 +23,11 @@ const CONFIG: ToastConfig = {
   bad: ({ text1 }) => <Bubble icon={<Icon name="alert-circle" color="bad" />} text={text1} />,
 };
 
-/** Where `showToast` draws. */
-export function Toasts(): ReactNode {
+/** Where `showToast` draws. Of several, it takes the one that was mounted last. */
+export function Toasts(props: Pick<ToastProps, 'onShow' | 'onHide'>): ReactNode {
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={insets.top + space.tiny} />;
+  return <Toast config={CONFIG} topOffset={insets.top + space.tiny} {...props} />;
 }
 
 function Bubble({ icon, text, onUndo }: BubbleProps): ReactNode {

@@ -1,20 +1,29 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 const SHOWN_MS = { good: 2_500, bad: 6_000, undo: 6_000 };
 
-/** For outcomes outside a form. On iOS a form covers toasts, so it shows its errors itself. */
+let latest: ToastShowParams | undefined;
+
+/** For outcomes that need no answer. A form shows its own errors, where they stay in sight. */
 export function showToast(message: string, tone: 'good' | 'bad' = 'good'): void {
-  Toast.show({ type: tone, text1: message, visibilityTime: SHOWN_MS[tone] });
-  AccessibilityInfo.announceForAccessibility(message);
+  show(tone, message);
 }
 
 /** Says what one tap did, and offers to take it back. */
 export function showUndoToast(message: string, undo: () => void): void {
-  function onPress(): void {
+  show('undo', message, () => {
     Toast.hide();
     undo();
-  }
-  Toast.show({ type: 'undo', text1: message, visibilityTime: SHOWN_MS.undo, onPress });
+  });
+}
+
+export function repeatLatestToast(): void {
+  if (latest) Toast.show(latest);
+}
+
+function show(type: keyof typeof SHOWN_MS, message: string, onPress?: () => void): void {
+  latest = { type, text1: message, visibilityTime: SHOWN_MS[type], onPress };
+  Toast.show(latest);
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
+import { ModalToasts } from '../feedback/ModalToasts';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 
@@ -10,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The frame of a modal screen. It hosts its own sheets, since on iOS it covers the app's. */
+/** The frame of a modal screen. On iOS it covers the app's sheets and toasts, so it has its own. */
 export function FormScreen({ title, action, children }: Props): ReactNode {
   return (
     <BottomSheetModalProvider>
@@ -18,6 +19,7 @@ export function FormScreen({ title, action, children }: Props): ReactNode {
         <Header title={title} action={action} closes />
         {children}
       </Screen>
+      <ModalToasts />
     </BottomSheetModalProvider>
   );
 }
