@@ -39,7 +39,6 @@ function cachedFormats(region: Region, currency: string): ScreenFormats {
 
 function createScreenFormats(region: Region, currency: string): ScreenFormats {
   const formats = createFormats(region.locale, currency);
-  const times = new Intl.DateTimeFormat(region.locale, { hour: 'numeric', minute: '2-digit' });
 
   function shortDay(day: Day): string {
     const isThisYear = day.slice(0, 4) === localDay(new Date()).slice(0, 4);
@@ -57,8 +56,21 @@ function createScreenFormats(region: Region, currency: string): ScreenFormats {
     namedDay,
     period: (start, end) =>
       start === end ? shortDay(end) : `${shortDay(start)} – ${shortDay(end)}`,
-    time: (instant) => times.format(new Date(instant)),
+    time: clockFormat(region.locale),
     rate: (amount) => `${formats.money(amount)} / h`,
     typed: createTypedNumbers(region.decimalMark, currency),
+  };
+}
+
+/** A formatter keeps the zone that it was built in, so this one is given the clock's reading. */
+function clockFormat(locale: string): ScreenFormats['time'] {
+  const format = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
+  return (instant) => {
+    const local = new Date(instant);
+    return format.format(Date.UTC(2000, 0, 1, local.getHours(), local.getMinutes()));
   };
 }
