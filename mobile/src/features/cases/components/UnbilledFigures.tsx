@@ -37,7 +37,7 @@ export function UnbilledFigures({ matter, unbilled: { entries, status } }: Props
   };
 
   return (
-    <Grid>
+    <Grid minWidth={150}>
       <Card fill>
         <Figure label={`${whose} time`} {...(isWaiting ? NOT_YET_KNOWN : timeFigure)} />
       </Card>
