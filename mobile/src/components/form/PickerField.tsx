@@ -2,14 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import type { FieldProps } from './field-props';
-import type { Option, OptionSearch } from './options';
+import type { Option, OptionSource } from './options';
 import { PickerButton } from './PickerButton';
 import { PickerSheet } from './PickerSheet';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values, string> {
   placeholder?: string;
   optionOf: (value: string) => Option | undefined;
-  search: OptionSearch;
+  source: OptionSource;
   emptyMessage?: string;
   /** Runs while the form still holds the earlier value. */
   beforePick?: (value: string) => void;
@@ -17,7 +17,7 @@ interface Props<Values extends FieldValues> extends FieldProps<Values, string> {
 
 /** Picks one of many records, which the caller looks up and searches. */
 export function PickerField<Values extends FieldValues>(props: Props<Values>): ReactNode {
-  const { control, name, label, hint, placeholder, optionOf, search, emptyMessage } = props;
+  const { control, name, label, hint, placeholder, optionOf, source, emptyMessage } = props;
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
 
@@ -34,7 +34,7 @@ export function PickerField<Values extends FieldValues>(props: Props<Values>): R
       {isOpen && (
         <PickerSheet
           title={label}
-          search={search}
+          source={source}
           chosenValue={field.value}
           emptyMessage={emptyMessage}
           onPick={(value) => {

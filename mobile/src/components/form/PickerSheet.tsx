@@ -11,18 +11,20 @@ import { GroupSlice } from '../layout/GroupSlice';
 import { ListRow } from '../layout/ListRow';
 import { Sheet } from '../layout/Sheet';
 import { Text } from '../Text';
-import type { Option, OptionSearch } from './options';
+import { type Option, type OptionSource, searchAmong } from './options';
 import { SearchInput } from './SearchInput';
 
 interface Props {
   title: string;
-  search: OptionSearch;
+  source: OptionSource;
   chosenValue?: string | null;
   /** What to say when there is nothing to pick from at all. */
   emptyMessage?: string;
   onPick: (value: string) => void;
   onClose: () => void;
 }
+
+const MOST_WITHOUT_SEARCH = 10;
 
 export function PickerSheet(props: Props): ReactNode {
   return (
@@ -32,11 +34,13 @@ export function PickerSheet(props: Props): ReactNode {
   );
 }
 
-function Choices({ title, search, chosenValue, emptyMessage, onPick, onClose }: Props): ReactNode {
+function Choices({ title, source, chosenValue, emptyMessage, onPick, onClose }: Props): ReactNode {
   const styles = useStyles();
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
+  const isShortList = Array.isArray(source) && source.length <= MOST_WITHOUT_SEARCH;
+  const search = Array.isArray(source) ? searchAmong(source) : source;
   const options = search(text);
   const emptyNote = text === '' && emptyMessage ? emptyMessage : 'Nothing matches.';
 
@@ -51,7 +55,9 @@ function Choices({ title, search, chosenValue, emptyMessage, onPick, onClose }: 
         <Text variant="heading" role="heading">
           {title}
         </Text>
-        <SearchInput as={BottomSheetTextInput} label="Search" value={text} onChange={setText} />
+        {!isShortList && (
+          <SearchInput as={BottomSheetTextInput} label="Search" value={text} onChange={setText} />
+        )}
       </View>
       <BottomSheetFlatList<Option>
         data={options}

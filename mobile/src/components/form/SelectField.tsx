@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import type { FieldProps } from './field-props';
-import { type Option, searchAmong } from './options';
+import type { Option } from './options';
 import { PickerField } from './PickerField';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values, string> {
@@ -19,5 +19,5 @@ export function SelectField<Values extends FieldValues>({
     if (value === '') return undefined;
     return options.find((option) => option.value === value) ?? { value, label: value };
   }
-  return <PickerField optionOf={optionOf} search={searchAmong(options)} {...props} />;
+  return <PickerField optionOf={optionOf} source={options} {...props} />;
 }

@@ -9,6 +9,9 @@ export interface Option {
 /** The options that match what has been typed into a picker, in the order to show them. */
 export type OptionSearch = (text: string) => Option[];
 
+/** What a picker offers: a fixed list, or a search among many records. */
+export type OptionSource = Option[] | OptionSearch;
+
 export function searchAmong(options: Option[]): OptionSearch {
   return (text) => {
     const words = searchWords(text);

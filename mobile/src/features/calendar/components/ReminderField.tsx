@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
 
 import type { FormControl } from '@/components/form/field-props';
-import { type Option, searchAmong } from '@/components/form/options';
+import type { Option } from '@/components/form/options';
 import { PickerField } from '@/components/form/PickerField';
 import { useAccount } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
@@ -48,7 +48,7 @@ export function ReminderField({ control, creatorId }: Props): ReactNode {
         label="Reminder"
         hint={hint()}
         optionOf={optionOf}
-        search={searchAmong((allDay ? ALL_DAY_CHOICES : TIMED_CHOICES).map(optionOf))}
+        source={(allDay ? ALL_DAY_CHOICES : TIMED_CHOICES).map(optionOf)}
       />
       {isMine && chosen !== '' && <AccessNotice to="reminders" />}
     </>

@@ -23,7 +23,7 @@ export function CaseField<Values extends FieldValues>({
   return (
     <PickerField
       placeholder={isOptional ? NO_CASE.label : 'Choose a case'}
-      search={(text) => (isOptional && text === '' ? [NO_CASE, ...search(text)] : search(text))}
+      source={(text) => (isOptional && text === '' ? [NO_CASE, ...search(text)] : search(text))}
       {...options}
       {...props}
     />

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import type { FormControl } from '@/components/form/field-props';
 import { MoneyField } from '@/components/form/MoneyField';
-import { searchAmong } from '@/components/form/options';
 import { PickerSheet } from '@/components/form/PickerSheet';
 import { IconButton } from '@/components/IconButton';
 import { useAccount } from '@/services/session/useAccount';
@@ -62,7 +61,7 @@ export function HourlyRateFields({ control }: { control: FormControl<CaseValues>
       {isPicking && (
         <PickerSheet
           title="Whose rate?"
-          search={searchAmong(sortBy(candidates, ['label']))}
+          source={sortBy(candidates, ['label'])}
           onPick={(userId) => append({ userId, rate: '' })}
           onClose={() => setIsPicking(false)}
         />

@@ -25,7 +25,7 @@ export function ClientField<Values extends FieldValues>(
       placeholder="Choose a client"
       emptyMessage="There are no clients yet. Add one under Clients."
       optionOf={optionOf}
-      search={(text) => searchClients(clients, text).map(toOption)}
+      source={(text) => searchClients(clients, text).map(toOption)}
       {...props}
     />
   );

@@ -52,7 +52,7 @@ export function CodeButtons({ invoiceId, lines, lacksCode, onSaved }: Props): Re
       {picking && (
         <SavingPicker
           title={CODE_LABELS[picking]}
-          search={(text) => searchCodes(picking, text)}
+          source={(text) => searchCodes(picking, text)}
           save={(code) => save(picking, code)}
           onClose={() => setPicking(null)}
         />

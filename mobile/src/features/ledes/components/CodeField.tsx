@@ -38,7 +38,7 @@ export function CodeField<Values extends FieldValues>({ control, name }: Props<V
       {isOpen && (
         <PickerSheet
           title={CODE_LABELS[name]}
-          search={search}
+          source={search}
           chosenValue={code}
           onPick={(value) => field.onChange(value || null)}
           onClose={() => setIsOpen(false)}

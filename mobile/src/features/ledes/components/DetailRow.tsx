@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { searchAmong } from '@/components/form/options';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/layout/ListRow';
@@ -41,14 +40,7 @@ export function DetailRow({ detail }: { detail: Detail }): ReactNode {
         chevron
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <SavingPicker
-          title={label}
-          search={searchAmong(TITLE_OPTIONS)}
-          save={save}
-          onClose={close}
-        />
-      )}
+      {isOpen && <SavingPicker title={label} source={TITLE_OPTIONS} save={save} onClose={close} />}
     </>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { showToast } from '@/components/feedback/show-toast';
-import type { OptionSearch } from '@/components/form/options';
+import type { OptionSource } from '@/components/form/options';
 import { PickerSheet } from '@/components/form/PickerSheet';
 import { messageOf } from '@/services/api/errors';
 
 interface Props {
   title: string;
-  search: OptionSearch;
+  source: OptionSource;
   save: (value: string) => Promise<unknown>;
   onClose: () => void;
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { FormControl } from '@/components/form/field-props';
-import { type Option, searchAmong } from '@/components/form/options';
+import type { Option } from '@/components/form/options';
 import { PickerField } from '@/components/form/PickerField';
 import { useAccount, useMe } from '@/services/session/useAccount';
 
@@ -25,7 +25,7 @@ export function AssigneeField({ control }: { control: FormControl<TaskValues> })
       name="assigneeId"
       label="Assigned to"
       optionOf={optionOf}
-      search={searchAmong([me, ...sortBy(colleagues, ['name'])].map(({ id }) => optionOf(id)))}
+      source={[me, ...sortBy(colleagues, ['name'])].map(({ id }) => optionOf(id))}
     />
   );
 }

@@ -37,7 +37,7 @@ export function TimerDetails({ timer }: { timer: RunningTimer }): ReactNode {
       {isPicking && (
         <PickerSheet
           title="Case"
-          search={search}
+          source={search}
           chosenValue={timer.caseId}
           emptyMessage={emptyMessage}
           onPick={(caseId) => edit({ caseId })}
