@@ -25,7 +25,7 @@ export function OwnFate({ counts }: Pick<OwnOutlook, 'counts'>): ReactNode {
           {
             icon: 'phone-portrait-outline',
             title: 'Feenote’s data on your phones',
-            subtitle: 'When each one next connects',
+            subtitle: 'When each next connects. Copies in a phone’s own calendar stay.',
           },
         ]}
       />
