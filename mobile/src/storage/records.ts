@@ -8,6 +8,7 @@ import type { RunningTimer } from '@feenote/domain/timer';
 
 import type { KeyValueStorage } from '@/device/device';
 
+import type { Cursor } from './cursor';
 import { blankRecord, type LocalRecord, type SavedVersion } from './local-record';
 import { openSlot, type Slot } from './slot';
 import { openTable, type Rows, type Table } from './table';
@@ -28,8 +29,7 @@ export interface Records {
   receipts: Table<WaitingReceipt>;
   /** By the id of the event: its copy in this phone's own calendar. Outlives a sign-out. */
   deviceEvents: Table<{ deviceEventId: string; copied: string }>;
-  /** Where the next pull starts. */
-  cursor: Slot<{ since: number }>;
+  cursor: Slot<Cursor>;
   /** The server's history that the stamps in this store belong to. */
   epoch: Slot<string>;
   savedVersions: Table<SavedVersion>;

@@ -3,8 +3,9 @@ import { addCase, logTime, today } from '@feenote/dev/testing/builders';
 import { plusDays } from '@feenote/domain/days';
 import { screen } from '@testing-library/react-native';
 
-import { killAndReopen, openAs, seeHome } from '../support/app';
-import { goOffline, see } from '../support/gestures';
+import { killAndReopen, launch, openAs, seeHome, signInAs } from '../support/app';
+import { goOffline, goOnline, see, seeNo } from '../support/gestures';
+import { newPhone } from '../support/phone';
 import { newFirm } from '../support/server';
 
 test('the week’s chart tells a screen reader its hours', async () => {
@@ -41,4 +42,29 @@ test('the last 10 activity items are still there after a restart with no signal'
   await seeHome();
 
   expect(screen.getAllByText(/^You added the task/)).toHaveLength(10);
+});
+
+test('a new phone says that it is loading, until its first pull is done', async () => {
+  const { admin } = await newFirm();
+  const phone = await newPhone();
+  const heldPull = phone.signal.hold('GET /sync');
+  launch(phone);
+  await signInAs(admin);
+  await see('Loading your firm’s records');
+  const release = await heldPull;
+  release();
+
+  await seeNo('Loading your firm’s records');
+});
+
+test('catching up does not ask again whether the firm is closing', async () => {
+  const { admin } = await newFirm();
+  const phone = await openAs(admin);
+  await see('First steps');
+  await goOffline(phone);
+  await addTask(admin, { title: 'Serve notice', dueDate: today() });
+  await goOnline(phone);
+  await see('Serve notice');
+
+  expect(phone.signal.count('GET /me/deletion')).toBe(1);
 });

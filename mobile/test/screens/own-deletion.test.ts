@@ -135,10 +135,9 @@ describe('closing the firm', () => {
     expect((await outlookOf(admin)).firmClosesOn).toBeNull();
   });
 
-  test('a timekeeper sees the date', async () => {
+  test('a timekeeper sees the date on Home', async () => {
     const { eraseOn } = await requestErasure(admin, '/firm');
     await openAs(timekeeper);
-    await tap('Settings');
 
     await see(`All its data, your account too, will be erased on ${dayOfWeek(eraseOn)}.`);
   });

@@ -5,6 +5,7 @@ import {
   type SyncedKind,
 } from '@feenote/domain/api/sync';
 
+import { isFirstPullDone } from '@/storage/cursor';
 import type { Records } from '@/storage/records';
 import { forgetWithdrawnVersions } from '@/storage/saved-versions';
 
@@ -15,15 +16,16 @@ import { updateRecords } from './update-records';
 /** Stores the server's changes, page by page. Returns whether there were any. */
 export async function pull({ api, records }: SyncParts): Promise<boolean> {
   const cursorBefore = records.cursor.get();
+  const isFirstPull = !isFirstPullDone(cursorBefore);
   let hasMore = true;
   while (hasMore) {
     const epoch = records.epoch.get();
-    const page = await api.get('/sync', pullSchema, { ...records.cursor.get(), epoch });
+    const page = await api.get('/sync', pullSchema, { since: records.cursor.get()?.since, epoch });
     if (!epoch) records.epoch.set(page.epoch);
-    if (page.changes.length > 0) {
+    if (page.changes.length > 0 || isFirstPull) {
       storeChanges(records, page.changes);
       // After the records, so that an interruption repeats the page instead of skipping it.
-      records.cursor.set({ since: page.since });
+      records.cursor.set({ since: page.since, isPartial: isFirstPull && page.hasMore });
     }
     hasMore = page.hasMore;
   }

@@ -5,11 +5,11 @@ import { Notice } from '@/components/feedback/Notice';
 import { useFirmBasics, useIsAdmin } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
 
-import { useOwnOutlook } from '../queries';
+import { useFirmClosingDay } from '../queries';
 
 /** With `leadsOn`, it takes an admin to where they can cancel, and others to their download. */
 export function FirmClosingNotice({ leadsOn }: { leadsOn?: boolean }): ReactNode {
-  const closesOn = useOwnOutlook().data?.firmClosesOn;
+  const closesOn = useFirmClosingDay();
   const { name } = useFirmBasics();
   const { dayOfWeek } = useFormats();
   const href = useIsAdmin() ? '/settings/close-firm' : '/delete-my-data';

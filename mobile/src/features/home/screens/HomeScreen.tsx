@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { RecentActivity } from '@/features/activity/components/RecentActivity';
 import { ComingUp } from '@/features/calendar/components/ComingUp';
+import { FirmClosingNotice } from '@/features/deletion/components/FirmClosingNotice';
 import { useMyEntries } from '@/features/entries/hooks/useMyEntries';
 import { RefusedReceipts } from '@/features/receipts/components/RefusedReceipts';
 import { DueToday } from '@/features/tasks/components/DueToday';
@@ -13,6 +14,7 @@ import { useToday } from '@/services/useNow';
 
 import { DecisionNotices } from '../components/DecisionNotices';
 import { FirstCase } from '../components/FirstCase';
+import { FirstPull } from '../components/FirstPull';
 import { FirstSteps } from '../components/FirstSteps';
 import { Greeting } from '../components/Greeting';
 import { HomeTimer } from '../components/HomeTimer';
@@ -28,6 +30,8 @@ export function HomeScreen(): ReactNode {
     <Screen>
       <Greeting />
       <ScrollPage>
+        <FirmClosingNotice leadsOn />
+        <FirstPull />
         <DecisionNotices />
         <RefusedReceipts />
         <HomeTimer />

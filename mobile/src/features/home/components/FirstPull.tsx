@@ -1,0 +1,27 @@
+import { formatCount } from '@feenote/domain/formats';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Notice } from '@/components/feedback/Notice';
+import { useAccount, useIsOnline } from '@/services/session/useAccount';
+import { isFirstPullDone } from '@/storage/cursor';
+
+/** Tells a new phone's owner why the lists are still short, and how far the loading has come. */
+export function FirstPull(): ReactNode {
+  const { records } = useAccount();
+  const isOnline = useIsOnline();
+  const isDone = useStore(records.cursor.store, isFirstPullDone);
+  const clientCount = useStore(records.clients.store, (clients) => clients.size);
+  const caseCount = useStore(records.cases.store, (cases) => cases.size);
+  if (isDone) return null;
+
+  const progress = `${formatCount(clientCount, 'client')} and ${formatCount(caseCount, 'case')}`;
+  return (
+    <Notice
+      tone="accent"
+      icon="cloud-download-outline"
+      title="Loading your firm’s records"
+      message={isOnline ? `${progress} so far` : 'This goes on once you are back online.'}
+    />
+  );
+}
