@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import { LIMITS } from '@feenote/domain/limits';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -20,8 +21,11 @@ import { exportLinkRoutes } from './exports/link-routes.ts';
 import { exportRoutes } from './exports/routes.ts';
 import { firmRoutes } from './firm/routes.ts';
 import { answerError, answerUnknownRoute } from './http/error-answers.ts';
+import { limitJsonBodies } from './http/json-bodies.ts';
 import { type LogOptions, privateLogger } from './http/logging.ts';
+import { limitRates } from './http/rate-limits.ts';
 import type { Routes } from './http/routes.ts';
+import { refusePlainHttp } from './http/transport.ts';
 import { integrationRoutes } from './integrations/routes.ts';
 import { invoiceRoutes } from './invoices/routes.ts';
 import { ledesRoutes } from './ledes/routes.ts';
@@ -36,12 +40,19 @@ import { receiptRoutes } from './receipts/routes.ts';
 import { sendingRoutes } from './sending/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
 
+/** Given a transport, the app answers only over HTTPS. */
 export function buildApp(
   parts: Parts,
   log: LogOptions,
-  transport: FastifyServerOptions = {},
+  transport?: FastifyServerOptions,
 ): FastifyInstance {
-  const app = Fastify({ ...transport, logger: privateLogger(log), frameworkErrors: answerError });
+  const app = Fastify({
+    ...transport,
+    logger: privateLogger(log),
+    frameworkErrors: answerError,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: LIMITS.secondsToSend * 1000,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
@@ -51,6 +62,10 @@ export function buildApp(
     // Pages load only from this server, by relative address, so there is nothing to upgrade.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
+  if (transport) app.addHook('onRequest', refusePlainHttp);
+  limitRates(app);
+  limitJsonBodies(app);
+
   app.register(openApi, parts);
   app.register(signedInApi, parts);
   app.register(webhookRoutes, parts);

@@ -85,7 +85,9 @@ export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 export const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const refreshSchema = z.object({ refreshToken: z.string() });
+export const refreshSchema = z.object({
+  refreshToken: z.string().max(LIMITS.token, 'That token is too long.'),
+});
 
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;

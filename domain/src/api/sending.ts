@@ -8,7 +8,10 @@ import { idSchema } from './values.ts';
 export const sendingFieldsSchema = z.object({
   to: emailSchema,
   message: paragraphs(LIMITS.description).min(1, 'Write a message.'),
-  formats: z.array(exportFormatSchema).min(1, 'Attach at least one file.'),
+  formats: z
+    .array(exportFormatSchema)
+    .min(1, 'Attach at least one file.')
+    .max(LIMITS.filesInMail, `Attach at most ${LIMITS.filesInMail} files.`),
 });
 export type SendingFields = z.infer<typeof sendingFieldsSchema>;
 

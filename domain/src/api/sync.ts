@@ -74,7 +74,7 @@ export const pushSchema = z.object({
   changes: z
     .array(changeSchema)
     .max(LIMITS.changesInPush, `Send at most ${LIMITS.changesInPush} changes at once.`),
-  epoch: z.string().nullish(),
+  epoch: z.string().max(64).nullish(),
 });
 
 export const editableRecordSchema = z.union([
@@ -97,7 +97,7 @@ export const pushResultsSchema = z.object({ results: z.array(changeResultSchema)
 
 export const pullQuerySchema = z.object({
   since: z.coerce.number().int().min(0).optional(),
-  epoch: z.string().optional(),
+  epoch: z.string().max(64).optional(),
 });
 
 /** A null record was deleted, or has left this person's view. */

@@ -7,13 +7,16 @@ import {
 
 import type { Parts } from '../context.ts';
 import { endSession, refreshSession } from './sessions.ts';
+import { createSignInLimiter } from './sign-in-limits.ts';
 import { signIn } from './sign-in.ts';
 import type { Routes } from '../http/routes.ts';
 
 export function signInRoutes(routes: Routes, parts: Parts): void {
+  const withinLimits = createSignInLimiter(routes);
+
   routes.post('/auth/login', {
     schema: { body: credentialsSchema, response: { 200: signedInSchema } },
-    handler: ({ body }) => signIn(parts, body),
+    handler: (request) => withinLimits(request, () => signIn(parts, request.body)),
   });
 
   routes.post('/auth/refresh', {

@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import type { FastifyError } from 'fastify';
 
 import { clientRoutes } from './client-routes.tsx';
@@ -21,7 +20,6 @@ function scopedRoutes(routes: Routes, { parts }: { parts: Parts }): void {
     const { status, message } = explainError(error, request);
     return sendPage(reply.code(status), <StoppedPage message={message} />);
   });
-  routes.register(rateLimit, { global: false });
   routes.register(startRoutes, parts);
   userRoutes(routes, parts);
   clientRoutes(routes, parts);

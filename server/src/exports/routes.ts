@@ -5,13 +5,18 @@ import { createExportLink } from './export-links.ts';
 import { ownArchive } from './own-archive.ts';
 import { sendArchive } from './send-archive.ts';
 import { adminOnly } from '../accounts/guards.ts';
+import { FILE_WORK } from '../http/rate-limits.ts';
 import { idParams, type Routes } from '../http/routes.ts';
 
 export function exportRoutes(routes: Routes): void {
-  routes.get('/me/export', ({ caller }, reply) => sendArchive(reply, caller, ownArchive(caller)));
+  routes.get('/me/export', {
+    config: FILE_WORK,
+    handler: ({ caller }, reply) => sendArchive(reply, caller, ownArchive(caller)),
+  });
 
   routes.get('/clients/:id/export', {
     onRequest: adminOnly,
+    config: FILE_WORK,
     schema: { params: idParams },
     handler: ({ caller, params }, reply) =>
       sendArchive(reply, caller, clientArchive(caller, params.id)),

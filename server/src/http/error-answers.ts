@@ -1,6 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { malformed, notFound, Refusal } from './refusal.ts';
+import { malformed, notFound, Refusal, tooLarge } from './refusal.ts';
+
+const DISK_FULL_CODES = ['SQLITE_FULL', 'ENOSPC', 'EDQUOT'];
+const DISK_FULL = 'The server’s disk is full. Try again once whoever runs it has made room.';
 
 export function answerError(
   error: FastifyError,
@@ -20,11 +23,12 @@ export function explainError(error: FastifyError, request: FastifyRequest): Refu
   if (error instanceof Refusal) return error;
   if (error.validationContext === 'params') return notFound('record');
   if (error.validation) return invalidFields(error.validation);
-  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'That is too large to send.');
+  if (error.statusCode === 413) return tooLarge('That is too large to send.');
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(error.statusCode, 'malformed', error.message);
   }
   request.log.error(error);
+  if (DISK_FULL_CODES.includes(error.code)) return new Refusal(507, 'disk_full', DISK_FULL);
   return new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
 }
 

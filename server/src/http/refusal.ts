@@ -36,6 +36,10 @@ export function wrongState(code: string, message: string): Refusal {
   return new Refusal(409, code, message);
 }
 
+export function tooLarge(message: string): Refusal {
+  return new Refusal(413, 'too_large', message);
+}
+
 export function tooOften(code: string, message: string): Refusal {
   return new Refusal(429, code, message);
 }

@@ -11,6 +11,7 @@ import { idParams, type Routes } from '../http/routes.ts';
 
 export function webhookRoutes(routes: Routes, parts: Parts): void {
   // The signature covers the exact bytes.
+  routes.removeContentTypeParser('application/json');
   routes.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => {
     done(null, body);
   });

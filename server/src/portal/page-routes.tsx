@@ -1,5 +1,4 @@
 import cookies from '@fastify/cookie';
-import rateLimit from '@fastify/rate-limit';
 
 import { dataRoutes } from './data-routes.tsx';
 import { entryRoutes } from './entry-routes.tsx';
@@ -21,7 +20,6 @@ interface Options {
 
 export function portalPageRoutes(routes: Routes, { parts }: Options): void {
   routes.register(cookies);
-  routes.register(rateLimit, { global: false });
   routes.register(entryRoutes, parts);
   routes.register(signedInRoutes, { parts, prefix: '/:clientId' });
   routes.setNotFoundHandler((_request, reply) =>

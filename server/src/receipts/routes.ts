@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { cleanPhoto } from './clean-photo.ts';
 import { attachReceipt, readReceipt, removeReceipt } from './expense-receipts.ts';
+import { FILE_WORK } from '../http/rate-limits.ts';
 import type { Routes } from '../http/routes.ts';
 import { sendDownload } from '../http/send-download.ts';
 
@@ -20,8 +21,10 @@ export function receiptRoutes(routes: Routes): void {
 
   routes.put(RECEIPT, {
     bodyLimit: LIMITS.receiptBytes,
+    config: FILE_WORK,
     schema: {
       params: receiptParams,
+      consumes: ['image/jpeg', 'image/png', 'image/webp'],
       body: z.instanceof(Buffer, { error: 'Send the photo as the body.' }),
       response: { 200: expenseSchema },
     },

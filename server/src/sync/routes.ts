@@ -6,15 +6,13 @@ import {
   pushResultsSchema,
   pushSchema,
 } from '@feenote/domain/api/sync';
+import { LIMITS } from '@feenote/domain/limits';
 import { z } from 'zod';
 
 import { checkEpoch, getEpoch, listGaps } from './epoch.ts';
 import { pullChanges } from './pull-changes.ts';
 import { pushChanges } from './push-changes.ts';
 import type { Routes } from '../http/routes.ts';
-
-// Room for a full push in which every description is as long as it may be.
-const PUSH_BYTES = 10 * 1024 * 1024;
 
 export function syncRoutes(routes: Routes): void {
   routes.get('/sync', {
@@ -31,7 +29,7 @@ export function syncRoutes(routes: Routes): void {
   });
 
   routes.post('/sync', {
-    bodyLimit: PUSH_BYTES,
+    bodyLimit: LIMITS.pushBytes,
     schema: {
       body: pushSchema,
       response: { 200: pushResultsSchema, 409: z.union([pushResultsSchema, errorSchema]) },
