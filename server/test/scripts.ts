@@ -17,6 +17,8 @@ const SETTINGS = {
   TRUSTED_PROXY: '127.0.0.1',
 };
 
+export const THROUGH_PROXY = { 'x-forwarded-proto': 'https' };
+
 export async function runScript(name, settings, options = []) {
   const child = spawnScript(name, settings, options);
   const [output, errors, [exitCode]] = await Promise.all([
@@ -28,15 +30,27 @@ export async function runScript(name, settings, options = []) {
 }
 
 /** Runs `npm start` until the test ends, and returns a visitor who comes through the proxy. */
-export async function startProduction(settings, headers = { 'x-forwarded-proto': 'https' }) {
+export async function startProduction(settings, headers = THROUGH_PROXY) {
+  const { url } = await startProductionProcess(settings);
+  return visitor(url, headers);
+}
+
+/** Runs `npm start` until the test ends, or until `stop` signals it and gives its exit code. */
+export async function startProductionProcess(settings) {
   const child = spawnScript('start', settings, []);
+  const errors = text(child.stderr);
   const exited = once(child, 'exit');
-  onTestFinished(async () => {
-    child.kill();
-    await exited;
-  });
-  const [firstLine] = await once(child.stdout, 'data');
-  return visitor(/https?:\/\/127\.0\.0\.1:\d+/.exec(firstLine)[0], headers);
+  async function stop(signal) {
+    child.kill(signal);
+    const [exitCode] = await exited;
+    return exitCode;
+  }
+  onTestFinished(() => stop('SIGTERM'));
+
+  const [firstLine] = await Promise.race([once(child.stdout, 'data'), exited]);
+  const url = /https?:\/\/127\.0\.0\.1:\d+/.exec(firstLine)?.[0];
+  if (!url) throw new Error(`The server did not start: ${await errors}`);
+  return { url, stop };
 }
 
 /** Starts the script's file without npm, whose shell would not pass a signal on. */

@@ -12,6 +12,7 @@ const FATE_NAMES: Record<Fate, string> = {
   loseReply: 'Lose',
   throttle: 'Throttle',
   fail: 'Fail',
+  hang: 'Hang',
 };
 
 interface Props {

@@ -10,7 +10,7 @@ import type { DevControls } from '../dev-controls.ts';
 import type { BooksStandIn, Company, Fate } from '../stand-ins/books/books-stand-in.ts';
 import { revokeUntilAllowed } from '../stand-ins/books/start-books.ts';
 
-const fateSchema = z.enum(['pass', 'loseReply', 'throttle', 'fail']);
+const fateSchema = z.enum(['pass', 'loseReply', 'throttle', 'fail', 'hang']);
 
 /** What the page has last set for each stand-in. */
 export type Fates = Record<BooksProviderId, Fate>;

@@ -22,17 +22,24 @@ export interface JobRunner {
 }
 
 const TICK_MS = 1_000;
+// On a full disk a task cannot note when to try again, and would call its provider every second.
+const REST_AFTER_FAILURE_MS = 30_000;
 
 /** Tasks run side by side, so a slow one holds up no other. */
 export function createJobRunner(jobs: Job[], parts: Parts, log: FastifyBaseLogger): JobRunner {
   const underWay = new Map<string, Promise<void>>();
+  const resting = new Set<string>();
   const stopping = new AbortController();
   let timer: NodeJS.Timeout | undefined;
 
   function startTask({ name, run }: Task): void {
-    if (underWay.has(name)) return;
+    if (underWay.has(name) || resting.has(name)) return;
     const ended = run(stopping.signal)
-      .catch((error: unknown) => log.error(error, `The task "${name}" failed`))
+      .catch((error: unknown) => {
+        log.error(error, `The task "${name}" failed`);
+        resting.add(name);
+        setTimeout(() => resting.delete(name), REST_AFTER_FAILURE_MS).unref();
+      })
       .finally(() => underWay.delete(name));
     underWay.set(name, ended);
   }
@@ -51,6 +58,7 @@ export function createJobRunner(jobs: Job[], parts: Parts, log: FastifyBaseLogge
     },
     runDue: async () => {
       await Promise.all(underWay.values());
+      resting.clear();
       for (const job of jobs) {
         startJob(job);
         await Promise.all(underWay.values());

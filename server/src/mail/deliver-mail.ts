@@ -17,6 +17,8 @@ const failureSchema = z
 
 export async function deliverMail(parts: Parts, log: FastifyBaseLogger): Promise<void> {
   for (let mail = findDueMail(parts); mail; mail = findDueMail(parts)) {
+    // Noted first, or a disk too full to note a delivery would have the mail sent over and over.
+    postponeMail(parts, mail);
     const setback = await deliver(parts, mail, log);
     settle(parts, mail, setback);
     // The mail server is probably down, and each further mail would wait for its own time-out.
@@ -53,7 +55,6 @@ function setbackOf(mail: QueuedMail, command: string | undefined, responseCode: 
 function settle(parts: Parts, mail: QueuedMail, setback: Setback | null): void {
   parts.database.transaction(() => {
     if (mail.sendingId) recordTry(parts, mail.sendingId, setback);
-    if (setback === 'postponed') postponeMail(parts, mail);
-    else removeMail(parts, mail.id);
+    if (setback !== 'postponed') removeMail(parts, mail.id);
   });
 }

@@ -33,8 +33,11 @@ export interface ApiCall {
   at: Date;
 }
 
-/** `loseReply` does the work and then drops the connection. `throttle` is a 429, `fail` a 5xx. */
-export type Fate = 'pass' | 'loseReply' | 'throttle' | 'fail';
+/**
+ * `loseReply` does the work and then drops the connection. `throttle` is a 429, `fail` a 5xx, and
+ * `hang` never answers.
+ */
+export type Fate = 'pass' | 'loseReply' | 'throttle' | 'fail' | 'hang';
 
 /** One company's books, as its bookkeeper sees and changes them. */
 export interface Company {

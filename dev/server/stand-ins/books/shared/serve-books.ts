@@ -55,7 +55,7 @@ function addFates(
     const fate = standIn().fate(call);
     underWay.set(request, { call, fate });
     if (fate === 'throttle' || fate === 'fail') particulars[fate](reply);
-    else done();
+    else if (fate !== 'hang') done();
   });
 
   api.addHook('onSend', (request, reply, _body, done) => {

@@ -1,0 +1,22 @@
+import { startDevServer } from '@feenote/dev/server/dev-server';
+import { addCase } from '@feenote/dev/testing/builders';
+import { newFirm, visitor } from '@feenote/dev/testing/people';
+
+import { startProductionProcess, THROUGH_PROXY } from './scripts.ts';
+import { temporaryFolder } from './temporary-folder.ts';
+
+/** A firm with one case, in a folder of its own. `start` runs the production server on it. */
+export async function productionFirm() {
+  const dataFolder = temporaryFolder();
+  const devServer = await startDevServer({ dataFolder });
+  const { admin } = await newFirm(devServer.url);
+  const matter = await addCase(admin);
+  await devServer.stop();
+
+  const headers = { ...THROUGH_PROXY, authorization: `Bearer ${admin.tokens.accessToken}` };
+  async function start() {
+    const server = await startProductionProcess({ DATA_DIR: dataFolder });
+    return { ...server, admin: visitor(server.url, headers) };
+  }
+  return { dataFolder, caseId: matter.id, headers, start };
+}
