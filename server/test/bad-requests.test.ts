@@ -1,9 +1,20 @@
+import { listServedRoutes } from '@feenote/dev/server/openapi/served-routes';
 import { expect } from 'vitest';
 
 import { test } from './fixtures.ts';
 import { requestFor, ROUTES } from './route-table.ts';
 
 const ODD_VALUES = [null, true, -1, 0.5, 1e300, '', '\u0000', [], [null], {}];
+const ODD_TEXTS = ['', '%00', '%E0', '%22*%25', '-1', '1e300', '9999-99-99', 'x'.repeat(2_000)];
+const ODD_BODIES = [
+  ['application/json', ''],
+  ['application/json', 'null'],
+  ['application/json', '{"__proto__":{}}'],
+  ['application/x-www-form-urlencoded', 'email=%E0&email=2&token=%00'],
+  ['multipart/form-data', '--'],
+  ['text/plain', 'text'],
+  [';', '{}'],
+];
 
 test.for(ROUTES.filter((row) => row.body))(
   '$route survives any value in any field',
@@ -21,6 +32,42 @@ test.for(ROUTES.filter((row) => row.body))(
     ).toEqual([]);
   },
 );
+
+test('no route fails on an odd address, query, cookie or kind of body', async ({
+  server,
+  admin,
+}) => {
+  const headers = { authorization: `Bearer ${admin.tokens.accessToken}`, cookie: '=;%E0=%E0' };
+  const routes = await listServedRoutes(server.parts);
+  const failed = [];
+  for (const request of routes.flatMap((route) => oddRequestsTo(route, admin.id))) {
+    const reply = await server.app.inject({
+      ...request,
+      headers: { ...headers, ...request.headers },
+    });
+    if (reply.statusCode >= 500) failed.push(request);
+  }
+
+  expect(failed).toEqual([]);
+});
+
+function oddRequestsTo({ method, url: pattern, schema }, id) {
+  const urlWith = (text) => pattern.replaceAll(/:\w+|\*/g, text);
+  const url = urlWith(id);
+  const queries = Object.keys(schema?.querystring?.shape ?? {}).flatMap((name) =>
+    ODD_TEXTS.map((text) => ({ url: `${url}?${name}=${text}` })),
+  );
+  const addresses = url === pattern ? [] : ODD_TEXTS.map((text) => ({ url: urlWith(text) }));
+  const bodies = ODD_BODIES.map(([type, body]) => ({
+    url,
+    body,
+    headers: { 'content-type': type },
+  }));
+
+  if (method === 'HEAD') return [];
+  if (method.includes('GET')) return [...addresses, ...queries];
+  return [...addresses, ...queries, ...bodies].map((request) => ({ ...request, method }));
+}
 
 test('broken JSON is a 400', async ({ admin }) => {
   const headers = { 'content-type': 'application/json' };
