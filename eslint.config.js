@@ -77,7 +77,7 @@ export default defineConfig(
   },
   {
     // This code runs in Node, and its pages are Preact, which takes HTML's own attribute names.
-    files: ['server/**', 'dev/server/**'],
+    files: ['server/**', 'dev/server/**', 'bench/**'],
     rules: { 'expo/no-env-var-destructuring': 'off', 'react/no-unknown-property': 'off' },
   },
 );

@@ -13,7 +13,7 @@ export function findLastEntry<Kind extends LocalEntry['kind']>(
   let last: { id: string; fields: FieldsByKind[Kind] } | undefined;
   for (const local of rows.values()) {
     if (last && local.id < last.id) continue;
-    const fields = shownFields<Kind>(local) as FieldsByKind[Kind] | null;
+    const fields = shownFields(local);
     if (fields && matches(fields)) last = { id: local.id, fields };
   }
   return last?.fields;
