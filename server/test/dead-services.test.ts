@@ -9,8 +9,8 @@ import { createMailer } from '@feenote/server/mail/mailer';
 import { describe, expect, vi } from 'vitest';
 
 import { amountsPaidIn, integrationOf as booksOf, withEachProvider } from './books-fixtures.ts';
-import { integrationOf as stripeOf, test as stripeTest, waitMinutes } from './stripe-fixtures.ts';
 import { test as serverTest } from './fixtures.ts';
+import { integrationOf as stripeOf, test as stripeTest, waitMinutes } from './stripe-fixtures.ts';
 
 describe('an invoice that met a dead mail server', () => {
   const test = serverTest.extend('sendings', async ({ server, admin }) => {

@@ -3,12 +3,12 @@ import { set } from 'date-fns/set';
 import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { Column } from '../layout/Column';
-import { Grid } from '../layout/Grid';
 import { DateButton } from './DateButton';
 import type { FieldProps } from './field-props';
 import { FieldNote } from './FieldNote';
 import { TimeButton } from './TimeButton';
+import { Column } from '../layout/Column';
+import { Grid } from '../layout/Grid';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values, string> {
   hidesTime: boolean;

@@ -9,8 +9,8 @@ import { useFormats } from '@/services/useFormats';
 import { useToday } from '@/services/useNow';
 
 import { agendaSections } from '../agenda-sections';
-import { useEvents } from '../hooks/useEvents';
 import { DayEventRow } from './DayEventRow';
+import { useEvents } from '../hooks/useEvents';
 
 export function AgendaView({ header }: { header: ReactNode }): ReactNode {
   const today = useToday();

@@ -5,9 +5,9 @@ import { Section } from '@/components/layout/Section';
 import { comingReminders } from '@/services/calendar/reminders';
 import { useAccount } from '@/services/session/useAccount';
 
-import { useEvents } from '../hooks/useEvents';
 import { AccessNotice } from './AccessNotice';
 import { EventGroup } from './EventGroup';
+import { useEvents } from '../hooks/useEvents';
 
 /** What needs the person, whichever day is in view. */
 export function CalendarNotices(): ReactNode {

@@ -8,9 +8,9 @@ import { Button } from '@/components/Button';
 import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { Section } from '@/components/layout/Section';
 
+import { EventGroup } from './EventGroup';
 import { useEventHistory } from '../hooks/useEventHistory';
 import { useIsOver } from '../hooks/useIsOver';
-import { EventGroup } from './EventGroup';
 
 export function CaseEvents({ matter }: { matter: CaseBasics }): ReactNode {
   const { events, error } = useEventHistory(

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { Section } from '@/components/layout/Section';
 import { TextButton } from '@/components/TextButton';
 
+import { EventGroup } from './EventGroup';
 import { useEvents } from '../hooks/useEvents';
 import { useIsOver } from '../hooks/useIsOver';
-import { EventGroup } from './EventGroup';
 
 const SHOWN_COUNT = 3;
 

@@ -15,9 +15,9 @@ import { useAccount } from '@/services/session/useAccount';
 import { type LocalRecord, shownFields } from '@/storage/local-record';
 
 import { eventFormSchema, movedEnd, toEventValues } from '../event-form';
-import { useEventActions } from '../hooks/useEventActions';
 import { AccessNotice } from './AccessNotice';
 import { ReminderField } from './ReminderField';
+import { useEventActions } from '../hooks/useEventActions';
 
 interface Props {
   opened: LocalRecord<'event'>;
