@@ -19,7 +19,7 @@ export async function exportInvoice(
   format: ExportFormat,
 ): Promise<Download> {
   if (format === 'ledes') return exportLedes(context, id);
-  return exportDocument(savedSource(context, id), format);
+  return exportDocument(await savedSource(context, id), format);
 }
 
 export async function exportDocument(

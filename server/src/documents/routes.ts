@@ -26,7 +26,7 @@ export function documentRoutes(routes: Routes): void {
     onRequest: adminOnly,
     config: FILE_WORK,
     schema: { params: idParams, response: { 200: previewSchema } },
-    handler: ({ caller, params }) => draw('preview', savedSource(caller, params.id)),
+    handler: async ({ caller, params }) => draw('preview', await savedSource(caller, params.id)),
   });
 
   routes.post('/invoice-previews', {

@@ -7,14 +7,21 @@ import { newId } from '../database/ids.ts';
 export type StoredLine = InvoiceLine & { hidden: boolean };
 export type DraftLine = Omit<StoredLine, 'id' | 'timekeeper'>;
 
-export function listLines({ database, firmId }: FirmContext, invoiceId: string): StoredLine[] {
+/** All of them, or those from position `start` up to but not including `end`. */
+export function listLines(
+  { database, firmId }: FirmContext,
+  invoiceId: string,
+  positions = { start: 0, end: Infinity },
+): StoredLine[] {
   const rows = database.all<InvoiceLine & { hidden: number }>(
     `SELECT lines.id, kind, sourceId, hidden, date, description, quantity, minutes, rate, amount,
        userId, coalesce(timekeeper, users.name) AS timekeeper, category, taskCode, activityCode,
        expenseCode
      FROM invoice_lines AS lines LEFT JOIN users ON users.id = userId
-     WHERE lines.firmId = :firmId AND invoiceId = :invoiceId ORDER BY position`,
-    { firmId, invoiceId },
+     WHERE lines.firmId = :firmId AND invoiceId = :invoiceId
+       AND position >= :start AND position < :end
+     ORDER BY position`,
+    { firmId, invoiceId, ...positions },
   );
   return rows.map((row) => ({ ...row, hidden: row.hidden === 1 }));
 }

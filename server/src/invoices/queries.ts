@@ -55,9 +55,12 @@ export function listInvoiceSummaries(context: FirmContext, ids: string[]): Invoi
   return rows.map((row) => toSummary(row, today));
 }
 
-export function getInvoice(context: FirmContext, id: string): Invoice {
+export function getInvoice(
+  context: FirmContext,
+  id: string,
+  lines = listLines(context, id),
+): Invoice {
   const summary = getInvoiceSummary(context, id);
-  const lines = listLines(context, id);
   return {
     ...summary,
     lines: lines.filter((line) => !line.hidden),
