@@ -1,5 +1,3 @@
-import { createFormats } from '@feenote/domain/formats';
-
 import type { StoredRequest, SubjectKind } from './queries.ts';
 import { viewRequest } from './views.ts';
 import {
@@ -15,6 +13,7 @@ import {
 } from './wordings.ts';
 import { listActiveAdmins } from '../accounts/queries.ts';
 import type { FirmContext } from '../context.ts';
+import { firmFormats } from '../firm/formats.ts';
 import { getFirm } from '../firm/queries.ts';
 import { queueMail, queueMailToAdmins } from '../mail/queue.ts';
 
@@ -86,10 +85,9 @@ function listRecipients({ database }: FirmContext, request: StoredRequest): Reci
 }
 
 function factsOf(context: FirmContext, request: StoredRequest): Facts {
-  const { name, currency } = getFirm(context);
   return {
-    firm: name,
+    firm: getFirm(context).name,
     name: viewRequest(context, request).subjectName ?? '',
-    day: createFormats('en-US', currency).day(request.eraseOn ?? request.dueOn),
+    day: firmFormats(context).day(request.eraseOn ?? request.dueOn),
   };
 }

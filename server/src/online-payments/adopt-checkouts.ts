@@ -1,6 +1,5 @@
 import { TZDate } from '@date-fns/tz';
 import { localDay } from '@feenote/domain/days';
-import { createFormats } from '@feenote/domain/formats';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 
 import { flagCheckout } from './check-schedule.ts';
@@ -13,6 +12,7 @@ import { listPortalSessions, type PortalSession } from './stripe/portal-sessions
 import type { Session } from './stripe/replies.ts';
 import { findUnfinishedSince, finishFollowUp } from '../backups/follow-ups.ts';
 import type { FirmContext } from '../context.ts';
+import { firmFormats } from '../firm/formats.ts';
 import { getFirm } from '../firm/queries.ts';
 import { isIssued } from '../invoices/queries.ts';
 import { inTurn } from '../jobs/in-turn.ts';
@@ -80,8 +80,8 @@ function insertForSettling(context: StripeContext, listed: PortalSession, amount
 }
 
 function mailUnplaced(context: FirmContext, payments: UnplacedPayment[]): void {
-  const { currency, timeZone } = getFirm(context);
-  const { money, day } = createFormats('en-US', currency);
+  const { timeZone } = getFirm(context);
+  const { money, day } = firmFormats(context);
   const paragraphs = [
     'Feenote was restored from a backup. Clients made these card payments for invoices that ' +
       'were finalized after it, so they could not be recorded:',

@@ -1,10 +1,10 @@
 import type { InvoiceSummary } from '@feenote/domain/api/invoices';
 import type { Payment } from '@feenote/domain/api/payments';
-import { createFormats, type Formats } from '@feenote/domain/formats';
+import type { Formats } from '@feenote/domain/formats';
 
 import { getClient } from '../clients/queries.ts';
 import type { FirmContext } from '../context.ts';
-import { getFirm } from '../firm/queries.ts';
+import { firmFormats } from '../firm/formats.ts';
 import { getInvoiceSummary } from '../invoices/queries.ts';
 import { queueMail, queueMailToAdmins } from '../mail/queue.ts';
 
@@ -25,7 +25,7 @@ export function mailReceipt(context: FirmContext, payment: Payment): void {
   const { id: clientId, email } = getClient(context, invoice.clientId);
   if (!email) return;
 
-  const formats = formatsOf(context);
+  const formats = firmFormats(context);
   const letter = {
     to: email,
     subject: `Receipt for invoice ${payment.invoiceNumber}`,
@@ -47,13 +47,13 @@ export function mailDisputeNews(
   outcome: keyof typeof DISPUTE_NEWS,
 ): void {
   const { headline, detail } = DISPUTE_NEWS[outcome];
-  const amount = formatsOf(context).money(payment.amount);
+  const amount = firmFormats(context).money(payment.amount);
   const text = `The card payment of ${amount} for invoice ${payment.invoiceNumber} ${detail}`;
   tellAdmins(context, `${headline}: invoice ${payment.invoiceNumber}`, [text]);
 }
 
 export function mailRefundFailed(context: FirmContext, refund: Payment): void {
-  const amount = formatsOf(context).money(-refund.amount);
+  const amount = firmFormats(context).money(-refund.amount);
   tellAdmins(context, `Refund failed: invoice ${refund.invoiceNumber}`, [
     `The refund of ${amount} for invoice ${refund.invoiceNumber} did not reach the client.`,
     'The money is back in your Stripe account, and the invoice counts it as paid again.',
@@ -74,8 +74,4 @@ function tellAdmins(context: FirmContext, subject: string, paragraphs: string[])
 function standingOf({ balance, excess }: InvoiceSummary, { money }: Formats): string {
   if (excess > 0) return `You have paid ${money(excess)} more than is owed on this invoice.`;
   return balance > 0 ? `${money(balance)} remains to be paid.` : 'The invoice is paid in full.';
-}
-
-function formatsOf(context: FirmContext): Formats {
-  return createFormats('en-US', getFirm(context).currency);
 }

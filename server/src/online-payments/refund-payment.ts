@@ -1,6 +1,5 @@
 import type { Invoice } from '@feenote/domain/api/invoices';
 import type { NewRefund, Payment } from '@feenote/domain/api/payments';
-import { createFormats } from '@feenote/domain/formats';
 
 import type { FirmContext, UserContext } from '../context.ts';
 import { flagCheckout } from './check-schedule.ts';
@@ -13,6 +12,7 @@ import { createRefund, listRefunds } from './stripe/calls.ts';
 import { isRefundInForce } from './stripe/outcomes.ts';
 import type { Refund } from './stripe/replies.ts';
 import { newId } from '../database/ids.ts';
+import { firmFormats } from '../firm/formats.ts';
 import { getFirm } from '../firm/queries.ts';
 import { brokenRule, wrongState } from '../http/refusal.ts';
 import { getInvoice } from '../invoices/queries.ts';
@@ -74,7 +74,7 @@ function getCharge(
 function checkCanRefund(context: FirmContext, asShown: Payment, amount: number): void {
   const { refundable, dispute } = getPayment(context, asShown.id);
   const { currency } = getFirm(context);
-  const left = createFormats('en-US', currency).money(refundable);
+  const left = firmFormats(context).money(refundable);
   if (dispute === 'open' || dispute === 'lost') {
     throw wrongState('disputed', 'A disputed payment cannot be refunded.');
   }
@@ -84,8 +84,9 @@ function checkCanRefund(context: FirmContext, asShown: Payment, amount: number):
       `Another refund of this payment has just come in. ${left} is left.`,
     );
   }
-  if (amount > refundable)
+  if (amount > refundable) {
     throw brokenRule('amount', `That is more than the ${left} left to refund.`);
+  }
   if (!Number.isInteger(toStripeAmount(amount, currency))) {
     throw brokenRule('amount', `Stripe cannot refund so fine an amount of ${currency}. Round it.`);
   }

@@ -1,13 +1,12 @@
 import type { InvoiceSummary } from '@feenote/domain/api/invoices';
 import type { NewPayment, Payment } from '@feenote/domain/api/payments';
-import { createFormats } from '@feenote/domain/formats';
 
 import { logActivity } from '../activity/queries.ts';
 import type { UserContext } from '../context.ts';
 import { getPayment, insertPayment } from './queries.ts';
 import { recountInvoice } from './recount-invoice.ts';
 import { isRepeatedCreate, newId } from '../database/ids.ts';
-import { getFirm } from '../firm/queries.ts';
+import { firmFormats } from '../firm/formats.ts';
 import { brokenRule, wrongState } from '../http/refusal.ts';
 import { getInvoiceSummary } from '../invoices/queries.ts';
 
@@ -32,7 +31,7 @@ function checkCanTake(context: UserContext, invoice: InvoiceSummary, amount: num
   if (invoice.status === 'draft') throw wrongState('draft', 'Finalize this invoice first.');
   if (invoice.status === 'void') throw wrongState('void', 'This invoice is void.');
   if (amount > invoice.balance) {
-    const balance = createFormats('en-US', getFirm(context).currency).money(invoice.balance);
+    const balance = firmFormats(context).money(invoice.balance);
     throw brokenRule('amount', `That is more than the balance of ${balance}.`);
   }
 }

@@ -1,10 +1,8 @@
-import { createFormats } from '@feenote/domain/formats';
-
 import type { SyncContext } from './context.ts';
 import { pullIfDue } from './pull-changes.ts';
 import { syncNextBatch } from './sync-batch.ts';
 import type { FirmContext } from '../../context.ts';
-import { getFirm } from '../../firm/queries.ts';
+import { firmFormats } from '../../firm/formats.ts';
 import { scheduleSync } from '../../integrations/queries.ts';
 import { inTurn } from '../../jobs/in-turn.ts';
 import { PATIENCE_MS, waitBriefly } from '../../jobs/wait-briefly.ts';
@@ -78,6 +76,6 @@ function openSync(
     company: openBooks(context),
     mapping: setup.mapping,
     pulledAt: setup.pulledAt,
-    formats: createFormats('en-US', getFirm(firm).currency),
+    formats: firmFormats(firm),
   };
 }
