@@ -1,12 +1,12 @@
 import { sessionAt } from '@feenote/dev/server/stand-ins/stripe/sessions';
-import { draftInvoice, finalInvoice } from '@feenote/dev/testing/builders';
+import { draftInvoice, finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
 import { accepted } from '@feenote/dev/testing/people';
 import { mailTo, startPayment } from '@feenote/dev/testing/portal';
 import { describe, expect } from 'vitest';
 
 import { signInAgain, test } from './restore-fixtures.ts';
-import { refund, syncNow } from './stripe-fixtures.ts';
+import { receipts, refund, syncNow } from './stripe-fixtures.ts';
 
 describe('the next invoice number', () => {
   test('must be confirmed before a finalize', async ({ server, admin, restore }) => {
@@ -52,6 +52,16 @@ describe('a card payment since the backup', () => {
     expect((await accepted(restored.get(`/invoices/${invoice.id}`))).paid).toBe(19_000);
   });
 
+  test('gets a receipt that quotes no balance', async ({ server, admin, invoice, restore }) => {
+    const backup = await server.backUp();
+    await pay(admin, invoice, { amount: 5_000 });
+    await payOnline(admin, invoice);
+
+    await syncNow(await restore(backup));
+
+    expect((await receipts(server)).at(-1).text).not.toContain('remains to be paid');
+  });
+
   test('is found after a second restore', async ({ server, admin, invoice, restore }) => {
     const backup = await server.backUp();
     await payOnline(admin, invoice);
@@ -79,6 +89,22 @@ describe('a card payment since the backup', () => {
       { text: expect.stringContaining('$198.00') },
     ]);
   });
+});
+
+test('a lost invoice’s card payment is listed less its refund', async ({
+  server,
+  admin,
+  restore,
+}) => {
+  await connectStripe(admin);
+  const backup = await server.backUp();
+  const payment = await payOnline(admin, await finalInvoice(admin));
+  await accepted(refund(admin, payment, { amount: 800 }));
+
+  await syncNow(await restore(backup));
+
+  const mail = await mailTo(server.url, admin.email);
+  expect(mail.find(({ text }) => text.includes(payment.providerId)).text).toContain('$190.00');
 });
 
 test('a payment in the backup is not doubled', async ({ server, payment, restore }) => {

@@ -8,7 +8,15 @@ import {
 import { startPayment } from '@feenote/dev/testing/portal';
 import { expect } from 'vitest';
 
-import { integrationOf, pressPay, syncNow, test, waitMinutes } from './stripe-fixtures.ts';
+import {
+  integrationOf,
+  pressPay,
+  refund,
+  subjectsTo,
+  syncNow,
+  test,
+  waitMinutes,
+} from './stripe-fixtures.ts';
 
 const liveKeyOf = (admin) => stripeKeyOf(admin).replace('test', 'live');
 
@@ -78,4 +86,42 @@ test('a test page left open does not block a live one', async ({
   await connectStripe(admin, liveKeyOf(admin));
 
   expect(await startPayment(portal, invoice)).not.toBe(checkoutUrl);
+});
+
+test('going live removes a test payment, with its refund', async ({
+  server,
+  admin,
+  payment,
+  reread,
+}) => {
+  await refund(admin, payment, { amount: 800 });
+
+  goLive(server);
+  await server.runJobs();
+
+  expect(await reread()).toMatchObject({ status: 'final', balance: 19_800, payments: [] });
+});
+
+test('admins hear once that test payments were removed', async ({ server, admin, checkoutUrl }) => {
+  await completeCheckout(checkoutUrl);
+
+  goLive(server);
+  await server.runJobs();
+  await server.runJobs();
+
+  expect(await subjectsTo(server, admin)).toEqual(['Test payments were removed']);
+});
+
+test('a spell in test mode costs no live payment', async ({ server, admin }) => {
+  goLive(server);
+  await connectStripe(admin, liveKeyOf(admin));
+  const { id } = await payOnline(admin, await finalInvoice(admin));
+  server.parts.stripe.testMode = true;
+  await connectStripe(admin);
+  await payOnline(admin, await finalInvoice(admin));
+
+  goLive(server);
+  await server.runJobs();
+
+  expect((await admin.get('/payments')).data.items).toMatchObject([{ id }]);
 });

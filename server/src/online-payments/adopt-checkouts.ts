@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { totalAmount } from '@feenote/domain/billing/amounts';
 import { localDay } from '@feenote/domain/days';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 
@@ -6,8 +7,8 @@ import { flagCheckout } from './check-schedule.ts';
 import { findCheckoutOf } from './checkout-queries.ts';
 import type { StripeContext } from './connection.ts';
 import { fromStripeAmount } from './stripe/amounts.ts';
-import { expireSession, getSession } from './stripe/calls.ts';
-import { checkoutStatus } from './stripe/outcomes.ts';
+import { expireSession, getSession, listRefunds } from './stripe/calls.ts';
+import { checkoutStatus, isRefundInForce } from './stripe/outcomes.ts';
 import { listPortalSessions, type PortalSession } from './stripe/portal-sessions.ts';
 import type { Session } from './stripe/replies.ts';
 import { findUnfinishedSince, finishFollowUp } from '../backups/follow-ups.ts';
@@ -43,7 +44,7 @@ export async function adoptLostCheckouts(context: StripeContext): Promise<void> 
   });
 }
 
-/** Returns the payment if its invoice was lost too. */
+/** If its invoice was lost too, returns the payment, less what has been refunded. */
 async function adopt(
   context: StripeContext,
   listed: PortalSession,
@@ -53,12 +54,16 @@ async function adopt(
   const intent = session.payment_intent;
   if (!intent || checkoutStatus(session) === 'closed') return null;
 
-  const amount = fromStripeAmount(session.amount_total, getFirm(context).currency);
-  if (!isIssued(context, listed.invoiceId)) {
-    return { providerId: intent.id, amount, at: fromUnixTime(intent.created) };
+  const { currency } = getFirm(context);
+  if (isIssued(context, listed.invoiceId)) {
+    insertForSettling(context, listed, fromStripeAmount(session.amount_total, currency));
+    return null;
   }
-  insertForSettling(context, listed, amount);
-  return null;
+
+  const refunds = await listRefunds(context.sdk, { payment_intent: intent.id });
+  const kept = session.amount_total - totalAmount(refunds.filter(isRefundInForce));
+  const amount = fromStripeAmount(kept, currency);
+  return kept > 0 ? { providerId: intent.id, amount, at: fromUnixTime(intent.created) } : null;
 }
 
 async function closeIfOpen({ sdk }: StripeContext, sessionId: string): Promise<Session> {
@@ -84,7 +89,7 @@ function mailUnplaced(context: FirmContext, payments: UnplacedPayment[]): void {
   const { money, day } = firmFormats(context);
   const paragraphs = [
     'Feenote was restored from a backup. Clients made these card payments for invoices that ' +
-      'were finalized after it, so they could not be recorded:',
+      'were finalized after it, so they could not be recorded. Any refund is already deducted:',
     ...payments.map(({ providerId, amount, at }) => {
       const paidOn = localDay(new TZDate(at, timeZone));
       return `${money(amount)} on ${day(paidOn)}, reference ${providerId}`;

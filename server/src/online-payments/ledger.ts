@@ -3,7 +3,7 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 
 import { logActivity } from '../activity/queries.ts';
 import type { FirmContext } from '../context.ts';
-import { mailDisputeNews, mailReceipt, mailRefundFailed } from './letters.ts';
+import { mailDisputeNews, mailRefundFailed } from './letters.ts';
 import { fromStripeAmount } from './stripe/amounts.ts';
 import { disputeOutcome, isRefundInForce } from './stripe/outcomes.ts';
 import type { Dispute, Refund } from './stripe/replies.ts';
@@ -15,6 +15,7 @@ import {
   findProviderPayment,
   getPayment,
   insertPayment,
+  listPaymentsOfInvoice,
   updateDispute,
 } from '../payments/queries.ts';
 import { recountInvoice } from '../payments/recount-invoice.ts';
@@ -28,10 +29,18 @@ interface Movement extends Partial<Pick<Payment, 'reversesId' | 'reversal'>> {
   at: Date;
 }
 
-export function recordCharge(context: FirmContext, charge: Movement): void {
+export function recordCharge(context: FirmContext, charge: Movement): Payment {
   const payment = addRow(context, charge);
   logActivity(context, 'created', 'payment', payment.id);
-  mailReceipt(context, payment);
+  return payment;
+}
+
+export function removeCharge(context: FirmContext, payment: Payment): void {
+  for (const row of listPaymentsOfInvoice(context, payment.invoiceId)) {
+    if (row.reversesId === payment.id) removeRow(context, row);
+  }
+  removeRow(context, payment);
+  logActivity(context, 'deleted', 'payment', payment.id);
 }
 
 export function recordRefund(context: FirmContext, payment: Payment, refund: Refund): void {

@@ -20,7 +20,12 @@ const DISPUTE_NEWS = {
   },
 };
 
-export function mailReceipt(context: FirmContext, payment: Payment): void {
+/** Just after a restore the invoice may lack other payments, so its balance is not quoted. */
+export function mailReceipt(
+  context: FirmContext,
+  payment: Payment,
+  { isAfterRestore }: { isAfterRestore: boolean },
+): void {
   const invoice = getInvoiceSummary(context, payment.invoiceId);
   const { id: clientId, email } = getClient(context, invoice.clientId);
   if (!email) return;
@@ -32,7 +37,7 @@ export function mailReceipt(context: FirmContext, payment: Payment): void {
     paragraphs: [
       `Thank you. We received your payment of ${formats.money(payment.amount)} for invoice ` +
         `${payment.invoiceNumber} on ${formats.day(payment.date)}.`,
-      standingOf(invoice, formats),
+      ...(isAfterRestore ? [] : [standingOf(invoice, formats)]),
     ],
     footnote: context.stripe.testMode
       ? 'This was a test payment. No money was moved.'
@@ -64,6 +69,16 @@ export function mailConnectionBlocked(context: FirmContext, reason: string): voi
   tellAdmins(context, 'Clients cannot pay by card', [
     reason,
     'Once that is mended, open Settings > Integrations in Feenote, and sync or connect again.',
+  ]);
+}
+
+export function mailTestPaymentsRemoved(context: FirmContext, payments: Payment[]): void {
+  const { money } = firmFormats(context);
+  tellAdmins(context, 'Test payments were removed', [
+    'Feenote now takes real card payments. These test payments moved no money, so they no ' +
+      'longer count:',
+    ...payments.map(({ amount, invoiceNumber }) => `${money(amount)} on invoice ${invoiceNumber}`),
+    'Void any of these invoices that was itself only a test.',
   ]);
 }
 

@@ -5,6 +5,7 @@ import { bookNextCheck, cancelNextCheck } from './check-schedule.ts';
 import { type Checkout, getCheckout, updateCheckout } from './checkout-queries.ts';
 import { type StripeContext, tryStripe } from './connection.ts';
 import { recordCharge, recordDisputes, recordRefund } from './ledger.ts';
+import { mailReceipt } from './letters.ts';
 import { inTurn } from '../jobs/in-turn.ts';
 import { toStripeAmount } from './stripe/amounts.ts';
 import { expireSession, getSession, listDisputes, listRefunds } from './stripe/calls.ts';
@@ -74,18 +75,22 @@ function recordSession(context: FirmContext, checkout: Checkout, session: Sessio
   if (status === checkout.status || checkout.status === 'paid') return;
 
   const intent = session.payment_intent;
-  if (status === 'paid' && !isAsAsked(context, checkout, session))
+  if (status === 'paid' && !isAsAsked(context, checkout, session)) {
     throw mismatch(context, checkout);
+  }
+
   context.database.transaction(() => {
     updateCheckout(context, { ...checkout, status, paymentIntentId: intent?.id ?? null });
-    if (status === 'paid' && intent) {
-      recordCharge(context, {
-        invoiceId: checkout.invoiceId,
-        providerId: intent.id,
-        stripeAmount: session.amount_total,
-        at: fromUnixTime(intent.created),
-      });
-    }
+    if (status !== 'paid' || !intent) return;
+
+    const payment = recordCharge(context, {
+      invoiceId: checkout.invoiceId,
+      providerId: intent.id,
+      stripeAmount: session.amount_total,
+      at: fromUnixTime(intent.created),
+    });
+    // Only a checkout that was adopted after a restore goes from closed to paid.
+    mailReceipt(context, payment, { isAfterRestore: checkout.status === 'closed' });
   });
 }
 
