@@ -1,5 +1,6 @@
 import { pageOf } from '@feenote/domain/api/pages';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate';
 import { useDebounce } from 'use-debounce';
 import type { z } from 'zod';
 
@@ -23,18 +24,20 @@ export interface OnlineList<Item> {
 export function useOnlineList<Item>(
   url: string,
   itemSchema: z.ZodType<Item, Item>,
-  filter: { search?: string } = {},
+  { search: typed, ...filter }: { search?: string } = {},
 ): OnlineList<Item> {
   const { api } = useAccount();
-  const [search] = useDebounce(filter.search, TYPING_PAUSE_MS);
+  const [search] = useDebounce(typed, TYPING_PAUSE_MS);
   const refetchInterval = useRefreshInterval(url);
   const query = useInfiniteQuery({
-    queryKey: [url, { ...filter, search }],
+    queryKey: [url, filter, search],
     queryFn: ({ pageParam }) =>
       api.get(url, pageOf(itemSchema), { ...filter, search, cursor: pageParam }),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
+    // While a search is typed the rows stay. Those of another filter would mislead.
+    placeholderData: (rows, earlier) =>
+      isEqual(earlier?.queryKey.slice(0, 2), [url, filter]) ? rows : undefined,
     refetchInterval,
   });
 

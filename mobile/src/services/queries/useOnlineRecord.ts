@@ -23,10 +23,11 @@ export function useOnlineRecord<Value>(
   const { api } = useAccount();
   const usualInterval = useRefreshInterval(url);
 
-  function refetchInterval({ state }: Query<Value>): number | false {
-    const interval = usualInterval();
-    if (interval === false || state.data === undefined) return interval;
-    return isAboutToChange?.(state.data) ? SOON_MS : interval;
+  function refetchInterval(query: Query<Value>): number | false {
+    const interval = usualInterval(query);
+    const { data } = query.state;
+    if (interval === false || data === undefined) return interval;
+    return isAboutToChange?.(data) ? SOON_MS : interval;
   }
 
   return useQuery<Value>({
