@@ -78,7 +78,7 @@ test('a request that fails is tried again, and confirmed with its date', async (
   await open(timekeeper, 'Delete my data');
   phone.signal.befall('POST /me/deletion-request', 'serverError');
   await requestWith(timekeeper.password);
-  await see('Something went wrong.');
+  await see(/^Online only/);
   phone.signal.fate = () => 'pass';
   await tap('Request deletion');
   await see('Deletion requested');

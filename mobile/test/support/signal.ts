@@ -2,12 +2,14 @@ import { once } from 'node:events';
 import http from 'node:http';
 
 const SERVER_ERROR = JSON.stringify({ code: 'server_error', message: 'Something went wrong.' });
+const DISK_FULL = JSON.stringify({ code: 'disk_full', message: 'The server’s disk is full.' });
 
 const STRAY_ANSWERS = {
   hotelPage: [200, 'text/html', 'Welcome'],
   hotelSignIn: [401, 'text/html', 'Enter your room number'],
   badGateway: [502, 'text/html', 'Bad gateway'],
   serverError: [500, 'application/json', SERVER_ERROR],
+  diskFull: [507, 'application/json', DISK_FULL],
 };
 
 /** A fate that answers in the server's place, for a state that the dev server is never in. */

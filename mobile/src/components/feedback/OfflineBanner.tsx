@@ -1,7 +1,8 @@
 import { formatCount } from '@feenote/domain/formats';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
-import { useIsOnline } from '@/services/session/useAccount';
+import { useAccount, useIsOnline } from '@/services/session/useAccount';
 import { useUnsentCount } from '@/services/sync/useUnsentCount';
 
 import { Notice } from './Notice';
@@ -9,7 +10,8 @@ import { Notice } from './Notice';
 export function OfflineBanner(): ReactNode {
   const isOnline = useIsOnline();
   const unsentCount = useUnsentCount();
-  if (isOnline) return null;
+  const holdup = useStore(useAccount().sync.holdup);
+  if (isOnline) return holdup && <Notice tone="caution" title="Sync is held up" message={holdup} />;
 
   const saved = `${formatCount(unsentCount, 'change')} saved on this phone`;
   const message = unsentCount > 0 ? `Offline · ${saved}` : 'Offline';

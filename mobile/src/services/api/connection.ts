@@ -7,6 +7,9 @@ import { ApiError, UnreachableError } from './errors';
 
 const TIMEOUT_MS = 20_000;
 
+/** A fault in the server, or its upkeep. A full disk has another status, and shows its message. */
+const OUT_OF_SERVICE = [500, 503];
+
 export type Send = <Reply>(request: AxiosRequestConfig, reply: z.ZodType<Reply>) => Promise<Reply>;
 
 export interface Connection {
@@ -44,6 +47,7 @@ export function createConnection(apiUrl: string): Connection {
 /** Believes only replies in the API's own shapes, because other machines answer too. */
 function readReply<Reply>(response: AxiosResponse<unknown>, schema: z.ZodType<Reply>): Reply {
   const { status } = response;
+  if (OUT_OF_SERVICE.includes(status)) throw new UnreachableError();
   const body = bodyOf(response);
   if (status < 300) return schema.parse(body);
 

@@ -11,7 +11,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No answer came from Feenote's server: no signal, a time-out, or a hotel's Wi-Fi page. */
+/** No usable answer came: no signal, a time-out, a server's fault, or a hotel's Wi-Fi page. */
 export class UnreachableError extends Error {
   constructor(readonly timedOut = false) {
     super(

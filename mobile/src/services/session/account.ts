@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit/function';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Device } from '@/device/device';
@@ -6,12 +7,11 @@ import type { Api } from '@/services/api/api';
 import { DeviceCopies } from '@/services/calendar/device-copies';
 import { keepReminders, type ReminderKeeper } from '@/services/calendar/reminders';
 import { newId } from '@/services/ids';
-import { createQueryClient } from '@/services/queries/query-client';
+import { createQueryClient, REFRESH_EVERY_MS } from '@/services/queries/query-client';
 import { receiptFolderOf } from '@/services/receipts/receipt-queue';
 import { openReceipts, type Receipts } from '@/services/receipts/receipts';
 import { createEditor, type Editor } from '@/services/sync/editor';
-import type { Rounds } from '@/services/sync/rounds';
-import { createSync } from '@/services/sync/sync';
+import { createSync, type Sync } from '@/services/sync/sync';
 import type { Records } from '@/storage/records';
 
 interface AccountParts {
@@ -23,7 +23,7 @@ interface AccountParts {
 
 /** Everything that belongs to the signed-in person. Nothing in it is shared with the next one. */
 export interface Account extends AccountParts {
-  sync: Rounds;
+  sync: Sync;
   editor: Editor;
   receipts: Receipts;
   reminders: ReminderKeeper;
@@ -81,9 +81,13 @@ function createAccount(device: Device, parts: AccountParts, signal: AbortSignal)
 
 function watchForChances(device: Device, account: Account): (() => void)[] {
   const { isOnline, sync, receipts, queries, catchUp } = account;
+  // Unthrottled, a read that keeps failing and a sync that works would set each other off forever.
+  const readAgain = throttle(() => void queries.invalidateQueries(), REFRESH_EVERY_MS);
 
   function onNetwork(isConnected: boolean): void {
     if (!isConnected) return isOnline.setState(false);
+    // A new connection ends the throttle's pause.
+    readAgain.cancel();
     sync.soon();
     receipts.uploads.soon();
   }
@@ -91,7 +95,7 @@ function watchForChances(device: Device, account: Account): (() => void)[] {
   // Going offline starts the sync's retries, which are what notices the server's return. A running
   // round starts no other, or a signal that carries pulls but not pushes would defeat the back-off.
   function onReachability(isBack: boolean): void {
-    if (isBack) void queries.invalidateQueries();
+    if (isBack) readAgain();
     if (sync.status() !== 'running') sync.soon();
   }
 
@@ -99,5 +103,6 @@ function watchForChances(device: Device, account: Account): (() => void)[] {
     device.watchForeground(() => void catchUp()),
     device.watchNetwork(onNetwork),
     isOnline.subscribe(onReachability),
+    readAgain.cancel,
   ];
 }

@@ -1,3 +1,7 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { ApiError } from '@/services/api/errors';
+
 import { pull } from './pull';
 import { push } from './push';
 import { isEpochChange, recoverFromRestore } from './recover';
@@ -10,9 +14,24 @@ interface Options extends SyncParts {
   onRound: (hasChanged: boolean) => void;
 }
 
+export interface Sync extends Rounds {
+  /** Why the server turned the whole of the last round away, such as a full disk. */
+  holdup: StoreApi<string | null>;
+}
+
 /** Each round pushes this phone's changes, and pulls the server's. */
-export function createSync(options: Options): Rounds {
-  return createRounds(async () => options.onRound(await runRound(options)));
+export function createSync(options: Options): Sync {
+  const holdup = createStore<string | null>(() => null);
+  const rounds = createRounds(async () => {
+    try {
+      options.onRound(await runRound(options));
+      holdup.setState(null);
+    } catch (error) {
+      holdup.setState(error instanceof ApiError ? error.message : null);
+      throw error;
+    }
+  });
+  return { ...rounds, holdup };
 }
 
 async function runRound(options: Options): Promise<boolean> {
