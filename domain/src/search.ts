@@ -10,10 +10,14 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
+const PLAIN_ASCII = /^[ -~]*$/;
+
 /** Text without case or accents, so that `muller` finds `Müller` and sorts beside it. */
 export function searchable(...parts: string[]): string {
-  return parts
-    .join(' ')
+  const text = parts.join(' ');
+  // Most text needs no more than this, and a phone prepares tens of thousands of names.
+  if (PLAIN_ASCII.test(text)) return text.toLowerCase();
+  return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")

@@ -6,7 +6,7 @@ import {
   newTime,
   today,
 } from '@feenote/dev/testing/builders';
-import { signIn } from '@feenote/dev/testing/people';
+import { accepted, signIn } from '@feenote/dev/testing/people';
 import { plusDays } from '@feenote/domain/days';
 import { expect } from 'vitest';
 
@@ -52,6 +52,34 @@ test('pages hold every record once', async ({ admin, caseId }) => {
 
   expect([first.changes.length, first.hasMore]).toEqual([1_000, true]);
   expect([second.changes.length, second.hasMore]).toEqual([1, false]);
+});
+
+test('a pull leaves out what was old or gone by `deletesSince`', async ({ admin, caseId }) => {
+  const { since } = await pull(admin);
+  const record = await logTime(admin, { caseId });
+  await logTime(admin, { caseId, date: plusDays(today(), -91) });
+  await editEntry(admin, await logTime(admin, { caseId }), null);
+  const { latestStamp } = await pull(admin);
+
+  const page = await accepted(admin.get('/sync', { params: { since, deletesSince: latestStamp } }));
+
+  expect(page).toMatchObject({ changes: [{ record }], since: latestStamp, hasMore: false });
+});
+
+test('a delete after `deletesSince` is pulled', async ({ admin, caseId }) => {
+  const entry = await logTime(admin, { caseId });
+  await editEntry(admin, entry, null);
+
+  const { changes } = await accepted(admin.get(`/sync?deletesSince=${entry.updatedAt}`));
+
+  expect(changes.at(-1)).toMatchObject({ id: entry.id, record: null });
+});
+
+test('`latestStamp` tells nothing of a colleague’s work', async ({ admin, timekeeper, caseId }) => {
+  const { latestStamp } = await pull(timekeeper);
+  await logTime(admin, { caseId });
+
+  expect(await pull(timekeeper)).toMatchObject({ latestStamp });
 });
 
 test('stamps rise when the server’s clock is set back', async ({ server, admin, caseId }) => {

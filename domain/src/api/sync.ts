@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { Day } from '../days.ts';
 import { LIMITS } from '../limits.ts';
 import { userOrTeammateSchema } from './accounts.ts';
 import { caseBasicsSchema } from './cases.ts';
@@ -95,10 +94,15 @@ export type ChangeResult = z.infer<typeof changeResultSchema>;
 
 export const pushResultsSchema = z.object({ results: z.array(changeResultSchema) });
 
+const stampParameter = z.coerce.number().int().min(0).optional();
+
 export const pullQuerySchema = z.object({
-  since: z.coerce.number().int().min(0).optional(),
+  since: stampParameter,
+  /** Says that no delete up to this stamp concerns the caller, so the server may leave those out. */
+  deletesSince: stampParameter,
   epoch: z.string().max(64).optional(),
 });
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 
 /** A null record was deleted, or has left this person's view. */
 export interface PulledChange<Kind extends SyncedKind = SyncedKind> {
@@ -125,6 +129,8 @@ export const pullSchema = z.object({
   changes: z.array(pulledChangeSchema),
   since: z.number(),
   hasMore: z.boolean(),
+  /** The stamp of this person's latest change, on whichever page that is. */
+  latestStamp: z.number(),
   epoch: z.string(),
 });
 export type Pull = z.infer<typeof pullSchema>;
@@ -137,13 +143,6 @@ export const epochSchema = z.object({ epoch: z.string(), gaps: z.array(gapSchema
 
 export function isStampLost(stamp: number, gaps: Gap[]): boolean {
   return gaps.some((gap) => stamp > gap.lastKeptStamp && stamp <= gap.lastLostStamp);
-}
-
-/** Whether a copy that reaches back to `oldestDay` holds the record. An open task never ages. */
-export function isKeptOnPhone(record: RecordByKind[EditableKind], oldestDay: Day): boolean {
-  if ('date' in record) return record.date >= oldestDay;
-  if ('end' in record) return record.end >= oldestDay;
-  return record.doneAt === null || record.doneAt >= oldestDay;
 }
 
 /** Whether saving these fields would leave the record as it is. Null stands for deleted. */

@@ -1,19 +1,40 @@
-import { DAYS_KEPT_ON_PHONE, EDITABLE_KINDS, isKeptOnPhone } from '@feenote/domain/api/sync';
+import {
+  DAYS_KEPT_ON_PHONE,
+  EDITABLE_KINDS,
+  type EditableKind,
+  type RecordByKind,
+} from '@feenote/domain/api/sync';
 import { type Day, localDay, plusDays } from '@feenote/domain/days';
 
 import { type LocalRecord, serverRecord } from './local-record';
-import type { Records } from './records';
+import { listEditable, type Records } from './records';
 import { forgetOldVersions, listRecentCopies, rememberVersions } from './saved-versions';
 
 /** A restore ends every session, so one that the server ended keeps what it may have lost too. */
 export function forgetAllButUnsent(records: Records, { wasEndedByServer = false } = {}): void {
-  if (wasEndedByServer) rememberVersions(records, listRecentCopies(records));
-  else records.savedVersions.clear();
+  if (wasEndedByServer) {
+    rememberVersions(records, listRecentCopies(records));
+  } else {
+    records.savedVersions.clear();
+    records.messageDrafts.clear();
+  }
 
-  // The cursor goes first, so that an interruption leaves a store that is pulled afresh.
-  for (const slot of [records.cursor, records.me, records.firm, records.lastCaseId]) slot.set(null);
-  for (const table of [records.team, records.clients, records.cases]) table.clear();
+  forgetPulls(records);
+  for (const slot of [records.me, records.firm, records.lastCaseId]) slot.set(null);
   forgetSynced(records, () => true);
+}
+
+/** Drops the read-only copy of the firm, and makes the next pull a first one. */
+export function forgetPulls({ cursor, team, clients, cases }: Records): void {
+  // The cursor goes first, so that an interruption leaves a store that is pulled afresh.
+  cursor.set(null);
+  for (const table of [team, clients, cases]) table.clear();
+}
+
+/** Call it only after a whole pull. Until then, a missing client may just not have arrived. */
+export function forgetDraftsToGoneClients({ clients, messageDrafts }: Records): void {
+  const goneIds = [...messageDrafts.store.getState().keys()].filter((id) => !clients.get(id));
+  messageDrafts.write(goneIds.map((id) => [id, null]));
 }
 
 export function forgetOldRecords(records: Records): void {
@@ -26,12 +47,18 @@ export function forgetOldRecords(records: Records): void {
   forgetOldVersions(records);
 }
 
-function forgetCasesClosedBefore({ cases, editable }: Records, oldestDay: Day): void {
+/** Whether a copy that reaches back to `oldestDay` holds the record. An open task never ages. */
+function isKeptOnPhone(record: RecordByKind[EditableKind], oldestDay: Day): boolean {
+  if ('date' in record) return record.date >= oldestDay;
+  if ('end' in record) return record.end >= oldestDay;
+  return record.doneAt === null || record.doneAt >= oldestDay;
+}
+
+function forgetCasesClosedBefore(records: Records, oldestDay: Day): void {
+  const { cases } = records;
   const longClosed = cases.all().filter(({ closedAt }) => closedAt && closedAt < oldestDay);
   if (longClosed.length === 0) return;
-  const usedIds = new Set(
-    EDITABLE_KINDS.flatMap((kind) => editable[kind].all().flatMap(caseIdsOf)),
-  );
+  const usedIds = new Set(listEditable(records).flatMap(caseIdsOf));
   cases.write(longClosed.filter(({ id }) => !usedIds.has(id)).map(({ id }) => [id, null]));
 }
 

@@ -1,13 +1,8 @@
-import {
-  DAYS_BACKUPS_KEPT,
-  EDITABLE_KINDS,
-  isSharedKind,
-  type PulledChange,
-} from '@feenote/domain/api/sync';
+import { DAYS_BACKUPS_KEPT, isSharedKind, type PulledChange } from '@feenote/domain/api/sync';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { LocalRecord, SavedVersion } from './local-record';
-import type { Records } from './records';
+import { listEditable, type Records } from './records';
 
 const STAMPS_IN_DAY = millisecondsInDay * 1_000;
 
@@ -24,8 +19,8 @@ export function listRecentCopies(records: Records): SavedVersion[] {
   return listCopies(records).filter((version) => isRecent(records, version));
 }
 
-export function listCopies({ editable }: Records): SavedVersion[] {
-  return EDITABLE_KINDS.flatMap((kind) => editable[kind].all().flatMap(copyIn));
+export function listCopies(records: Records): SavedVersion[] {
+  return listEditable(records).flatMap(copyIn);
 }
 
 export function forgetOldVersions(records: Records): void {

@@ -2,7 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/device/device';
 
-export type Rows<Row> = ReadonlyMap<string, Row>;
+/** A table's rows as they now stand. Each write makes a new one, by which screens notice it. */
+export type Rows<Row> = Pick<
+  ReadonlyMap<string, Row>,
+  'size' | 'get' | 'has' | 'keys' | 'values' | typeof Symbol.iterator
+>;
+
+type RowChange<Row> = [id: string, row: Row | null];
 
 /** Rows by id, each under a storage key of its own, so that a save writes only what changed. */
 export interface Table<Row> {
@@ -10,40 +16,61 @@ export interface Table<Row> {
   get: (id: string) => Row | undefined;
   all: () => Row[];
   /** Stores each row, or removes it where it is null, and then tells the screens once. */
-  write: (changes: [id: string, row: Row | null][]) => void;
+  write: (changes: RowChange<Row>[]) => void;
   clear: () => void;
 }
 
-export function openTable<Row>(storage: KeyValueStorage, name: string): Table<Row> {
+/** Listing a large store's keys is slow, so tables that open together can share one list. */
+export function openTable<Row>(
+  storage: KeyValueStorage,
+  name: string,
+  storedKeys = storage.getAllKeys(),
+): Table<Row> {
   const prefix = `${name}/`;
-  const store = createStore<Rows<Row>>(() => readRows(storage, prefix));
+  const rows = readRows<Row>(storage, prefix, storedKeys);
+  const store = createStore(() => viewOf(rows));
 
-  function write(changes: [string, Row | null][]): void {
+  function write(wanted: RowChange<Row>[]): void {
+    const lastById = [...new Map(wanted)];
+    const changes = lastById.filter(([id, row]) => row !== (rows.get(id) ?? null));
     if (changes.length === 0) return;
-    const rows = new Map(store.getState());
+
+    // Storage first, so that the screens never show a row that could not be stored.
     for (const [id, row] of changes) {
-      if (row !== null) {
-        storage.set(prefix + id, JSON.stringify(row));
-        rows.set(id, row);
-      } else if (rows.delete(id)) {
-        storage.remove(prefix + id);
-      }
+      if (row === null) storage.remove(prefix + id);
+      else storage.set(prefix + id, JSON.stringify(row));
     }
-    store.setState(rows, true);
+    for (const [id, row] of changes) {
+      if (row === null) rows.delete(id);
+      else rows.set(id, row);
+    }
+    store.setState(viewOf(rows), true);
   }
 
   return {
     store,
-    get: (id) => store.getState().get(id),
-    all: () => [...store.getState().values()],
+    get: (id) => rows.get(id),
+    all: () => [...rows.values()],
     write,
-    clear: () => write([...store.getState().keys()].map((id) => [id, null])),
+    clear: () => write([...rows.keys()].map((id) => [id, null])),
   };
 }
 
-function readRows<Row>(storage: KeyValueStorage, prefix: string): Rows<Row> {
+/** A view and not a copy, so that a write costs the same however many rows there are. */
+function viewOf<Row>(rows: Map<string, Row>): Rows<Row> {
+  return {
+    size: rows.size,
+    get: (id) => rows.get(id),
+    has: (id) => rows.has(id),
+    keys: () => rows.keys(),
+    values: () => rows.values(),
+    [Symbol.iterator]: () => rows.entries(),
+  };
+}
+
+function readRows<Row>(storage: KeyValueStorage, prefix: string, keys: string[]): Map<string, Row> {
   const rows = new Map<string, Row>();
-  for (const key of storage.getAllKeys()) {
+  for (const key of keys) {
     const json = key.startsWith(prefix) && storage.getString(key);
     if (json) rows.set(key.slice(prefix.length), JSON.parse(json) as Row);
   }

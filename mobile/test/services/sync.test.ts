@@ -1,4 +1,4 @@
-import { addCase, editEntry, logTime, newTime } from '@feenote/dev/testing/builders';
+import { addCase, addClient, editEntry, logTime, newTime } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { addDays } from 'date-fns/addDays';
 
@@ -97,6 +97,17 @@ test('an entry deleted elsewhere leaves the phone', async () => {
   await account.sync.now();
 
   expect(account.records.editable.timeEntry.all()).toEqual([]);
+});
+
+test('a message typed to a client leaves the phone with that client', async () => {
+  const [kept, deleted] = [await addClient(admin), await addClient(admin)];
+  const { messageDrafts } = account.records;
+  messageDrafts.write([kept, deleted].map(({ id }) => [id, { text: id, unanswered: null }]));
+  await accepted(admin.delete(`/clients/${deleted.id}`));
+
+  await account.sync.now();
+
+  expect(messageDrafts.all()).toMatchObject([{ text: kept.id }]);
 });
 
 test('a pull that is cut off goes on from the page that it reached', async () => {

@@ -1,5 +1,3 @@
-import type { Day } from '@feenote/domain/days';
-
 import type { FirmContext } from '../context.ts';
 
 interface AgendaKey {
@@ -14,15 +12,6 @@ export const AGENDA = `(
 
 export function hasAgenda({ database }: FirmContext, caseId: string): boolean {
   return database.exists(`SELECT 1 FROM ${AGENDA} WHERE caseId = :caseId`, { caseId });
-}
-
-/** Whether the case has an open task, or a task or an event that lasted until this day or later. */
-export function hasAgendaSince({ database }: FirmContext, caseId: string, day: Day): boolean {
-  return database.exists(
-    `SELECT 1 FROM tasks WHERE caseId = :caseId AND (done = 0 OR doneAt >= :day)
-     UNION ALL SELECT 1 FROM events WHERE caseId = :caseId AND end >= :day`,
-    { caseId, day },
-  );
 }
 
 export function listPrivateAgenda({ database }: FirmContext, userId: string): AgendaKey[] {

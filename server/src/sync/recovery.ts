@@ -53,8 +53,9 @@ export function ownerOfNewRecord(
 ): string {
   const { user } = context;
   if (!ownerId || ownerId === user.id || !isLost(context, updatedAt)) return user.id;
-  if (!isSharedKind(kind) && user.role !== 'admin')
+  if (!isSharedKind(kind) && user.role !== 'admin') {
     throw notAllowed('This is not yours to change.');
+  }
   if (!findUser(context, ownerId)) throw notFound('person');
   return ownerId;
 }

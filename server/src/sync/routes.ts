@@ -19,7 +19,7 @@ export function syncRoutes(routes: Routes): void {
     schema: { querystring: pullQuerySchema, response: { 200: pullSchema } },
     handler: ({ caller, query }) => {
       const epoch = checkEpoch(caller, query.epoch);
-      return { ...pullChanges(caller, query.since), epoch };
+      return { ...pullChanges(caller, query), epoch };
     },
   });
 

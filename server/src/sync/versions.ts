@@ -1,6 +1,6 @@
 import type { SyncedKind } from '@feenote/domain/api/sync';
 
-import type { FirmContext, Parts, UserContext } from '../context.ts';
+import type { FirmContext, Parts } from '../context.ts';
 
 export interface Version {
   kind: SyncedKind;
@@ -18,28 +18,6 @@ export interface Version {
 export function findVersion({ database }: Parts, kind: SyncedKind, id: string): Version | null {
   const sql = 'SELECT * FROM record_versions WHERE kind = :kind AND id = :id';
   return database.get<Version>(sql, { kind, id }) ?? null;
-}
-
-export function listVersionsSince(
-  { database, firmId, user }: UserContext,
-  since: number,
-  limit: number,
-): Pick<Version, 'kind' | 'id' | 'updatedAt'>[] {
-  return database.all(
-    `SELECT kind, id, updatedAt FROM record_versions
-     WHERE firmId = :firmId AND ownerId IS NULL AND updatedAt > :since
-     UNION
-     SELECT kind, id, updatedAt FROM record_versions
-     WHERE firmId = :firmId AND ownerId = :userId AND updatedAt > :since
-     UNION
-     SELECT kind, id, updatedAt FROM record_shares
-     WHERE firmId = :firmId AND audienceId = :firmId AND updatedAt > :since
-     UNION
-     SELECT kind, id, updatedAt FROM record_shares
-     WHERE firmId = :firmId AND audienceId = :userId AND updatedAt > :since
-     ORDER BY updatedAt, kind, id LIMIT :limit`,
-    { firmId, userId: user.id, since, limit },
-  );
 }
 
 /**

@@ -14,10 +14,12 @@ export type EventFilter = (event: EventFields, local: LocalRecord<'event'>) => b
 
 /** The wanted events by their start, with a day's all-day events first. */
 export function showEvents(locals: LocalRecord<'event'>[], isWanted: EventFilter): ShownEvent[] {
-  const shown = locals.flatMap((local) => {
+  const shown: ShownEvent[] = [];
+  for (const local of locals) {
     const event = shownFields(local);
-    if (!event || !isWanted(event, local)) return [];
-    return { ...event, ...spanOf(event), id: local.id, local };
-  });
+    if (event && isWanted(event, local)) {
+      shown.push({ ...event, ...spanOf(event), id: local.id, local });
+    }
+  }
   return orderBy(shown, ['firstDay', 'allDay', 'start', 'id'], ['asc', 'desc', 'asc', 'asc']);
 }

@@ -1,7 +1,9 @@
 import type { Day } from '@feenote/domain/days';
+import { memoize } from 'es-toolkit/function';
 
 import type { LocalEntry } from '@/features/entries/entry-summary';
 import { shownFields } from '@/storage/local-record';
+import { memoizeWeakly } from '@/storage/memoize-weakly';
 import type { Rows } from '@/storage/table';
 
 interface CaseUse {
@@ -11,14 +13,14 @@ interface CaseUse {
   entryId: string;
 }
 
-// Home, the forms and the pickers all ask. A store's rows are one person's, so they are the key.
-const cache = new WeakMap<Rows<LocalEntry>, CaseUse[]>();
+// Home, the forms and the pickers all ask, so each state of a table is scanned once.
+const usesAmong = memoizeWeakly((rows: Rows<LocalEntry>) =>
+  memoize((myId: string) => findLatestUses(rows, myId)),
+);
 
-/** This person's latest entry on each case, found once for each change to the rows. */
+/** This person's latest entry on each case. */
 export function latestCaseUses(rows: Rows<LocalEntry>, myId: string): CaseUse[] {
-  const uses = cache.get(rows) ?? findLatestUses(rows, myId);
-  cache.set(rows, uses);
-  return uses;
+  return usesAmong(rows)(myId);
 }
 
 function findLatestUses(rows: Rows<LocalEntry>, myId: string): CaseUse[] {

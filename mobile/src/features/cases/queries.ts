@@ -9,13 +9,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { type OnlineList, useOnlineList } from '@/services/queries/useOnlineList';
 import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
-import { createRowSearch } from '@/storage/search-rows';
-
-export const searchCases = createRowSearch<CaseBasics>((matter) => [
-  matter.title,
-  matter.matterNo,
-  matter.clientName,
-]);
 
 /** Only an admin who is online gets a case's billing. */
 export function hasBilling(matter: Case | CaseBasics): matter is Case {

@@ -12,7 +12,7 @@ import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
 import { useAccount } from '@/services/session/useAccount';
 import { createRowSearch } from '@/storage/search-rows';
 
-export const searchClients = createRowSearch<ClientBasics>(({ name, code }) => [name, code]);
+export const searchClients = createRowSearch<ClientBasics>(({ name, code }) => [name, code]).find;
 
 export function useClients(search: string): OnlineList<Client | ClientBasics> {
   const copy = useStore(useAccount().records.clients.store);

@@ -33,8 +33,9 @@ export async function sendReceipts(parts: ReceiptParts, onSent: () => void): Pro
       else failures.set(waiting, error);
     }
   }
-  if (failures.size > 0)
+  if (failures.size > 0) {
     throw new Error('A receipt was not sent.', { cause: [...failures.values()] });
+  }
 }
 
 /** A receipt follows its expense, which the server must have first. */

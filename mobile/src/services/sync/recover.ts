@@ -1,5 +1,4 @@
 import {
-  EDITABLE_KINDS,
   type EditableKind,
   epochSchema,
   type FieldsByKind,
@@ -7,8 +6,9 @@ import {
 } from '@feenote/domain/api/sync';
 
 import { ApiError } from '@/services/api/errors';
-import type { LocalRecord, SavedVersion } from '@/storage/local-record';
-import type { Records } from '@/storage/records';
+import { forgetPulls } from '@/storage/forget-records';
+import type { SavedVersion } from '@/storage/local-record';
+import { listEditable, type Records } from '@/storage/records';
 import { listCopies, rememberVersions } from '@/storage/saved-versions';
 
 import type { SyncParts } from './sync-parts';
@@ -57,9 +57,7 @@ function fieldsToSend(
 }
 
 function forgetLostHistory(records: Records, isLost: IsLost): void {
-  const held = EDITABLE_KINDS.flatMap<LocalRecord>((kind) => records.editable[kind].all());
-  const withLostCopy = held.filter(({ server }) => server && isLost(server));
+  const withLostCopy = listEditable(records).filter(({ server }) => server && isLost(server));
   updateRecords(records, withLostCopy, (local) => ({ ...local, server: null }));
-  records.cursor.set(null);
-  for (const table of [records.team, records.clients, records.cases]) table.clear();
+  forgetPulls(records);
 }

@@ -1,12 +1,11 @@
 import type { CaseBasics } from '@feenote/domain/api/cases';
-import { intersection, union } from 'es-toolkit/array';
 import { useStore } from 'zustand';
 
 import type { Option, OptionSearch } from '@/components/form/options';
 import { joinDetails } from '@/components/join-details';
 import { useAccount } from '@/services/session/useAccount';
 
-import { searchCases } from '../queries';
+import { offerCases } from '../case-search';
 import { useRecentCases } from './useRecentCases';
 
 interface CaseOptions {
@@ -24,10 +23,7 @@ export function useCaseOptions(): CaseOptions {
       const matter = cases.get(id);
       return matter && toOption(matter);
     },
-    search: (text) => {
-      const matches = searchCases(cases, text).filter((matter) => matter.status === 'open');
-      return union(intersection(recent, matches), matches).map(toOption);
-    },
+    search: (text) => offerCases(cases, recent, text).map(toOption),
     emptyMessage: 'There are no open cases. An admin can add one to a client.',
   };
 }

@@ -14,8 +14,9 @@ import { withOfflineCopy } from '@/services/queries/useOnlineList';
 import { useAccount, useIsAdmin } from '@/services/session/useAccount';
 
 import { CASE_STATUSES } from '../case-form';
+import { caseSearch } from '../case-search';
 import { CaseRow } from '../components/CaseRow';
-import { searchCases, useCases } from '../queries';
+import { useCases } from '../queries';
 
 const EMPTY_MESSAGES: Record<CaseStatus, string> = {
   open: 'An admin opens a case for each matter that the firm takes on.',
@@ -28,7 +29,7 @@ export function CasesScreen(): ReactNode {
   const [status, setStatus] = useState<CaseStatus>('open');
   const copy = useStore(useAccount().records.cases.store);
   const cases = withOfflineCopy(useCases({ search, status }), () =>
-    searchCases(copy, search).filter((matter) => matter.status === status),
+    caseSearch.find(copy, search).filter((matter) => matter.status === status),
   );
 
   const noCases = (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useOpenReminders } from '@/features/calendar/hooks/useOpenReminders';
+import { usePreparedCaseSearch } from '@/features/cases/hooks/usePreparedCaseSearch';
 import { useClearSavedTimer } from '@/features/timer/hooks/useClearSavedTimer';
 import { MODAL_OPTIONS } from '@/navigation/screen-options';
 import { useAppServices } from '@/services/app-services';
@@ -28,6 +29,7 @@ function TabsAndModals(): ReactNode {
   const isAdmin = useIsAdmin();
   useClearSavedTimer();
   useOpenReminders();
+  usePreparedCaseSearch();
   return (
     <Stack screenOptions={MODAL_OPTIONS}>
       <Stack.Screen name="(tabs)" options={{ presentation: 'card' }} />
