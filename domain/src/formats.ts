@@ -19,21 +19,25 @@ export interface Formats {
   dayInitial: (day: Day) => string;
 }
 
+const COUNTS = new Intl.NumberFormat('en-US');
+
 export function createFormats(locale: string, currency: string): Formats {
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
   return {
     money: moneyFormat(locale, currency),
     number: (value) => numbers.format(value),
-    hours: (minutes) => {
-      // Three minutes are 0.05 h, so only their multiples have an exact decimal.
-      const isExact = minutes % 3 === 0;
-      return `${isExact ? numbers.format(minutes / 60) : formatClock(minutes)} h`;
-    },
+    hours: (minutes) =>
+      `${hasExactHours(minutes) ? numbers.format(minutes / 60) : formatClock(minutes)} h`,
     day: dayFormat(locale, { year: 'numeric', month: 'short', day: 'numeric' }),
     dayOfMonth: dayFormat(locale, { month: 'short', day: 'numeric' }),
     dayOfWeek: dayFormat(locale, { weekday: 'long', month: 'long', day: 'numeric' }),
     dayInitial: dayFormat(locale, { weekday: 'narrow' }),
   };
+}
+
+/** Three minutes are 0.05 h, so only their multiples have an exact decimal. */
+export function hasExactHours(minutes: number): boolean {
+  return minutes % 3 === 0;
 }
 
 /** 90 minutes are `1:30`. */
@@ -46,9 +50,9 @@ export function formatStopwatch(seconds: number): string {
   return `${formatClock(Math.floor(seconds / 60))}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-/** `1 entry`, `2 entries` */
+/** `1 entry`, `2,000 entries` */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${COUNTS.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 function moneyFormat(locale: string, currency: string): Formats['money'] {

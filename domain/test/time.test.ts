@@ -1,8 +1,8 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { hoursToMinutes, roundUpToIncrement } from '../src/billing/duration.ts';
+import { roundUpToIncrement } from '../src/billing/duration.ts';
 import { daysBetween, localDay, plusDays } from '../src/days.ts';
-import { readNumber } from '../src/typing/read-number.ts';
+import { readDuration } from '../src/typing/read-duration.ts';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -14,7 +14,22 @@ test.for([
   ['4.1', 246],
   ['8.3', 498],
 ])('%s hours are %d minutes', ([text, minutes]) => {
-  expect(hoursToMinutes(readNumber(text, '.'))).toBe(minutes);
+  expect(readDuration(text, 'hours')).toBe(minutes);
+});
+
+test('a bare number of minutes stays minutes', () => {
+  expect(readDuration('90', 'minutes')).toBe(90);
+});
+
+test.for(['1:30', '１：３０', '1h30', '1 hr 30 min', '1,5 H', '1.5 hours', '90m', '90 minutes'])(
+  'reads %j as 90 minutes in either field',
+  (text) => {
+    expect([readDuration(text, 'hours'), readDuration(text, 'minutes')]).toEqual([90, 90]);
+  },
+);
+
+test.for(['1:5', '1:75', '1.5h30', '1 30', '1:30:00', 'h'])('does not guess at %j', (text) => {
+  expect(readDuration(text, 'hours')).toBeNull();
 });
 
 test.for([

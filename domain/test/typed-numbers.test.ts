@@ -14,6 +14,9 @@ test.for([
   ['19.99', 1_999],
   [' $ 250 ', 25_000],
   ['250 usd', 25_000],
+  ['US$250', 25_000],
+  ['＄２５０', 25_000],
+  ['\u202a250\u202c', 25_000],
   ['0', 0],
 ])('reads %j as %d cents', ([text, cents]) => {
   expect(dollars.money.decode(text)).toBe(cents);
@@ -21,6 +24,22 @@ test.for([
 
 test.for(['money', 'unitCost', 'number', 'percent'])('a blank %s is no value', (kind) => {
   expect(dollars[kind].decode('  ')).toBeNull();
+});
+
+test.for([
+  ['.', 'USD', '1.200', 'Is that 1200 or 1.20?'],
+  [',', 'USD', '$1,200', 'Is that 1200 or 1,20?'],
+  ['.', 'JPY', '1.000', 'Is that 1000 or 1?'],
+])('where the decimal mark is %j, asks what %s %s means', ([mark, currency, text, question]) => {
+  expect(problemWith(createTypedNumbers(mark, currency).money, text)).toContain(question);
+});
+
+test.for(['€100', '100 £', 'CA$100', '100 EUR'])('does not take %j for dollars', (text) => {
+  expect(problemWith(dollars.money, text)).toContain('in USD');
+});
+
+test.for(['-5', '−$5.00', '$-5'])('names the minus sign in %j', (text) => {
+  expect(problemWith(dollars.money, text)).toBe('Leave out the minus sign.');
 });
 
 test('refuses a fraction of a cent', () => {
@@ -44,13 +63,19 @@ test('reads a currency with three decimals', () => {
 });
 
 test('says what an amount looks like', () => {
-  expect(problemWith(dollars.money, 'lots')).toBe('Enter an amount, such as 250.');
+  expect(problemWith(dollars.money, 'lots')).toBe('Enter an amount in USD, such as 250.');
 });
 
 test('shows what it understood with the region’s decimal mark', () => {
   expect(createTypedNumbers(',', 'EUR').money.encode(150_000)).toBe('1500,00');
 });
 
-test('reads a percentage with its sign', () => {
-  expect(dollars.percent.decode('8.875 %')).toBe(8.875);
+test.for(['8.875 %', '8,875', '８．８７５％', '%8,875'])('reads %j as a percentage', (text) => {
+  expect(dollars.percent.decode(text)).toBe(8.875);
+});
+
+test('any time in a day reads back as it is shown', () => {
+  const { hours } = createTypedNumbers(',', 'EUR');
+  const times = Array.from({ length: 24 * 60 }, (_, minutes) => minutes);
+  expect(times.map((minutes) => hours.decode(hours.encode(minutes)))).toEqual(times);
 });

@@ -1,3 +1,5 @@
+import { plainText } from './plain-text.ts';
+
 export type DecimalMark = '.' | ',';
 
 // Thousands come in threes, or in India's twos before a last three.
@@ -10,9 +12,14 @@ const DIGITS = /^\d*$/;
  * Returns null for anything else.
  */
 export function readNumber(text: string, regionMark: DecimalMark): number | null {
-  const typed = withLatinDigits(text).trim();
+  const typed = plainText(text);
   if (!/\d/.test(typed)) return null;
   return readWithMark(typed, regionMark) ?? readWithMark(typed, otherMark(regionMark));
+}
+
+/** For a number that never reaches the thousands, so that `8,875` can only be a decimal. */
+export function readSmallNumber(text: string): number | null {
+  return readNumber(plainText(text).replace(',', '.'), '.');
 }
 
 function readWithMark(typed: string, mark: DecimalMark): number | null {
@@ -29,15 +36,6 @@ function readWithMark(typed: string, mark: DecimalMark): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
-function otherMark(mark: DecimalMark): DecimalMark {
+export function otherMark(mark: DecimalMark): DecimalMark {
   return mark === '.' ? ',' : '.';
-}
-
-/** Full-width, Arabic and Persian keypads have digits of their own, each set numbered 0 to 9. */
-function withLatinDigits(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace('\u066b', '.')
-    .replaceAll('\u066c', ' ');
 }

@@ -2,7 +2,11 @@ import Big from 'big.js';
 import { z } from 'zod';
 
 import { decimalsOf, toFaceValue, toMinorUnits, UNIT_COST_EXTRA_DECIMALS } from '../currency.ts';
-import { type DecimalMark, readNumber } from './read-number.ts';
+import { formatClock, hasExactHours } from '../formats.ts';
+import { withoutCurrency } from './currency-signs.ts';
+import { plainText } from './plain-text.ts';
+import { type DurationUnit, readDuration } from './read-duration.ts';
+import { type DecimalMark, otherMark, readNumber, readSmallNumber } from './read-number.ts';
 
 /** Decodes a field's text to a number, or to null when it is blank, and encodes it back. */
 export type TypedNumber = z.ZodCodec<z.ZodString, z.ZodNullable<z.ZodNumber>>;
@@ -10,16 +14,28 @@ export type TypedNumber = z.ZodCodec<z.ZodString, z.ZodNullable<z.ZodNumber>>;
 export interface TypedNumbers {
   number: TypedNumber;
   percent: TypedNumber;
+  /** Decodes to whole minutes, as `minutes` does. */
+  hours: TypedNumber;
+  minutes: TypedNumber;
   /** Decodes to the currency's smallest unit. */
   money: TypedNumber;
   /** Like `money`, but may hold a fraction of that unit. */
   unitCost: TypedNumber;
 }
 
+type Reading = number | { problem: string };
+
 export function createTypedNumbers(mark: DecimalMark, currency: string): TypedNumbers {
+  const notANumber = { problem: `Enter a number, such as 1${mark}5.` };
+  const write = (value: number): string => writeNumber(value, mark);
+  const writeHours = (minutes: number): string =>
+    hasExactHours(minutes) ? write(minutes / 60) : formatClock(minutes);
+
   return {
-    number: typedPlain(mark, /\s+$/),
-    percent: typedPlain(mark, /%\s*$/),
+    number: typedNumber((text) => readNumber(text, mark) ?? notANumber, write),
+    percent: typedNumber((text) => readSmallNumber(text.replace(/^%|%$/, '')) ?? notANumber, write),
+    hours: typedNumber((text) => readTime(text, 'hours', mark), writeHours),
+    minutes: typedNumber((text) => readTime(text, 'minutes', mark), write),
     money: typedMoney(mark, currency, 0),
     unitCost: typedMoney(mark, currency, UNIT_COST_EXTRA_DECIMALS),
   };
@@ -29,41 +45,57 @@ export function hasAtMostDecimals(value: number, decimals: number): boolean {
   return Big(value).round(decimals).eq(value);
 }
 
-function typedPlain(mark: DecimalMark, suffix: RegExp): TypedNumber {
+function typedNumber(
+  read: (text: string) => Reading,
+  write: (value: number) => string,
+): TypedNumber {
   return z.codec(z.string(), z.number().nullable(), {
-    decode(text, context) {
-      if (text.trim() === '') return null;
-      const value = readNumber(text.replace(suffix, ''), mark);
-      return value ?? reject(context, `Enter a number, such as 1${mark}5.`);
+    decode(input, context) {
+      const text = plainText(input);
+      if (text === '') return null;
+      const reading = /^\D*[-−–]/.test(text)
+        ? { problem: 'Leave out the minus sign.' }
+        : read(text);
+      if (typeof reading === 'number') return reading;
+      context.issues.push({ code: 'custom', message: reading.problem, input });
+      return z.NEVER;
     },
-    encode: (value) => (value === null ? '' : Big(value).toFixed().replace('.', mark)),
+    encode: (value) => (value === null ? '' : write(value)),
   });
+}
+
+function readTime(text: string, unit: DurationUnit, mark: DecimalMark): Reading {
+  return readDuration(text, unit) ?? { problem: `Enter a time, such as 1${mark}5 h or 90 min.` };
 }
 
 function typedMoney(mark: DecimalMark, currency: string, extraDecimals: number): TypedNumber {
   const decimals = decimalsOf(currency);
   const allowedDecimals = decimals + extraDecimals;
-  const label = `(${currency}|[$€£¥₹₩₪₺₽₫₱₦])`;
-  const labelAtEitherEnd = new RegExp(`^\\s*${label}|${label}\\s*$`, 'gi');
 
-  return z.codec(z.string(), z.number().nullable(), {
-    decode(text, context) {
-      if (text.trim() === '') return null;
-      const value = readNumber(text.replace(labelAtEitherEnd, ''), mark);
-      if (value === null) return reject(context, 'Enter an amount, such as 250.');
-      if (hasAtMostDecimals(value, allowedDecimals)) return toMinorUnits(value, currency);
-      if (allowedDecimals === 0) return reject(context, `${currency} has no decimals.`);
-      return reject(context, `Use at most ${allowedDecimals} decimals.`);
-    },
-    encode(amount) {
-      if (amount === null) return '';
-      const value = Big(toFaceValue(amount, currency));
-      return value.toFixed(Number.isInteger(amount) ? decimals : undefined).replace('.', mark);
-    },
-  });
+  function read(text: string): Reading {
+    const figure = withoutCurrency(text, currency);
+    const value = readNumber(figure, mark);
+    if (value === null) return { problem: `Enter an amount in ${currency}, such as 250.` };
+    // No price has three decimals here, so `1.200` may well be thousands, written the other way.
+    const asThousands = readNumber(figure, otherMark(mark)) ?? value;
+    if (asThousands > value && allowedDecimals < 3) {
+      return {
+        problem: `Is that ${asThousands} or ${writeNumber(value, mark, decimals)}? Enter one.`,
+      };
+    }
+    if (hasAtMostDecimals(value, allowedDecimals)) return toMinorUnits(value, currency);
+    if (allowedDecimals === 0) return { problem: `${currency} has no decimals.` };
+    return { problem: `Use at most ${allowedDecimals} decimals.` };
+  }
+
+  function write(amount: number): string {
+    const shownDecimals = Number.isInteger(amount) ? decimals : undefined;
+    return writeNumber(toFaceValue(amount, currency), mark, shownDecimals);
+  }
+
+  return typedNumber(read, write);
 }
 
-function reject(context: z.core.ParsePayload<string>, message: string): never {
-  context.issues.push({ code: 'custom', message, input: context.value });
-  return z.NEVER;
+function writeNumber(value: number, mark: DecimalMark, decimals?: number): string {
+  return Big(value).toFixed(decimals).replace('.', mark);
 }

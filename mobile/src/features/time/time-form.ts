@@ -1,6 +1,6 @@
 import { type TimeEntryFields, timeEntryFieldsSchema } from '@feenote/domain/api/entries';
 import type { EventFields } from '@feenote/domain/api/events';
-import { hoursToMinutes, roundUpToIncrement } from '@feenote/domain/billing/duration';
+import { roundUpToIncrement } from '@feenote/domain/billing/duration';
 import type { Day } from '@feenote/domain/days';
 import { covers, spanOf } from '@feenote/domain/event-days';
 import type { TypedNumbers } from '@feenote/domain/typing/typed-numbers';
@@ -47,7 +47,7 @@ export function timeFormSchema(
   round: Rounding,
 ): z.ZodType<TimeEntryFields, object> {
   return z
-    .looseObject({ hours: typed.number, minutes: typed.number, rateOverride: typed.money })
+    .looseObject({ hours: typed.hours, minutes: typed.minutes, rateOverride: typed.money })
     .transform((values): unknown => ({ ...values, minutes: round(sumMinutes(values)) }))
     .pipe(timeEntryFieldsSchema);
 }
@@ -67,17 +67,12 @@ export function toDurationValues(minutes: number): DurationValues {
 /** The duration as typed so far. Text that is not yet a number counts as nothing. */
 export function typedMinutes({ hours, minutes }: DurationValues, typed: TypedNumbers): number {
   return sumMinutes({
-    hours: typed.number.safeDecode(hours).data,
-    minutes: typed.number.safeDecode(minutes).data,
+    hours: typed.hours.safeDecode(hours).data,
+    minutes: typed.minutes.safeDecode(minutes).data,
   });
 }
 
-function sumMinutes({
-  hours,
-  minutes,
-}: {
-  hours?: number | null;
-  minutes?: number | null;
-}): number {
-  return hoursToMinutes(hours ?? 0) + Math.round(minutes ?? 0);
+/** Both fields decode to minutes. */
+function sumMinutes(fields: Partial<Record<keyof DurationValues, number | null>>): number {
+  return (fields.hours ?? 0) + (fields.minutes ?? 0);
 }

@@ -41,19 +41,26 @@ export function WhenFields({ form: { control, setValue }, round }: Props): React
     setValue('minutes', duration.minutes, { shouldDirty: true, shouldValidate: isSubmitted });
   }
 
-  const durationField = {
-    control,
-    typed: formats.typed.number,
-    placeholder: '0',
-    hidesError: true,
-  };
+  const durationField = { control, placeholder: '0', hidesError: true };
   return (
     <Column gap="small">
       <Grid minWidth={140}>
         <DateField control={control} name="date" label="Date" />
         <Grid minWidth={60}>
-          <NumberField {...durationField} name="hours" label="Hours" alsoChecks="minutes" />
-          <NumberField {...durationField} name="minutes" label="Minutes" inputMode="numeric" />
+          <NumberField
+            {...durationField}
+            typed={formats.typed.hours}
+            name="hours"
+            label="Hours"
+            alsoChecks="minutes"
+          />
+          <NumberField
+            {...durationField}
+            typed={formats.typed.minutes}
+            name="minutes"
+            label="Minutes"
+            inputMode="numeric"
+          />
         </Grid>
       </Grid>
       <FieldNote
