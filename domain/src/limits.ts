@@ -11,6 +11,10 @@ export const LIMITS = {
   description: 5_000,
   password: 200,
   token: 200,
+  apiKey: 255,
+  cursor: 8_000,
+  // With eight digits after it, a number still fits the 21 characters that QuickBooks takes.
+  invoicePrefix: 12,
   ratesInCase: 1_000,
   entriesInInvoice: 5_000,
   changesInPush: 500,

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { newPasswordSchema } from '../src/api/accounts.ts';
 import { emailSchema, line, orBlank, paragraphs } from '../src/api/text.ts';
 import { invoiceFileName } from '../src/file-names.ts';
 import { initialsOf } from '../src/initials.ts';
@@ -17,6 +18,33 @@ test('pasted text loses its invisible controls', () => {
   expect(line(50).parse('\ufeffNor\u0000vik\u200b')).toBe('Norvik');
 });
 
+test('pasted text loses its soft hyphens and direction overrides', () => {
+  expect(line(50).parse('\u202eNor\u00advik\u202c')).toBe('Norvik');
+});
+
+test('a joiner that spells a word is kept', () => {
+  expect(line(50).parse('می\u200cروم')).toBe('می\u200cروم');
+});
+
+test('text with nothing to see is empty', () => {
+  expect(line(50).parse('\u200e \u200d')).toBe('');
+});
+
+test('stray spaces do not count towards a limit', () => {
+  expect(line(3).parse('A     B')).toBe('A B');
+});
+
+test('a letter loses a pile of marks as large as a push', () => {
+  expect(line(50).parse(`x${'\u0301\u0316'.repeat(2_500_000)}`)).toBe('x');
+});
+
+test('an overlong password is refused without being normalized', () => {
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  onTestFinished(() => normalize.mockRestore());
+  expect(() => newPasswordSchema.parse('x'.repeat(201))).toThrow('at most 200');
+  expect(normalize).not.toHaveBeenCalled();
+});
+
 test('half an emoji is dropped, and a whole one kept', () => {
   expect(line(50).parse('Won 🎉\ud83c')).toBe('Won 🎉');
 });
@@ -26,8 +54,8 @@ test('text over its limit is refused with that limit', () => {
   expect(error.issues[0].message).toBe('Use at most 5,000 characters.');
 });
 
-test('optional text that is blank becomes null', () => {
-  expect(orBlank(emailSchema).parse('  ')).toBeNull();
+test.for(['  ', '\u200b'])('optional text that is only %j becomes null', (text) => {
+  expect(orBlank(emailSchema).parse(text)).toBeNull();
 });
 
 test.for([
@@ -45,6 +73,10 @@ test('initials skip what is not a word', () => {
   expect(initialsOf('Whitlock & Hale LLP')).toBe('WH');
 });
 
-test('an invoice’s file name holds no path', () => {
-  expect(invoiceFileName({ number: '2027/../12' }, 'pdf')).toBe('2027-12.pdf');
+test.for([
+  ['2027/../12', '2027-12.pdf'],
+  ['#12', '12.pdf'],
+  ['चालान-12', 'चालान-12.pdf'],
+])('the file of invoice %s is %s', ([number, name]) => {
+  expect(invoiceFileName({ number }, 'pdf')).toBe(name);
 });

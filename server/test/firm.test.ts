@@ -38,6 +38,11 @@ test.for([
   expect(Object.keys(reply.data.fields)).toEqual(Object.keys(fields));
 });
 
+test('a time zone is taken in any letter case', async ({ admin }) => {
+  const { timeZone } = await accepted(admin.patch('/firm', { timeZone: 'europe/london' }));
+  expect(timeZone).toBe('Europe/London');
+});
+
 test('the next number can only be raised', async ({ admin }) => {
   await admin.patch('/firm', { nextInvoiceNo: 100 });
 

@@ -66,7 +66,7 @@ export const inviteLinkSchema = z.object({ url: z.string() });
 // The same accented letter can arrive as different code points from different keyboards.
 const passwordSchema = z
   .string('Enter your password.')
-  .max(LIMITS.password, `Use at most ${LIMITS.password} characters.`)
+  .max(LIMITS.password, { error: `Use at most ${LIMITS.password} characters.`, abort: true })
   .normalize('NFKC');
 
 const currentPasswordSchema = passwordSchema.min(1, 'Enter your password.');

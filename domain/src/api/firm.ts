@@ -41,8 +41,10 @@ export const firmFieldsSchema = z.object({
   taxId: orBlank(line(LIMITS.code)),
   paymentInstructions: orBlank(paragraphs(LIMITS.description)),
   currency: line(3).toUpperCase().refine(isCurrency, 'Choose a currency, such as USD.'),
-  timeZone: line(LIMITS.name).refine(isTimeZone, 'Choose a time zone, such as America/Chicago.'),
-  invoicePrefix: line(12),
+  timeZone: line(LIMITS.name)
+    .overwrite(inOwnCase)
+    .refine(findTimeZone, 'Choose a time zone, such as America/Chicago.'),
+  invoicePrefix: line(LIMITS.invoicePrefix),
   nextInvoiceNo: z
     .int('Enter a whole number.')
     .min(1, 'Numbers start at 1.')
@@ -77,11 +79,16 @@ export const firmChoicesSchema = z.object({
 });
 export type FirmChoices = z.infer<typeof firmChoicesSchema>;
 
-function isTimeZone(timeZone: string): boolean {
+/** A zone's country is found only under its exact name. An alias stays as it was given. */
+function inOwnCase(timeZone: string): string {
+  const known = findTimeZone(timeZone);
+  return known?.toLowerCase() === timeZone.toLowerCase() ? known : timeZone;
+}
+
+function findTimeZone(timeZone: string): string | null {
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
+    return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return null;
   }
 }

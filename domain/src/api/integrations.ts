@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { LIMITS } from '../limits.ts';
 import { booksProviderSchema } from './accounting.ts';
 import { line } from './text.ts';
 
@@ -20,5 +21,5 @@ export const integrationSchema = z.object({
 export type Integration = z.infer<typeof integrationSchema>;
 
 export const stripeKeySchema = z.object({
-  apiKey: line(255).regex(/^rk_\w+$/, 'Paste a restricted key. It starts with rk_.'),
+  apiKey: line(LIMITS.apiKey).regex(/^rk_\w+$/, 'Paste a restricted key. It starts with rk_.'),
 });

@@ -12,7 +12,9 @@ export function pageOf<Item>(item: z.ZodType<Item, Item>): z.ZodType<Page<Item>,
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
-export const pageQuerySchema = z.object({ cursor: z.string().optional() });
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(LIMITS.cursor, 'That cursor is not valid.').optional(),
+});
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const searchQuerySchema = pageQuerySchema.extend({ search: line(LIMITS.name).optional() });

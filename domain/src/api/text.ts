@@ -1,23 +1,25 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits.ts';
+import { plainText } from '../typing/plain-text.ts';
 
+const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 // Pasted text can carry these. They show as nothing, and Word refuses a file that holds one.
-const INVISIBLE_CONTROLS = /[^\P{Cc}\n\t]|[\p{Cs}\u200b\ufeff\ufffe\uffff]/gu;
-const LINE_BREAKS = /\r\n|[\r\v\f\u2028\u2029]/g;
+const CONTROLS = /[^\P{Cc}\n\t]|[\p{Cs}\ufffe\uffff]/gu;
+// These hide in a word, where they defeat a search, or reverse the text that follows them.
+const HIDDEN_FORMATTING = /[\u00ad\u200b\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// No script puts over 30 marks on a letter, and normalizing a long run of them takes seconds.
+// A run goes piece by piece, since matching it whole could overflow the stack.
+const PILED_MARKS = /\p{M}{31,1000}/gu;
+const VISIBLE = /[^\s\p{Cc}\p{Cf}]/u;
 
 /** Text that may run over several lines. */
 export function paragraphs(limit: number): z.ZodString {
-  return z
-    .string('Enter some text.')
-    .overwrite((text) => text.replace(LINE_BREAKS, '\n').replace(INVISIBLE_CONTROLS, ''))
-    .normalize('NFC')
-    .trim()
-    .max(limit, `Use at most ${limit.toLocaleString('en-US')} characters.`);
+  return limitedText(limit, clean);
 }
 
 export function line(limit: number): z.ZodString {
-  return paragraphs(limit).overwrite((text) => text.replace(/\s+/g, ' '));
+  return limitedText(limit, (text) => clean(text).replace(/\s+/g, ' '));
 }
 
 /** Text that may be left blank, which is stored as null. */
@@ -25,10 +27,39 @@ export function orBlank(schema: z.ZodString): z.ZodType<string | null, string | 
   return z
     .string()
     .nullable()
-    .transform((text) => (text?.trim() ? text : null))
+    .transform((text) => (text && VISIBLE.test(text) ? text : null))
     .pipe(schema.nullable());
 }
 
 export const emailSchema = line(LIMITS.email)
-  .toLowerCase()
+  .overwrite(bareAddress)
+  .refine((text) => !/@.*@/.test(text), 'Enter only one e-mail address.')
+  .refine((text) => /^[!-~]*$/.test(text), 'Enter an e-mail address without spaces or accents.')
   .regex(z.regexes.email, 'Enter an e-mail address, such as name@example.com.');
+
+function limitedText(limit: number, tidy: (text: string) => string): z.ZodString {
+  const error = `Use at most ${limit.toLocaleString('en-US')} characters.`;
+  return z.string('Enter some text.').overwrite(tidy).max(limit, { error, abort: true });
+}
+
+function clean(text: string): string {
+  if (!VISIBLE.test(text)) return '';
+  return text
+    .replace(LINE_BREAKS, '\n')
+    .replace(CONTROLS, '')
+    .replace(HIDDEN_FORMATTING, '')
+    .replace(PILED_MARKS, '')
+    .normalize('NFC')
+    .trim();
+}
+
+/** Unwraps what is copied from a mail program, a link or the end of a sentence. */
+function bareAddress(text: string): string {
+  return plainText(text)
+    .toLowerCase()
+    .replaceAll('’', "'")
+    .replace(/[.,;]$/, '')
+    .replace(/^[^@<]*<([^<>]*)>$/, '$1')
+    .replace(/^mailto:([^?]*).*/, '$1')
+    .trim();
+}
