@@ -1387,6 +1387,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -1845,6 +1846,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -2035,6 +2037,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -2477,6 +2480,13 @@ paths:
           name: since
           required: false
         - schema:
+            type: integer
+            minimum: 0
+            maximum: 9007199254740991
+          in: query
+          name: deletesSince
+          required: false
+        - schema:
             type: string
             maxLength: 64
           in: query
@@ -2673,12 +2683,15 @@ paths:
                     type: number
                   hasMore:
                     type: boolean
+                  latestStamp:
+                    type: number
                   epoch:
                     type: string
                 required:
                   - changes
                   - since
                   - hasMore
+                  - latestStamp
                   - epoch
                 additionalProperties: false
         default:
@@ -2887,6 +2900,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -2942,6 +2956,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -3731,6 +3746,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -3947,6 +3963,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -4024,6 +4041,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -4489,6 +4507,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -4693,6 +4712,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -5223,6 +5243,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -5823,6 +5844,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
@@ -5893,6 +5915,7 @@ paths:
       parameters:
         - schema:
             type: string
+            maxLength: 8000
           in: query
           name: cursor
           required: false
