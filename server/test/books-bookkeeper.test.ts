@@ -49,6 +49,20 @@ withEachProvider((booksTest) => {
     expect(await problemsOf(admin)).toEqual([]);
   });
 
+  test('a test payment leaves the books when the server goes live', async ({
+    server,
+    company,
+    cardPayment,
+  }) => {
+    await server.runJobs();
+    const inTestMode = amountsPaidIn(company);
+
+    server.parts.stripe.testMode = false;
+    await server.runJobs();
+
+    expect([inTestMode, amountsPaidIn(company)]).toEqual([[cardPayment.amount], []]);
+  });
+
   test('a lost dispute is listed', async ({ server, admin, cardPayment, sync }) => {
     setDispute(server.stripe, cardPayment.providerId, 'lost');
     await syncStripe(admin);

@@ -76,6 +76,15 @@ describe('a payment', () => {
     expect(payments).toMatchObject([{ amount: 18_000, date: DAY, marker: null }]);
   });
 
+  test('that also pays another invoice is left to a person', async ({ books, company }) => {
+    const first = await sendInvoice(books);
+    const second = await sendInvoice(books, { customerId: first.customerId });
+    const applied = [first, second].map(({ id }) => ({ invoiceId: id, amount: 100 }));
+    const id = company.addPayment({ date: DAY, reference: '1001', applied });
+
+    await expect(books.deletePayment(id)).rejects.toThrow('more than this invoice');
+  });
+
   test('in a bank deposit is left to a person', async ({ books, company }) => {
     const id = enterCheck(company, (await sendInvoice(books)).id, 100);
     company.depositPayment(id);

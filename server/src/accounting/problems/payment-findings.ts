@@ -28,7 +28,9 @@ export function deletionRefused({ booksName }: Wording, sent: Sent, refusal: Boo
     cause: 'paymentRefused',
     subject: sent.booksId,
     amount: sent.amount,
-    reason: `It was deleted here, but could not be deleted in ${booksName}. ${refusal.message}`,
+    reason:
+      `The copy that Feenote sent no longer counts, but could not be deleted in ${booksName}. ` +
+      refusal.message,
   };
 }
 
@@ -41,6 +43,11 @@ export function paymentInDoubt(wording: Wording, ours: Payment, theirs: BooksPay
       `This amount was entered both here (${describe(wording, ours)}) and in ` +
       `${wording.booksName} (${describe(wording, theirs)}). Is it the same payment?`,
   };
+}
+
+export function sentPaymentInDoubt(wording: Wording, ours: Payment, theirs: BooksPayment): Finding {
+  const doubt = paymentInDoubt(wording, ours, theirs);
+  return { ...doubt, reason: `${doubt.reason} If so, Feenote deletes the copy that it sent.` };
 }
 
 export function paymentDeleted({ booksName }: Wording, sent: Sent): Finding {

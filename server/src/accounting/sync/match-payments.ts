@@ -1,7 +1,4 @@
 import type { Payment } from '@feenote/domain/api/payments';
-import { totalAmount } from '@feenote/domain/billing/amounts';
-import { searchWords } from '@feenote/domain/search';
-import { isEqual } from 'es-toolkit';
 
 import type { SyncContext } from './context.ts';
 import { importPayment, isAsImported, removeImport } from './import-payment.ts';
@@ -12,16 +9,23 @@ import {
   unlinkPayment,
   wasAttempted,
 } from './links.ts';
-import { listPaymentsOfInvoice } from '../../payments/queries.ts';
+import { findSentBeforeRestore, isClearMatch, listLookalikes } from './lookalikes.ts';
+import {
+  amountMissing,
+  findLinkOf,
+  findOurs,
+  findTheirs,
+  listLinksOf,
+  type Matching,
+} from './matching.ts';
 import type { Finding } from '../problems/causes.ts';
 import { answerTo } from '../problems/findings.ts';
-import { paymentDeleted, paymentInDoubt } from '../problems/payment-findings.ts';
+import {
+  paymentDeleted,
+  paymentInDoubt,
+  sentPaymentInDoubt,
+} from '../problems/payment-findings.ts';
 import type { BooksPayment } from '../providers/records.ts';
-
-interface Matching extends SyncContext {
-  invoiceId: string;
-  theirPayments: BooksPayment[];
-}
 
 /**
  * Accounts for each payment that the books hold on an invoice: it is ours, it was entered on both
@@ -34,9 +38,9 @@ export function matchPayments(
 ): Finding[] {
   const context = { ...sync, invoiceId, theirPayments };
   for (const link of listPaymentLinks(context, invoiceId)) dropIfOutdated(context, link);
-  for (const theirs of listUnlinked(context)) linkIfOurs(context, theirs);
-  for (const theirs of listUnlinked(context)) linkIfEnteredTwice(context, theirs);
-  return listUnlinked(context).flatMap((theirs) => importUnlessInDoubt(context, theirs));
+  for (const theirs of listUnmatched(context)) linkIfOurs(context, theirs);
+  for (const theirs of listUnmatched(context)) linkIfEnteredTwice(context, theirs);
+  return listUnmatched(context).flatMap((theirs) => importUnlessInDoubt(context, theirs));
 }
 
 function dropIfOutdated(context: Matching, link: PaymentLink): void {
@@ -48,77 +52,74 @@ function dropIfOutdated(context: Matching, link: PaymentLink): void {
     // The bookkeeper's own entry is not ours to delete. Without its link, it is imported.
     if (!theirs || link.enteredIn !== 'feenote') unlinkPayment(context, link);
   } else if (!theirs) {
+    const wasSpare = amountMissing(context, ours) <= 0;
     const answer = answerTo(context, context.invoiceId, paymentDeleted(context, link));
-    if (answer === 'sendAgain') unlinkPayment(context, link);
+    if (wasSpare || answer === 'sendAgain') unlinkPayment(context, link);
   }
 }
 
+/** Those that are new, and those that were imported, whose twin may have come since. */
+function listUnmatched(context: Matching): BooksPayment[] {
+  return context.theirPayments.filter((theirs) => {
+    const link = findLinkOf(context, theirs);
+    return !link || link.enteredIn === 'books';
+  });
+}
+
 function linkIfOurs(context: Matching, theirs: BooksPayment): void {
-  const { invoiceId } = context;
-  const { id: booksId, marker: paymentId } = theirs;
-  if (paymentId === null) return;
-  const ours = findOurs(context, paymentId);
-  if (!ours && !wasAttempted(context, invoiceId, paymentId)) return;
-  const amount = Math.min(theirs.amount, ours ? amountMissing(context, ours) : Infinity);
-  linkPayment(context, { invoiceId, paymentId, booksId, amount, enteredIn: 'feenote' });
+  const { marker } = theirs;
+  if (marker === null) return;
+
+  const ours = findOurs(context, marker);
+  if (ours || wasAttempted(context, context.invoiceId, marker)) {
+    const amount = Math.min(theirs.amount, ours ? amountMissing(context, ours) : Infinity);
+    match(context, theirs, { paymentId: marker, amount, enteredIn: 'feenote' });
+    return;
+  }
+
+  const regained = findSentBeforeRestore(context, theirs);
+  if (!regained) return;
+  match(context, theirs, { paymentId: regained.id, amount: theirs.amount, enteredIn: 'feenote' });
 }
 
 function linkIfEnteredTwice(context: Matching, theirs: BooksPayment): void {
-  const { invoiceId } = context;
   const twin = listLookalikes(context, theirs).find(
-    (ours) => isClearMatch(ours, theirs) || verdictOn(context, ours, theirs) === 'same',
+    (ours) => isClearMatch(context, ours, theirs) || verdictOn(context, ours, theirs) === 'same',
   );
   if (!twin) return;
+
   // The bookkeeper may have deleted the one that we sent, to enter it anew.
   for (const link of listLinksOf(context, twin)) {
     if (!findTheirs(context, link)) unlinkPayment(context, link);
   }
-  const { id: booksId, amount } = theirs;
-  linkPayment(context, { invoiceId, paymentId: twin.id, booksId, amount, enteredIn: 'both' });
+  match(context, theirs, { paymentId: twin.id, amount: theirs.amount, enteredIn: 'both' });
 }
 
 function importUnlessInDoubt(context: Matching, theirs: BooksPayment): Finding[] {
   const doubtful = listLookalikes(context, theirs).find(
     (ours) => verdictOn(context, ours, theirs) !== 'different',
   );
-  if (doubtful) return [paymentInDoubt(context, doubtful, theirs)];
-  importPayment(context, context.invoiceId, theirs);
+  if (doubtful) {
+    const isSent = amountMissing(context, doubtful) < theirs.amount;
+    const describeDoubt = isSent ? sentPaymentInDoubt : paymentInDoubt;
+    return [describeDoubt(context, doubtful, theirs)];
+  }
+
+  if (!findLinkOf(context, theirs)) importPayment(context, context.invoiceId, theirs);
   return [];
 }
 
-/** Our payments of which the books lack just this amount. */
-function listLookalikes(context: Matching, { amount }: BooksPayment): Payment[] {
-  const payments = listPaymentsOfInvoice(context, context.invoiceId);
-  return payments.filter((ours) => amountMissing(context, ours) === amount);
-}
-
-function isClearMatch(ours: Payment, theirs: BooksPayment): boolean {
-  const sharesReference = isEqual(searchWords(ours.reference), searchWords(theirs.reference));
-  return ours.origin === 'manual' && ours.date === theirs.date && sharesReference;
+/** Our own payment takes the place of any import. */
+function match(
+  context: Matching,
+  theirs: BooksPayment,
+  link: Omit<PaymentLink, 'invoiceId' | 'booksId'>,
+): void {
+  const imported = findLinkOf(context, theirs);
+  if (imported) removeImport(context, imported);
+  linkPayment(context, { ...link, invoiceId: context.invoiceId, booksId: theirs.id });
 }
 
 function verdictOn(context: Matching, ours: Payment, theirs: BooksPayment): string | undefined {
   return answerTo(context, context.invoiceId, paymentInDoubt(context, ours, theirs));
-}
-
-function amountMissing(context: Matching, ours: Payment): number {
-  const standing = listLinksOf(context, ours).filter((link) => findTheirs(context, link));
-  return ours.amount - totalAmount(standing);
-}
-
-function listUnlinked(context: Matching): BooksPayment[] {
-  const linkedIds = listPaymentLinks(context, context.invoiceId).map((link) => link.booksId);
-  return context.theirPayments.filter(({ id }) => !linkedIds.includes(id));
-}
-
-function listLinksOf(context: Matching, { id }: Payment): PaymentLink[] {
-  return listPaymentLinks(context, context.invoiceId).filter((link) => link.paymentId === id);
-}
-
-function findOurs(context: Matching, paymentId: string): Payment | undefined {
-  return listPaymentsOfInvoice(context, context.invoiceId).find(({ id }) => id === paymentId);
-}
-
-function findTheirs(context: Matching, { booksId }: PaymentLink): BooksPayment | undefined {
-  return context.theirPayments.find(({ id }) => id === booksId);
 }

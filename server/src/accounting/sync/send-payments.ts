@@ -1,9 +1,10 @@
-import { type Payment, paymentName } from '@feenote/domain/api/payments';
+import type { Payment } from '@feenote/domain/api/payments';
 import { totalAmount } from '@feenote/domain/billing/amounts';
 import { chunk, zip } from 'es-toolkit';
 
 import { type BatchContext, type Pair, requestIdFor, type Standing } from './context.ts';
 import { getCustomerId, linkPayment, listPaymentLinks, noteAttempt } from './links.ts';
+import { referenceInBooks } from './lookalikes.ts';
 import { listPaymentsOfInvoice } from '../../payments/queries.ts';
 import { type Finding, rulesOf } from '../problems/causes.ts';
 import { answerTo } from '../problems/findings.ts';
@@ -87,7 +88,7 @@ function toOurPayment(context: BatchContext, { pair, payment, fits }: Share): Ou
     invoiceId: pair.theirs.id,
     amount: fits,
     date: payment.date,
-    reference: payment.reference || paymentName(payment),
+    reference: referenceInBooks(payment),
   };
 }
 

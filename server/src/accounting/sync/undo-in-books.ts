@@ -1,3 +1,4 @@
+import type { Payment } from '@feenote/domain/api/payments';
 import { totalAmount } from '@feenote/domain/billing/amounts';
 
 import type { Pair, Standing, SyncContext } from './context.ts';
@@ -9,13 +10,13 @@ import { deletionRefused } from '../problems/payment-findings.ts';
 import { keepRefusal } from '../providers/books-error.ts';
 
 export function hasSomethingToUndo(context: SyncContext, standing: Standing): boolean {
-  return needsVoid(standing) || listDeletedHere(context, standing).length > 0;
+  return needsVoid(standing) || listUnwanted(context, standing).length > 0;
 }
 
-/** Deletes the payments that were deleted here, and then voids what is void here. */
+/** Deletes the payments that were deleted here or entered twice, and then voids what is void here. */
 export async function undoInBooks(context: SyncContext, before: Standing): Promise<Standing> {
   let standing = before;
-  for (const link of listDeletedHere(context, standing)) {
+  for (const link of listUnwanted(context, standing)) {
     standing = await deletePayment(context, standing, link);
   }
   return needsVoid(standing) ? voidInvoice(context, standing) : standing;
@@ -26,11 +27,20 @@ function needsVoid({ ours, theirs }: Pair): boolean {
 }
 
 /** Only what we sent, and only while it still pays this invoice. */
-function listDeletedHere(context: SyncContext, { ours, theirPayments }: Standing): PaymentLink[] {
-  const ourIds = listPaymentsOfInvoice(context, ours.id).map(({ id }) => id);
-  return listPaymentLinks(context, ours.id)
-    .filter(({ enteredIn, paymentId }) => enteredIn === 'feenote' && !ourIds.includes(paymentId))
-    .filter(({ booksId }) => theirPayments.some(({ id }) => id === booksId));
+function listUnwanted(context: SyncContext, { ours, theirPayments }: Standing): PaymentLink[] {
+  const links = listPaymentLinks(context, ours.id).filter(({ booksId }) =>
+    theirPayments.some(({ id }) => id === booksId),
+  );
+  const wantedIds = listPaymentsOfInvoice(context, ours.id)
+    .filter((payment) => !links.some((link) => isBookkeepersCopy(link, payment)))
+    .map(({ id }) => id);
+  return links.filter(
+    (link) => link.enteredIn === 'feenote' && !wantedIds.includes(link.paymentId),
+  );
+}
+
+function isBookkeepersCopy(link: PaymentLink, { id, amount }: Payment): boolean {
+  return link.enteredIn === 'both' && link.paymentId === id && link.amount === amount;
 }
 
 async function deletePayment(

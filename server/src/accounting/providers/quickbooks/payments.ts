@@ -9,6 +9,7 @@ import { linkedIds, linksSchema } from './links.ts';
 import { readMapping } from './mapping.ts';
 import { selectIn } from './query.ts';
 import { markerIn, noteFor, shorten } from './text.ts';
+import { BooksError } from '../books-error.ts';
 import type { Mapping, Outcomes } from '../provider.ts';
 import type { BooksInvoice, BooksPayment, OurPayment } from '../records.ts';
 
@@ -64,6 +65,12 @@ export function deletePayment(api: QuickBooksApi, id: string): Promise<void> {
   return retryIfStale(async () => {
     const [current] = await selectIn(api, PAYMENT, 'Id', [id]);
     if (!current) return;
+    if (current.Line.length > 1) {
+      throw new BooksError(
+        'person',
+        'It now covers more than this invoice. Take it off this one there.',
+      );
+    }
     const body = { Id: id, SyncToken: current.SyncToken };
     await api.save(DELETED_PAYMENT, body, { operation: 'delete' });
   });
