@@ -66,6 +66,29 @@ test('a lost version conflicts with an edit since the restore', async ({
   expect((await push(admin, recoveryOf(lost))).outcome).toBe('conflict');
 });
 
+test('a lost version that is back already does not conflict with an edit of it', async ({
+  lost,
+  backup,
+  restore,
+}) => {
+  const admin = await restore(backup);
+  const { record } = await push(admin, recoveryOf(lost));
+  const edited = await editEntry(admin, record, { minutes: 5 });
+
+  expect(await push(admin, recoveryOf(lost))).toMatchObject({ outcome: 'saved', record: edited });
+});
+
+test('an edit of a lost version conflicts with an edit since its return', async ({
+  lost,
+  backup,
+  restore,
+}) => {
+  const admin = await restore(backup);
+  await editEntry(admin, (await push(admin, recoveryOf(lost))).record, { minutes: 5 });
+
+  expect((await push(admin, changeOf(lost, { minutes: 60 }))).outcome).toBe('conflict');
+});
+
 test('an edit of the backup’s version conflicts with a recovered one', async ({
   kept,
   lost,

@@ -110,7 +110,7 @@ function saveUnlessOvertaken(context: UserContext, edit: Edit, recovery: Recover
 
 function hasSeenLastEdit(context: UserContext, base: number | null, version: Version): boolean {
   if (base === null) return false;
-  if (base === version.recoveredStamp) return true;
+  if (base === version.recoveredStamp && !version.editedSinceRecovery) return true;
   if (base < version.editedAt) return false;
   return base <= version.updatedAt || isLost(context, base);
 }

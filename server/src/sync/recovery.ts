@@ -30,7 +30,10 @@ export function placeRecovery(
 ): 'newer' | 'older' | 'unrelated' {
   if (!version) return 'newer';
   const recoveredStamp = version.recoveredStamp ?? 0;
-  if (version.recoveredEpoch === epoch) return stamp > recoveredStamp ? 'newer' : 'older';
+  if (version.recoveredEpoch === epoch) {
+    if (stamp <= recoveredStamp) return 'older';
+    if (!version.editedSinceRecovery) return 'newer';
+  }
   return stamp > Math.max(version.editedAt, recoveredStamp) ? 'newer' : 'unrelated';
 }
 
@@ -40,7 +43,8 @@ export function markRecovered(
   recovery: Recovery,
 ): void {
   database.run(
-    `UPDATE record_versions SET recoveredStamp = :stamp, recoveredEpoch = :epoch
+    `UPDATE record_versions
+     SET recoveredStamp = :stamp, recoveredEpoch = :epoch, editedSinceRecovery = 0
      WHERE firmId = :firmId AND kind = :kind AND id = :id`,
     { ...recovery, firmId, kind, id },
   );

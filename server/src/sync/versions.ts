@@ -9,9 +9,10 @@ export interface Version {
   ownerId: string | null;
   updatedAt: number;
   editedAt: number;
-  /** The lost version that a phone brought back, until the record is next edited. */
+  /** The lost version that a phone last brought back. */
   recoveredStamp: number | null;
   recoveredEpoch: string | null;
+  editedSinceRecovery: 0 | 1;
 }
 
 /** Looks across firms, so that a push can tell a new id from another firm's. */
@@ -35,7 +36,7 @@ export function stampEdit(
     `INSERT INTO record_versions (kind, id, firmId, ownerId, updatedAt, editedAt)
      VALUES (:kind, :id, :firmId, :ownerId, :stamp, :stamp)
      ON CONFLICT DO UPDATE
-       SET updatedAt = :stamp, editedAt = :stamp, recoveredStamp = NULL, recoveredEpoch = NULL
+       SET updatedAt = :stamp, editedAt = :stamp, editedSinceRecovery = 1
        WHERE firmId = :firmId`,
     { kind, id, firmId: context.firmId, ownerId, stamp },
   );
