@@ -6,8 +6,9 @@ import { waitFor } from '@testing-library/react-native';
 
 import { redirectSystemPath } from '@/navigation/system-links';
 
-import { launch, openAs, phoneOf } from '../support/app';
+import { launch, phoneOf } from '../support/app';
 import { pickDay, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 import { answerOf } from '../support/signal';
 
@@ -17,16 +18,16 @@ beforeEach(async () => {
 });
 
 async function openIntegrations(openBrowserSheet) {
-  const phone = await openAs(admin, { openBrowserSheet: jest.fn(openBrowserSheet) });
-  await tapThrough('More', 'Settings', 'Integrations');
+  const phone = await phoneOf(admin, { openBrowserSheet: jest.fn(openBrowserSheet) });
+  launch(phone, '/settings/integrations');
   return phone;
 }
 
 async function openIntegrationsIn(state) {
   const accounting = await accepted(admin.get('/integrations/accounting'));
-  const phone = await openAs(admin);
+  const phone = await phoneOf(admin);
   phone.signal.befall('GET /integrations/accounting', answerOf({ ...accounting, ...state }));
-  await tapThrough('More', 'Settings', 'Integrations');
+  launch(phone, '/settings/integrations');
   return phone;
 }
 
@@ -69,11 +70,11 @@ describe('the link back from the browser sheet', () => {
   });
 });
 
-test('one of several organizations is chosen with a tap', async () => {
+test('one of several organizations is chosen', async () => {
   await consent(admin, 'xero', 'allow');
   const companies = ['Hale LLP', 'Hale Holdings'].map((name) => ({ id: name, name }));
   const { signal } = await openIntegrationsIn({ step: 'chooseCompany', companies });
-  await tap('Hale Holdings');
+  await tapThrough('Organization', 'Hale Holdings', 'Continue');
 
   await waitFor(() => expect(signal.count('POST /integrations/accounting/company')).toBe(1));
 });
@@ -116,6 +117,16 @@ test('Sync now counts what is in the books', async () => {
 
   await see('2 records');
   await see('Just now');
+});
+
+test('Settings leads to a connection that has ended', async () => {
+  await connectBooks(admin, 'xero');
+  await revokeBooks(admin);
+  await admin.post('/integrations/accounting/sync');
+  await openAt(admin, '/settings');
+  await tap('A connection needs attention');
+
+  await see('Reconnect');
 });
 
 test('Reconnect sends what waited', async () => {

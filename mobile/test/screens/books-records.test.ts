@@ -2,10 +2,13 @@ import { closeBooks, connectBooks } from '@feenote/dev/testing/accounting';
 import { finalInvoice, pay, today } from '@feenote/dev/testing/builders';
 import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
 import { accepted } from '@feenote/dev/testing/people';
+import { waitFor } from '@testing-library/react-native';
 
-import { openAs } from '../support/app';
+import { launch, phoneOf } from '../support/app';
 import { see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm, payInBooks } from '../support/server';
+import { answerOf } from '../support/signal';
 
 let admin;
 beforeEach(async () => {
@@ -19,14 +22,12 @@ function syncBooks() {
 
 async function openIntegrations() {
   await syncBooks();
-  await openAs(admin);
-  await tapThrough('More', 'Settings', 'Integrations');
+  await openAt(admin, '/settings/integrations');
 }
 
-async function openInvoice() {
+async function openInvoice({ id }) {
   await syncBooks();
-  const phone = await openAs(admin);
-  await tapThrough('Invoices', 'Norvik Marine');
+  const phone = await openAt(admin, `/invoices/${id}`);
   await see('QuickBooks Online');
   return phone;
 }
@@ -47,7 +48,7 @@ describe('an invoice in a closed period', () => {
   });
 
   test('syncs on Try again, once the period is open', async () => {
-    await openInvoice();
+    await openInvoice(invoice);
     await closeBooks(admin, null);
     await tap('Try again');
 
@@ -62,6 +63,36 @@ describe('an invoice in a closed period', () => {
 
     for (const { number } of [invoice, ...others]) await see(new RegExp(number));
   });
+});
+
+test.each([
+  ['It’s the same', 1, 45_600],
+  ['It’s different', 2, 78_900],
+])('a payment entered on both sides, with “%s”, counts as %i', async (answer, count, total) => {
+  const invoice = await finalInvoice(admin, { total });
+  await syncBooks();
+  await payInBooks(invoice);
+  await pay(admin, invoice, { reference: 'Check 4417' });
+  await openIntegrations();
+  await tap(answer);
+  await seeNo(answer);
+  await syncBooks();
+
+  expect((await accepted(admin.get(`/invoices/${invoice.id}`))).payments).toHaveLength(count);
+});
+
+test('Send again asks first, since it makes a new record', async () => {
+  const url = '/integrations/accounting/problems';
+  const record = { id: 'deleted', clientId: 'client', invoiceId: 'invoice', amount: null };
+  const words = { title: 'Invoice INV-1', reason: 'It was deleted in your books.' };
+  const problem = { ...record, ...words, kind: 'failed', remedies: ['sendAgain'] };
+  const phone = await phoneOf(admin);
+  phone.signal.befall(`GET ${url}`, answerOf({ items: [problem], nextCursor: null }));
+  launch(phone, '/settings/books-problems');
+  await tap('Send again');
+
+  expect(phone.device.confirm.mock.lastCall[0].title).toBe('Send it again?');
+  await waitFor(() => expect(phone.signal.count(`POST ${url}/deleted`)).toBe(1));
 });
 
 test('a refund is listed for the bookkeeper until it is ticked off', async () => {
@@ -79,7 +110,7 @@ test('a payment entered in the books says so, and cannot be deleted', async () =
   const invoice = await finalInvoice(admin, { total: 32_100 });
   await syncBooks();
   await payInBooks(invoice);
-  const { device } = await openInvoice();
+  const { device } = await openInvoice(invoice);
   await tapThrough(/from your books/, 'Delete payment');
 
   await see('It came from your books. Change it there.');
@@ -87,8 +118,9 @@ test('a payment entered in the books says so, and cannot be deleted', async () =
 });
 
 test('the void question warns of money that is applied in the books', async () => {
-  await pay(admin, await finalInvoice(admin), { amount: 10_000 });
-  const { device } = await openInvoice();
+  const invoice = await finalInvoice(admin);
+  await pay(admin, invoice, { amount: 10_000 });
+  const { device } = await openInvoice(invoice);
   await tapThrough('More actions', 'Void invoice');
   await see(/is void$/);
 

@@ -1,7 +1,7 @@
 import { connectStripe } from '@feenote/dev/testing/online-payments';
 
-import { openAs } from '../support/app';
-import { fill, see, tap, tapThrough } from '../support/gestures';
+import { fill, see, tap } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin;
@@ -9,11 +9,7 @@ beforeEach(async () => {
   ({ admin } = await newFirm());
 });
 
-async function openIntegrations() {
-  const phone = await openAs(admin);
-  await tapThrough('More', 'Settings', 'Integrations');
-  return phone;
-}
+const openIntegrations = () => openAt(admin, '/settings/integrations');
 
 async function connectWith(key) {
   await openIntegrations();

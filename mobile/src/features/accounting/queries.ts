@@ -11,6 +11,7 @@ import {
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { INTEGRATIONS_URL } from '@/features/integrations/queries';
 import { type OnlineList, useOnlineList } from '@/services/queries/useOnlineList';
 import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
 import { useAccount } from '@/services/session/useAccount';
@@ -29,7 +30,7 @@ export function useAccounting(): UseQueryResult<Accounting> {
 
   // The last sync and the problems stand beside the counts, so they must not lag behind them.
   useEffect(() => {
-    for (const url of ['/integrations', PROBLEMS_URL]) {
+    for (const url of [INTEGRATIONS_URL, PROBLEMS_URL]) {
       void queries.invalidateQueries({ queryKey: [url] }, { cancelRefetch: false });
     }
   }, [queries, waitingCount, failedCount]);

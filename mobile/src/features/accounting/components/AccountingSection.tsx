@@ -13,7 +13,7 @@ interface Props {
 export function AccountingSection({ integration, accounting }: Props): ReactNode {
   const provider = booksProviderSchema.safeParse(integration.provider).data;
   if (!provider || accounting.step === 'connect') {
-    return <BooksOffer offered={accounting.offered} lastError={integration.lastError} />;
+    return <BooksOffer integration={integration} offered={accounting.offered} />;
   }
   return <BooksConnection provider={provider} integration={integration} accounting={accounting} />;
 }

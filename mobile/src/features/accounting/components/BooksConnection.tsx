@@ -5,23 +5,19 @@ import type { ReactNode } from 'react';
 
 import type { BadgeProps } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/feedback/Notice';
-import { Card } from '@/components/layout/Card';
-import { CardHeading } from '@/components/layout/CardHeading';
-import { Column } from '@/components/layout/Column';
 import { Grid } from '@/components/layout/Grid';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
-import { useDisconnect } from '@/features/integrations/hooks/useDisconnect';
+import { DisconnectButton } from '@/features/integrations/components/DisconnectButton';
+import { IntegrationCard } from '@/features/integrations/components/IntegrationCard';
 import { useSyncNow } from '@/features/integrations/hooks/useSyncNow';
 import { STATUS_BADGES } from '@/features/integrations/status-badges';
 
 import { describeUnsynced } from '../describe-unsynced';
+import { useConsent } from '../hooks/useConsent';
 import { CompanyChoice } from './CompanyChoice';
 import { FirstProblems } from './FirstProblems';
 import { SyncFacts } from './SyncFacts';
-import { useConsent } from '../hooks/useConsent';
 
 interface Props {
   provider: BooksProviderId;
@@ -32,30 +28,23 @@ interface Props {
 const NOT_SET_UP: BadgeProps = { label: 'Not set up', tone: 'caution' };
 
 export function BooksConnection(props: Props): ReactNode {
-  const { status, accountName, lastError } = props.integration;
+  const { integration } = props;
   const { step, companies } = props.accounting;
   const name = BOOKS_NAMES[props.provider];
-  const disconnect = useDisconnect('accounting', name);
   const isSetUp = step === 'syncing' || step === 'reconnect';
   return (
-    <Section title="Accounting" aside={<TextButton label="Disconnect" onPress={disconnect} />}>
-      <Card>
-        <Column>
-          <CardHeading
-            icon="library-outline"
-            title={name}
-            subtitle={accountName ?? 'No organization chosen'}
-            badge={isSetUp ? STATUS_BADGES[status] : NOT_SET_UP}
-          />
-          {step === 'chooseCompany' && <CompanyChoice companies={companies} />}
-          {step === 'setUp' && <SetUp />}
-          {step === 'syncing' && <Syncing {...props} />}
-          {step === 'reconnect' && <Reconnect {...props} />}
-        </Column>
-      </Card>
-      {lastError !== null && (
-        <Notice tone="bad" title={`A problem with ${name}`} message={lastError} />
-      )}
+    <Section title="Accounting" aside={<DisconnectButton kind="accounting" name={name} />}>
+      <IntegrationCard
+        integration={integration}
+        name={name}
+        subtitle={integration.accountName ?? 'No organization chosen'}
+        badge={isSetUp ? STATUS_BADGES[integration.status] : NOT_SET_UP}
+      >
+        {step === 'chooseCompany' && <CompanyChoice companies={companies} />}
+        {step === 'setUp' && <SetUp />}
+        {step === 'syncing' && <Syncing {...props} />}
+        {step === 'reconnect' && <Reconnect {...props} />}
+      </IntegrationCard>
       {isSetUp && <FirstProblems />}
     </Section>
   );

@@ -1,24 +1,19 @@
 import type { Accounting } from '@feenote/domain/api/accounting';
-import { type Integration, integrationSchema } from '@feenote/domain/api/integrations';
-import { pageOf } from '@feenote/domain/api/pages';
+import type { Integration } from '@feenote/domain/api/integrations';
 import type { ReactNode } from 'react';
 
 import { Loaded } from '@/components/feedback/Loaded';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
-import { Section } from '@/components/layout/Section';
 import { AccountingSection } from '@/features/accounting/components/AccountingSection';
 import { useAccounting } from '@/features/accounting/queries';
-import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
 
-import { IntegrationCard } from '../components/IntegrationCard';
-import { STRIPE } from '../providers';
-
-const integrationsSchema = pageOf(integrationSchema);
+import { StripeSection } from '../components/StripeSection';
+import { useIntegrations } from '../queries';
 
 export function IntegrationsScreen(): ReactNode {
-  const integrations = useOnlineRecord('/integrations', integrationsSchema);
+  const integrations = useIntegrations();
   const accounting = useAccounting();
   return (
     <Screen>
@@ -47,9 +42,7 @@ function Sections({ integrations, accounting }: SectionsProps): ReactNode {
   return (
     <>
       {books && <AccountingSection integration={books} accounting={accounting} />}
-      <Section title="Online payments">
-        {payments && <IntegrationCard integration={payments} provider={STRIPE} />}
-      </Section>
+      {payments && <StripeSection integration={payments} />}
     </>
   );
 }

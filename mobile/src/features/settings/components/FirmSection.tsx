@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { Group } from '@/components/layout/Group';
 import { LinkRow } from '@/components/layout/LinkRow';
 import { Section } from '@/components/layout/Section';
-import { useFirmBasics } from '@/services/session/useAccount';
+import { IntegrationsLink } from '@/features/integrations/components/IntegrationsLink';
 
 export function FirmSection(): ReactNode {
-  const { name } = useFirmBasics();
   return (
-    <Section title={name}>
+    <Section title="Firm">
       <Group>
         <LinkRow
           icon="business-outline"
@@ -28,12 +27,7 @@ export function FirmSection(): ReactNode {
           subtitle="Invitations, roles and rates"
           href="/settings/team"
         />
-        <LinkRow
-          icon="link-outline"
-          title="Integrations"
-          subtitle="Accounting and online payments"
-          href="/settings/integrations"
-        />
+        <IntegrationsLink />
       </Group>
     </Section>
   );

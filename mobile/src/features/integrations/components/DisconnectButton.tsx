@@ -1,8 +1,15 @@
 import type { IntegrationKind } from '@feenote/domain/api/integrations';
+import type { ReactNode } from 'react';
 
 import { showToast } from '@/components/feedback/show-toast';
+import { TextButton } from '@/components/TextButton';
 import { useDevice } from '@/device/useDevice';
 import { useOnlineChange } from '@/services/queries/useOnlineChange';
+
+interface Props {
+  kind: IntegrationKind;
+  name: string;
+}
 
 const WARNINGS: Record<IntegrationKind, string> = {
   accounting:
@@ -11,10 +18,10 @@ const WARNINGS: Record<IntegrationKind, string> = {
     'Clients can no longer pay by card, and you cannot refund from here. Recorded payments stay.',
 };
 
-export function useDisconnect(kind: IntegrationKind, name: string): () => Promise<void> {
+export function DisconnectButton({ kind, name }: Props): ReactNode {
   const { confirm } = useDevice();
   const change = useOnlineChange();
-  return async () => {
+  async function disconnect(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Disconnect ${name}?`,
       message: WARNINGS[kind],
@@ -24,5 +31,7 @@ export function useDisconnect(kind: IntegrationKind, name: string): () => Promis
     if (!isConfirmed) return;
     await change((api) => api.delete(`/integrations/${kind}`));
     showToast(`${name} disconnected`);
-  };
+  }
+
+  return <TextButton label="Disconnect" onPress={disconnect} />;
 }
