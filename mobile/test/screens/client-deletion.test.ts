@@ -4,7 +4,7 @@ import { mailTo } from '@feenote/dev/testing/portal';
 import { plusDays } from '@feenote/domain/days';
 import { waitFor } from '@testing-library/react-native';
 
-import { openAs } from '../support/app';
+import { launch, phoneOf } from '../support/app';
 import { fill, pickDay, see, seeNo, tap, tapThrough } from '../support/gestures';
 import { newFirm, server } from '../support/server';
 import { answerOf } from '../support/signal';
@@ -13,7 +13,7 @@ let admin, client, phone;
 beforeEach(async () => {
   ({ admin } = await newFirm());
   client = await addClient(admin, { name: 'Ines Okafor', email: `${admin.id}@client.example` });
-  phone = await openAs(admin);
+  phone = await phoneOf(admin);
 });
 
 function logRequest(clientId) {
@@ -21,8 +21,15 @@ function logRequest(clientId) {
   return accepted(admin.post(`/clients/${clientId}/deletion-request`, { receivedOn }));
 }
 
-const openFromClient = () => tapThrough('Clients', 'Ines Okafor', 'Data and deletion');
-const openFromList = () => tapThrough('Settings', 'Deletion requests', 'To decide');
+function openFromClient() {
+  launch(phone, '/(clients)/clients');
+  return tapThrough('Ines Okafor', 'Data and deletion');
+}
+
+function openFromList() {
+  launch(phone, '/settings');
+  return tapThrough('A client awaits your answer', 'To decide');
+}
 
 test('a request that is logged late is overdue at once', async () => {
   await openFromClient();
@@ -68,11 +75,18 @@ test('a billed client’s request is approved from the list', async () => {
   await see('Finishing');
 });
 
-test('declining needs a reason, which is mailed to the client', async () => {
+test('declining needs a reason', async () => {
   await logRequest(client.id);
   await openFromList();
   await tapThrough('Decline', 'Decline the request');
+
   await see('Tell the client why.');
+});
+
+test('the reason for declining is mailed to the client', async () => {
+  await logRequest(client.id);
+  await openFromList();
+  await tap('Decline');
   await fill('Reason for declining', 'The appeal is still open.');
   await tap('Decline the request');
   await see('Declined');

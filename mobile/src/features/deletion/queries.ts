@@ -1,6 +1,12 @@
-import { type OwnOutlook, ownOutlookSchema } from '@feenote/domain/api/deletion';
+import {
+  type DeletionRequest,
+  deletionRequestSchema,
+  type OwnOutlook,
+  ownOutlookSchema,
+} from '@feenote/domain/api/deletion';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { type OnlineList, useOnlineList } from '@/services/queries/useOnlineList';
 import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
 import { useAccount } from '@/services/session/useAccount';
 
@@ -8,6 +14,10 @@ export const REQUESTS_URL = '/deletion-requests';
 
 const OWN_OUTLOOK_URL = '/me/deletion';
 const HOUR_MS = 3_600_000;
+
+export function useRequests(): OnlineList<DeletionRequest> {
+  return useOnlineList(REQUESTS_URL, deletionRequestSchema);
+}
 
 export function useOwnOutlook(): UseQueryResult<OwnOutlook> {
   return useOnlineRecord(OWN_OUTLOOK_URL, ownOutlookSchema);

@@ -6,7 +6,7 @@ import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/layout/ListRow';
 import { Section } from '@/components/layout/Section';
 
-export interface Kind {
+export interface DataKind {
   icon: IconName;
   title: string;
   subtitle: string;
@@ -19,14 +19,13 @@ const FATES = {
   kept: { title: 'Kept by the firm', tone: 'quiet' },
 } as const;
 
-/** The kinds of data that an erasure removes, or those that it leaves. */
-export function FateSection({
-  fate,
-  kinds,
-}: {
+interface Props {
   fate: keyof typeof FATES;
-  kinds: Kind[];
-}): ReactNode {
+  kinds: DataKind[];
+}
+
+/** The kinds of data that an erasure removes, or those that it leaves. */
+export function FateSection({ fate, kinds }: Props): ReactNode {
   const { title, tone } = FATES[fate];
   const present = kinds.filter(({ count }) => count !== 0);
   if (present.length === 0) return null;

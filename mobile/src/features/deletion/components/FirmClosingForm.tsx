@@ -10,8 +10,8 @@ import { Section } from '@/components/layout/Section';
 import { useFirmBasics } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
 
-import { Lead } from './Lead';
 import { useErasureForm } from '../hooks/useErasureForm';
+import { Lead } from './Lead';
 
 interface Props {
   outlook: DeletionOutlook;
@@ -52,11 +52,11 @@ export function FirmClosingForm({ outlook, children }: Props): ReactNode {
         title="The firm is closing"
         message={`Everything will be erased on ${day}. The team has been told by mail.`}
       />
-      {children}
-      <FormError control={control} />
       <Button label="Keep the firm open" onPress={cancel} />
+      {children}
       <Section title="Rather not wait?">
         <PasswordField control={control} name="password" label="Your password" />
+        <FormError control={control} />
         <Button label="Erase now" variant="danger" onPress={eraseNow} />
       </Section>
     </FormPage>

@@ -22,7 +22,7 @@ export function FirmFate({ counts }: Pick<DeletionOutlook, 'counts'>): ReactNode
           subtitle: 'With their receipts',
           count: counts.timeEntries + counts.expenses,
         },
-        agendaKind(counts, 'On cases. Everyone’s private ones go too'),
+        agendaKind(counts, 'Those on cases, and all private ones too'),
         {
           icon: 'document-text-outline',
           title: formatCount(counts.invoices, 'invoice'),

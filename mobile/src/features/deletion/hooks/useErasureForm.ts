@@ -6,7 +6,6 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import type { Question } from '@/device/device';
 import { useDevice } from '@/device/useDevice';
 import { noContent } from '@/services/api/api';
-import { messageOf } from '@/services/api/errors';
 import { useAppServices } from '@/services/app-services';
 import { useAccount } from '@/services/session/useAccount';
 
@@ -35,7 +34,7 @@ export function useErasureForm({ subjectUrl, eraseQuestion, onCancelled }: Optio
   const { session } = useAppServices();
   const account = useAccount();
   const changeRequest = useRequestChange(subjectUrl);
-  const { control, submit, setError } = useSchemaForm(passwordProofSchema, { password: '' });
+  const { control, submit } = useSchemaForm(passwordProofSchema, { password: '' });
   const url = `${subjectUrl}/deletion-request`;
 
   function request(proof: Proof): Promise<void> {
@@ -43,12 +42,8 @@ export function useErasureForm({ subjectUrl, eraseQuestion, onCancelled }: Optio
   }
 
   async function cancel(): Promise<void> {
-    try {
-      await changeRequest((api) => api.delete(url).then(() => null));
-      onCancelled();
-    } catch (error) {
-      setError('root', { message: messageOf(error) });
-    }
+    await changeRequest((api) => api.delete(url).then(() => null));
+    onCancelled();
   }
 
   async function eraseNow(proof: Proof): Promise<void> {

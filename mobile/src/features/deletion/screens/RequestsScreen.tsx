@@ -1,17 +1,15 @@
-import { deletionRequestSchema } from '@feenote/domain/api/deletion';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Header } from '@/components/layout/Header';
 import { OnlineListPage } from '@/components/layout/OnlineListPage';
 import { Screen } from '@/components/layout/Screen';
-import { useOnlineList } from '@/services/queries/useOnlineList';
 
 import { RequestRow } from '../components/RequestRow';
-import { REQUESTS_URL } from '../queries';
+import { useRequests } from '../queries';
 
 export function RequestsScreen(): ReactNode {
-  const requests = useOnlineList(REQUESTS_URL, deletionRequestSchema);
+  const requests = useRequests();
   return (
     <Screen>
       <Header title="Deletion requests" />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Group } from '@/components/layout/Group';
 import { LinkRow } from '@/components/layout/LinkRow';
 import { Section } from '@/components/layout/Section';
+import { RequestsLink } from '@/features/deletion/components/RequestsLink';
 import { useOwnOutlook } from '@/features/deletion/queries';
 import { useIsAdmin } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
@@ -14,14 +15,7 @@ export function PrivacySection(): ReactNode {
   return (
     <Section title="Privacy">
       <Group>
-        {isAdmin && (
-          <LinkRow
-            icon="shield-checkmark-outline"
-            title="Deletion requests"
-            subtitle="From clients and the team"
-            href="/settings/requests"
-          />
-        )}
+        {isAdmin && <RequestsLink />}
         <LinkRow
           icon="trash-outline"
           tone="bad"

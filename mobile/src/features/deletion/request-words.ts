@@ -1,0 +1,38 @@
+import type { DeletionRequest } from '@feenote/domain/api/deletion';
+import { localDay } from '@feenote/domain/days';
+
+import type { BadgeProps } from '@/components/Badge';
+import { joinDetails } from '@/components/join-details';
+import type { ScreenFormats } from '@/services/useFormats';
+
+const KINDS = { user: 'Team member', client: 'Client', firm: 'Firm' };
+
+const BADGES: Record<DeletionRequest['status'], BadgeProps> = {
+  received: { label: 'Scheduled', tone: 'accent' },
+  erased: { label: 'Finishing', tone: 'accent' },
+  done: { label: 'Erased', tone: 'good' },
+  cancelled: { label: 'Canceled', tone: 'quiet' },
+  declined: { label: 'Declined', tone: 'quiet' },
+};
+
+export function awaitsAnswer({ kind, status }: DeletionRequest): boolean {
+  return kind === 'client' && status === 'received';
+}
+
+export function requestBadge(request: DeletionRequest): BadgeProps {
+  if (request.isOverdue) return { label: 'Overdue', tone: 'bad' };
+  return awaitsAnswer(request) ? { label: 'To decide', tone: 'caution' } : BADGES[request.status];
+}
+
+/** `Client · answer by Feb 5` */
+export function describeRequest(request: DeletionRequest, formats: ScreenFormats): string {
+  return joinDetails(KINDS[request.kind], describeDate(request, formats));
+}
+
+function describeDate(request: DeletionRequest, { shortDay }: ScreenFormats): string {
+  const { status, requestedAt, eraseOn, dueOn } = request;
+  if (request.isOverdue) return `was due ${shortDay(dueOn)}`;
+  if (status === 'erased') return `last traces go by ${shortDay(dueOn)}`;
+  if (status !== 'received') return `asked ${shortDay(localDay(new Date(requestedAt)))}`;
+  return eraseOn ? `to be erased ${shortDay(eraseOn)}` : `answer by ${shortDay(dueOn)}`;
+}
