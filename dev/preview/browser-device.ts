@@ -15,6 +15,7 @@ const secrets = openBrowserStorage('secrets');
 /** What a browser can do in the phone's place. Nothing that it stores is encrypted. */
 export const browserDevice: Device = {
   apiUrl: String(process.env.EXPO_PUBLIC_API_URL),
+  appVersion: 'preview',
   region: {
     locale: navigator.language,
     decimalMark: (1.5).toLocaleString(navigator.language).includes(',') ? ',' : '.',

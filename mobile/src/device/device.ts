@@ -9,6 +9,7 @@ import type { DeviceCalendar, Reminders } from './schedule';
 /** Everything that the app asks of the phone. An entry point builds one and hands it in. */
 export interface Device {
   apiUrl: string;
+  appVersion: string;
   region: Region;
   secrets: Secrets;
   openStorage: (id: string, encryptionKey?: string) => KeyValueStorage;

@@ -3,15 +3,15 @@ import { accepted } from '@feenote/dev/testing/people';
 
 import { COLORS } from '@/theme/colors';
 
-import { killAndReopen, openAs, seeHome } from '../support/app';
+import { killAndReopen, seeHome } from '../support/app';
 import { fill, see, tap } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, phone;
 beforeEach(async () => {
   ({ admin } = await newFirm());
-  phone = await openAs(admin);
-  await tap('Settings');
+  phone = await openAt(admin, '/settings');
 });
 
 test('an admin changes their default rate', async () => {
@@ -20,6 +20,19 @@ test('an admin changes their default rate', async () => {
   await tap('Save');
 
   await see('$325.00 / h');
+});
+
+test('a new name does not undo a rate that was set elsewhere', async () => {
+  await tap(admin.name);
+  await fill('Name', 'Dana Hale');
+  await accepted(admin.patch('/me', { defaultRate: 41_000 }));
+  await tap('Save');
+  await see('Profile saved');
+
+  expect(await accepted(admin.get('/me'))).toMatchObject({
+    name: 'Dana Hale',
+    defaultRate: 41_000,
+  });
 });
 
 test('a wrong current password is refused under its field', async () => {

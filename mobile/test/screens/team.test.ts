@@ -2,8 +2,9 @@ import { accepted } from '@feenote/dev/testing/people';
 import { addAdmin, editMember, inviteColleague } from '@feenote/dev/testing/team';
 import { waitFor } from '@testing-library/react-native';
 
-import { launch, openAs } from '../support/app';
+import { launch } from '../support/app';
 import { fill, goOffline, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newPhone } from '../support/phone';
 import { newFirm } from '../support/server';
 
@@ -13,17 +14,17 @@ beforeEach(async () => {
 });
 
 async function openTeam(...taps) {
-  const phone = await openAs(admin);
-  await tapThrough('Settings', 'Team', ...taps);
+  const phone = await openAt(admin, '/settings/team');
+  await tapThrough(...taps);
   return phone;
 }
 
 test('a search narrows the team', async () => {
   await openTeam();
-  await see('Admin · You');
+  await see(admin.name);
   await fill('Search name or e-mail', 'toni');
 
-  await seeNo('Admin · You');
+  await seeNo(admin.name);
   await see('Toni Tate');
 });
 
@@ -71,22 +72,22 @@ test('a colleague can be deactivated, and reactivated', async () => {
 });
 
 test('the last admin is told to hand over first', async () => {
-  await openTeam('Admin · You', 'Edit', 'Timekeeper', 'Save');
+  await openTeam(admin.name, 'Edit', 'Timekeeper', 'Save');
 
   await see(/Make someone else an admin first/);
 });
 
 test('an admin who steps down gets a timekeeper’s tabs', async () => {
   await addAdmin(admin);
-  await openTeam('Admin · You', 'Edit', 'Timekeeper', 'Save');
+  await openTeam(admin.name, 'Edit', 'Timekeeper', 'Save');
 
   await see('Calendar');
   await seeNo('Team member');
 });
 
 test('offline, the team says that it is online only', async () => {
-  await goOffline(await openAs(admin));
-  await tapThrough('Settings', 'Team');
+  await goOffline(await openAt(admin, '/settings'));
+  await tap('Team');
 
   await see('Online only');
 });

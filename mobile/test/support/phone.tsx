@@ -26,6 +26,7 @@ export async function newPhone(overrides = {}) {
 
   const device = {
     apiUrl: signal.url,
+    appVersion: '1.2.3',
     region: { locale: 'en-US', decimalMark: '.', firstWeekday: 0 },
     secrets: {
       get: jest.fn(async (name) => keychain.get(name) ?? null),

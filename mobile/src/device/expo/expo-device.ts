@@ -22,11 +22,16 @@ import { TimePicker } from './TimePicker';
 import { watchForeground, watchNetwork } from './watchers';
 import { WebView } from './WebView';
 
-const extraSchema = z.object({ apiUrl: z.url('Build the app with API_URL set to its server.') });
+const configSchema = z.object({
+  version: z.string(),
+  extra: z.object({ apiUrl: z.url('Build the app with API_URL set to its server.') }),
+});
 
 export function createExpoDevice(): Device {
+  const config = configSchema.parse(Constants.expoConfig);
   return {
-    apiUrl: extraSchema.parse(Constants.expoConfig?.extra).apiUrl,
+    apiUrl: config.extra.apiUrl,
+    appVersion: config.version,
     region: readRegion(),
     secrets,
     openStorage,

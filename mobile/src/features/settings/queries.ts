@@ -1,8 +1,7 @@
 import { type Firm, type FirmChanges, firmSchema } from '@feenote/domain/api/firm';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { pickBy } from 'es-toolkit/object';
-import { useState } from 'react';
 
+import { useEditedFields } from '@/components/form/useEditedFields';
 import { useOnlineChange } from '@/services/queries/useOnlineChange';
 import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
 
@@ -10,12 +9,8 @@ export function useFirm(): UseQueryResult<Firm> {
   return useOnlineRecord('/firm', firmSchema, { mustBeFresh: true });
 }
 
-/** Sends only what the form changed, since the next invoice number moves on by itself. */
 export function useSaveFirm(firm: Firm): (fields: FirmChanges) => Promise<Firm> {
   const change = useOnlineChange();
-  const [opened] = useState(firm);
-  return (fields) => {
-    const changes = pickBy(fields, (value, name) => value !== opened[name]);
-    return change((api) => api.patch('/firm', firmSchema, changes));
-  };
+  const edited = useEditedFields<FirmChanges>(firm);
+  return (fields) => change((api) => api.patch('/firm', firmSchema, edited(fields)));
 }

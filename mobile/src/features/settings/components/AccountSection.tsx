@@ -24,6 +24,7 @@ export function AccountSection(): ReactNode {
       {me.role === 'admin' ? (
         <LinkRow
           icon="pricetag-outline"
+          tone={me.defaultRate > 0 ? 'accent' : 'caution'}
           title="Default rate"
           subtitle={rate}
           href="/profile-form"

@@ -7,13 +7,14 @@ import { Button } from '@/components/Button';
 import { FormBody } from '@/components/form/FormBody';
 import { NumberField } from '@/components/form/NumberField';
 import { SegmentField } from '@/components/form/SegmentField';
-import { TextField } from '@/components/form/TextField';
 import { useModalForm } from '@/components/form/useModalForm';
 import { Grid } from '@/components/layout/Grid';
+import { IdField } from '@/features/ledes/components/IdField';
 import { useFormats } from '@/services/useFormats';
 
 import { billingFormSchema, toBillingValues } from '../billing-form';
 import { useSaveFirm } from '../queries';
+import { NumberingFields } from './NumberingFields';
 import { RegionFields } from './RegionFields';
 
 const INCREMENTS = BILLING_INCREMENTS.map((value) => ({
@@ -34,22 +35,19 @@ export function BillingForm({ firm }: { firm: Firm }): ReactNode {
     finish('Billing settings saved');
   }
 
-  const wholeNumber = { control, typed: typed.number, inputMode: 'numeric' } as const;
-  const code = { control, autoCapitalize: 'characters', autoCorrect: false } as const;
   return (
     <FormBody control={control} footer={<Button label="Save" onPress={() => submit(save)} />}>
       <RegionFields control={control} />
+      <NumberingFields control={control} />
       <Grid>
-        <TextField {...code} name="invoicePrefix" label="Invoice prefix" />
         <NumberField
-          {...wholeNumber}
-          name="nextInvoiceNo"
-          label="Next number"
-          hint="It can only go up."
+          control={control}
+          name="termsDays"
+          label="Payment terms"
+          typed={typed.number}
+          inputMode="numeric"
+          unit="days"
         />
-      </Grid>
-      <Grid>
-        <NumberField {...wholeNumber} name="termsDays" label="Payment terms" unit="days" />
         <NumberField
           control={control}
           name="defaultTaxPct"
@@ -64,8 +62,8 @@ export function BillingForm({ firm }: { firm: Firm }): ReactNode {
         label="Round new time up to"
         segments={INCREMENTS}
       />
-      <TextField
-        {...code}
+      <IdField
+        control={control}
         name="ledesFirmId"
         label="LEDES firm ID"
         hint="Only for clients who take electronic bills."

@@ -6,6 +6,7 @@ import { FormBody } from '@/components/form/FormBody';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
+import { useEditedFields } from '@/components/form/useEditedFields';
 import { useModalForm } from '@/components/form/useModalForm';
 import { useOnlineChange } from '@/services/queries/useOnlineChange';
 import { useMe } from '@/services/session/useAccount';
@@ -13,16 +14,16 @@ import { useFormats } from '@/services/useFormats';
 
 export function ProfileFormScreen(): ReactNode {
   const me = useMe();
-  const isAdmin = me.role === 'admin';
   const { money } = useFormats().typed;
   const change = useOnlineChange();
+  const edited = useEditedFields<ProfileChanges>(me);
   const { control, submit, finish } = useModalForm(
     profileSchema.extend({ defaultRate: money.pipe(profileSchema.shape.defaultRate) }),
     { name: me.name, defaultRate: money.encode(me.defaultRate) },
   );
 
   async function save(profile: ProfileChanges): Promise<void> {
-    await change((api) => api.patch('/me', userSchema, isAdmin ? profile : { name: profile.name }));
+    await change((api) => api.patch('/me', userSchema, edited(profile)));
     finish('Profile saved');
   }
 
@@ -37,7 +38,7 @@ export function ProfileFormScreen(): ReactNode {
           autoCapitalize="words"
           autoComplete="name"
         />
-        {isAdmin && (
+        {me.role === 'admin' && (
           <MoneyField
             control={control}
             name="defaultRate"

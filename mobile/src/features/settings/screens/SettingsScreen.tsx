@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollPage } from '@/components/layout/ScrollPage';
+import { Text } from '@/components/Text';
+import { useDevice } from '@/device/useDevice';
 import { FirmClosingNotice } from '@/features/deletion/components/FirmClosingNotice';
 import { useIsAdmin } from '@/services/session/useAccount';
 
@@ -14,6 +16,7 @@ import { SignOutButton } from '../components/SignOutButton';
 
 export function SettingsScreen(): ReactNode {
   const isAdmin = useIsAdmin();
+  const { appVersion } = useDevice();
   return (
     <Screen>
       <Header title="Settings" />
@@ -24,6 +27,9 @@ export function SettingsScreen(): ReactNode {
         {isAdmin && <FirmSection />}
         <PrivacySection />
         <SignOutButton />
+        <Text variant="caption" color="quiet" align="center">
+          Feenote {appVersion}
+        </Text>
       </ScrollPage>
     </Screen>
   );

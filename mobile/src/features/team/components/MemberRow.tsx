@@ -3,12 +3,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/Avatar';
+import type { BadgeProps } from '@/components/Badge';
 import { joinDetails } from '@/components/join-details';
 import { ListRow } from '@/components/layout/ListRow';
 import { useMe } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
 
 import { badgeOf, ROLES } from '../member-labels';
+
+const ME: BadgeProps = { label: 'You', tone: 'accent' };
 
 export function MemberRow({ member }: { member: Member }): ReactNode {
   const { rate } = useFormats();
@@ -18,9 +21,8 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
       leading={<Avatar name={member.name} />}
       title={member.name}
       titleColor={member.active ? 'text' : 'quiet'}
-      subtitle={joinDetails(ROLES[member.role].label, isMe && 'You')}
-      value={member.active ? rate(member.defaultRate) : null}
-      badge={badgeOf(member)}
+      subtitle={joinDetails(ROLES[member.role].label, member.active && rate(member.defaultRate))}
+      badge={isMe ? ME : badgeOf(member)}
       onPress={() => router.navigate(`/settings/team/${member.id}`)}
     />
   );

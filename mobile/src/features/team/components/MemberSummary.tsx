@@ -8,6 +8,7 @@ import { joinDetails } from '@/components/join-details';
 import { Column } from '@/components/layout/Column';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/layout/ListRow';
+import { RecordName } from '@/components/layout/RecordName';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/Text';
 import { useHasLedes } from '@/features/ledes/hooks/useHasLedes';
@@ -25,7 +26,7 @@ export function MemberSummary({ member }: { member: Member }): ReactNode {
       <Row gap="medium">
         <Avatar name={name} />
         <Column gap="none" flex={1}>
-          <Text variant="headline">{name}</Text>
+          <RecordName>{name}</RecordName>
           <Text variant="detail" color="quiet" selectable>
             {email}
           </Text>

@@ -5,11 +5,10 @@ import {
   memberSchema,
 } from '@feenote/domain/api/accounts';
 import type { TypedNumbers } from '@feenote/domain/typing/typed-numbers';
-import { pickBy } from 'es-toolkit/object';
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import type { FormControl } from '@/components/form/field-props';
+import { useEditedFields } from '@/components/form/useEditedFields';
 import { useModalForm } from '@/components/form/useModalForm';
 import type { Question } from '@/device/device';
 import { useDevice } from '@/device/useDevice';
@@ -46,16 +45,16 @@ const STEP_DOWN_QUESTION: Question = {
 };
 
 export function useMemberForm(member: Member | undefined): MemberForm {
-  const [opened] = useState(member);
   const me = useMe();
   const { confirm } = useDevice();
   const { typed } = useFormats();
-  const saveOnline = useOnlineSave('/users', memberSchema, opened?.id);
+  const saveOnline = useOnlineSave('/users', memberSchema, member?.id);
+  const edited = useEditedFields<MemberFields>(member);
   const form = useModalForm<MemberValues, MemberFields>(
     memberFieldsSchema.extend({
       defaultRate: typed.money.pipe(memberFieldsSchema.shape.defaultRate),
     }),
-    opened ? toMemberValues(opened, typed) : BLANK_MEMBER,
+    member ? toMemberValues(member, typed) : BLANK_MEMBER,
   );
 
   async function invite(fields: MemberFields): Promise<void> {
@@ -64,15 +63,14 @@ export function useMemberForm(member: Member | undefined): MemberForm {
   }
 
   async function edit(fields: MemberFields): Promise<void> {
-    // Only what was edited, so that a new rate does not undo another admin's change of role.
-    const changes = pickBy(fields, (value, name) => value !== opened?.[name]);
-    const stepsDown = opened?.id === me.id && changes.role === 'timekeeper';
+    const changes = edited(fields);
+    const stepsDown = member?.id === me.id && changes.role === 'timekeeper';
     if (stepsDown && !(await confirm(STEP_DOWN_QUESTION))) return;
     const { active } = await saveOnline(changes);
     form.finish(changes.email && active ? 'Invitation sent to the new address' : 'Changes saved');
   }
 
-  return { control: form.control, save: () => form.submit(opened ? edit : invite) };
+  return { control: form.control, save: () => form.submit(member ? edit : invite) };
 }
 
 function toMemberValues(member: Member, { money }: TypedNumbers): MemberValues {
