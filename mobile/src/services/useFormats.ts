@@ -10,7 +10,7 @@ import { useFirmBasics } from './session/useAccount';
 export interface ScreenFormats extends Formats {
   /** `Jan 7`, with the year only where it is not this one. */
   shortDay: (day: Day) => string;
-  /** `Today`, `Yesterday` or `Tuesday, January 5` */
+  /** `Today`, `Yesterday` or `Tuesday, January 5`, with the year only where it is not this one. */
   namedDay: (day: Day, today: Day) => string;
   /** `Jan 1 – Jan 7` */
   period: (start: Day, end: Day) => string;
@@ -47,7 +47,9 @@ function createScreenFormats(region: Region, currency: string): ScreenFormats {
 
   function namedDay(day: Day, today: Day): string {
     if (day === today) return 'Today';
-    return day === plusDays(today, -1) ? 'Yesterday' : formats.dayOfWeek(day);
+    if (day === plusDays(today, -1)) return 'Yesterday';
+    const year = day.slice(0, 4);
+    return today.startsWith(year) ? formats.dayOfWeek(day) : `${formats.dayOfWeek(day)}, ${year}`;
   }
 
   return {

@@ -1,8 +1,8 @@
 import { addCase, finalInvoice, logTime, pay } from '@feenote/dev/testing/builders';
 import { screen } from '@testing-library/react-native';
 
-import { launch, phoneOf } from '../support/app';
 import { see, tap } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, timekeeper;
@@ -10,7 +10,7 @@ beforeEach(async () => {
   ({ admin, timekeeper } = await newFirm());
 });
 
-const openActivity = async () => launch(await phoneOf(admin), '/activity');
+const openActivity = () => openAt(admin, '/activity');
 
 test('an item opens a colleague’s entry, which is not on the phone', async () => {
   const matter = await addCase(admin);

@@ -25,6 +25,11 @@ test.each([
   ['The firm’s account was set up', 'created firm', BY_NOBODY],
   ['Omar declined a deletion request for Norvik', 'declined deletionRequest', under('Norvik')],
   [
+    'You canceled a deletion request for your account',
+    'cancelled deletionRequest',
+    { userId: 'me', entity: { parentId: 'me' } },
+  ],
+  [
     'The personal data of a former team member was erased at their request',
     'erased user',
     BY_NOBODY,

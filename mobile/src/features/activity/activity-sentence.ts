@@ -42,7 +42,7 @@ const WORDINGS: Record<Activity['entityType'], Wording> = {
   deletionRequest: {
     unnamed: 'a deletion request',
     preposition: 'for',
-    verbs: { created: 'made' },
+    verbs: { created: 'made', cancelled: 'canceled' },
   },
   task: { unnamed: 'a task', named: (name) => `the task “${name}”`, verbs: { created: 'added' } },
   event: {
@@ -78,6 +78,9 @@ function objectOf(activity: Activity, myId: string): string {
   const record = nameOf(activity);
   if (action === 'erased') return `the personal data of ${record}`;
   if (entityType === 'integration' && entityId === 'payments') return 'Stripe';
+  if (entityType === 'deletionRequest' && activity.entity?.parentId === myId) {
+    return 'a deletion request for your account';
+  }
   if (entityType !== 'user' || action !== 'updated') return record;
   if (entityId === myId) return 'your account';
   return entityId === userId ? 'their account' : `the account of ${record}`;

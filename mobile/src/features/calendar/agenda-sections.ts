@@ -24,11 +24,11 @@ export function agendaSections(
 ): ListSection<Listing>[] {
   const listings = events.flatMap((event) => listingsFrom(today, event));
   const byDay = groupBy(sortBy(listings, ['day']), ({ day }) => day);
-  return Object.entries(byDay).map(([day, items]) => {
-    const name = namedDay(day, today);
-    const year = day.slice(0, 4);
-    return { id: day, title: today.startsWith(year) ? name : `${name}, ${year}`, items };
-  });
+  return Object.entries(byDay).map(([day, items]) => ({
+    id: day,
+    title: namedDay(day, today),
+    items,
+  }));
 }
 
 function listingsFrom(today: Day, event: ShownEvent): Listing[] {

@@ -1,11 +1,13 @@
 import type { Activity } from '@feenote/domain/api/activity';
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { joinDetails } from '@/components/join-details';
 import { ListRow } from '@/components/layout/ListRow';
 import { useAccount } from '@/services/session/useAccount';
+import { useTheme } from '@/theme/theme';
 
 import { activityPlace, activitySentence } from '../activity-sentence';
 import { useOpenActivity } from '../hooks/useOpenActivity';
@@ -28,14 +30,16 @@ const ICONS: Record<Activity['entityType'], IconName> = {
 
 export function ActivityRow({ activity, when }: { activity: Activity; when: string }): ReactNode {
   const { userId } = useAccount();
-  const open = useOpenActivity(activity);
+  const { colors } = useTheme();
+  const { open, isOpening } = useOpenActivity(activity);
   return (
     <ListRow
       leading={<IconTile icon={ICONS[activity.entityType]} tone={open ? 'accent' : 'quiet'} />}
       title={activitySentence(activity, userId)}
       isSentence
       subtitle={joinDetails(when, activityPlace(activity))}
-      chevron={Boolean(open)}
+      trailing={isOpening && <ActivityIndicator color={colors.accent} />}
+      chevron={Boolean(open) && !isOpening}
       onPress={open}
     />
   );

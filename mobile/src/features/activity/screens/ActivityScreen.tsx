@@ -27,10 +27,11 @@ export function ActivityScreen(): ReactNode {
   const today = useToday();
   const list = useActivity();
   const byDay = groupBy(list.items ?? [], ({ at }) => localDay(new Date(at)));
-  const sections = Object.entries(byDay).map(([day, items]) => {
-    const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-    return { id: day, title: isThisYear ? formats.namedDay(day, today) : formats.day(day), items };
-  });
+  const sections = Object.entries(byDay).map(([day, items]) => ({
+    id: day,
+    title: formats.namedDay(day, today),
+    items,
+  }));
 
   return (
     <Screen>
