@@ -105,6 +105,22 @@ test('marks a void invoice', async ({ admin }) => {
   expect(await readText(admin, invoice)).toContain('VOID');
 });
 
+test('a void invoice’s figures add up to its balance', async ({ admin }) => {
+  const invoice = await finalInvoice(admin);
+  await pay(admin, invoice, { amount: 5_000, date: '2027-01-05' });
+  await admin.post(`/invoices/${invoice.id}/void`);
+  expect(await readText(admin, invoice)).toContain(
+    'Total $198.00 Voided −$198.00 Check, Jan 5, 2027 −$50.00 Owed to you $50.00 Balance due $0.00',
+  );
+});
+
+test('a paid invoice does not say how to pay', async ({ admin }) => {
+  await admin.patch('/firm', { paymentInstructions: 'Account 4471' });
+  const invoice = await finalInvoice(admin);
+  await pay(admin, invoice);
+  expect(await readText(admin, invoice)).not.toContain('Account 4471');
+});
+
 test('later edits change nothing that a final invoice prints', async ({ admin }) => {
   const invoice = await finalInvoice(admin);
   const before = await readText(admin, invoice);

@@ -1,4 +1,6 @@
 import { paymentName } from '@feenote/domain/api/payments';
+import { totalAmount } from '@feenote/domain/billing/amounts';
+import { excessOf } from '@feenote/domain/billing/invoice-state';
 import { createFormats, type Formats } from '@feenote/domain/formats';
 import { compact } from 'es-toolkit';
 
@@ -6,6 +8,7 @@ import type {
   DocumentSource,
   Figure,
   InvoiceDocument,
+  Note,
   Party,
   PrintedInvoice,
 } from './document-model.ts';
@@ -19,9 +22,8 @@ export function buildDocument({ invoice, particulars }: DocumentSource): Invoice
 
   return {
     name: invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice',
-    title: 'Invoice',
+    ...headingOf(invoice),
     paper: region.paper,
-    mark: markOf(invoice),
     firm: letterhead(firm),
     client: { label: 'Bill to', name: client.name, details: compact([client.address]) },
     matter: { label: 'Matter', name: matter.title, details: [`No. ${matter.matterNo}`, period] },
@@ -33,16 +35,23 @@ export function buildDocument({ invoice, particulars }: DocumentSource): Invoice
     amountDue: { label: `Balance due (${firm.currency})`, value: formats.money(invoice.balance) },
     tables: documentTables(invoice.lines, formats),
     totals: totalsOf(invoice, formats),
-    notes: compact([
-      invoice.notes && { title: 'Notes', text: invoice.notes },
-      firm.paymentInstructions && { title: 'How to pay', text: firm.paymentInstructions },
-    ]),
+    notes: notesOf(invoice, firm),
   };
 }
 
-function markOf({ status }: PrintedInvoice): InvoiceDocument['mark'] {
-  if (status === 'draft') return 'DRAFT';
-  return status === 'void' ? 'VOID' : null;
+/** The title says it too, since a photocopy loses the faint mark. */
+function headingOf({ status }: PrintedInvoice): Pick<InvoiceDocument, 'title' | 'mark'> {
+  if (status === 'draft') return { title: 'Draft invoice', mark: 'DRAFT' };
+  if (status === 'void') return { title: 'Void invoice', mark: 'VOID' };
+  return { title: 'Invoice', mark: null };
+}
+
+function notesOf({ notes, balance }: PrintedInvoice, firm: Particulars['firm']): Note[] {
+  const howToPay = balance > 0 && firm.paymentInstructions;
+  return compact([
+    notes && { title: 'Notes', text: notes },
+    howToPay && { title: 'How to pay', text: howToPay },
+  ]);
 }
 
 function letterhead(firm: Particulars['firm']): Party {
@@ -58,12 +67,15 @@ function totalsOf(invoice: PrintedInvoice, { day, money, number }: Formats): Fig
     label: `${paymentName(payment)}, ${day(payment.date)}`,
     value: money(-payment.amount),
   }));
+  const excess = excessOf({ ...invoice, paid: totalAmount(invoice.payments) });
   return compact([
     { label: 'Subtotal', value: money(invoice.subtotal) },
     invoice.discount > 0 && { label: 'Discount', value: money(-invoice.discount) },
     invoice.taxPct > 0 && { label: `Tax ${number(invoice.taxPct)}%`, value: money(invoice.tax) },
     { label: 'Total', value: money(invoice.total), strong: true },
+    invoice.status === 'void' && { label: 'Voided', value: money(-invoice.total) },
     ...payments,
+    excess > 0 && { label: 'Owed to you', value: money(excess) },
     { label: 'Balance due', value: money(invoice.balance), strong: true },
   ]);
 }
