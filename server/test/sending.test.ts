@@ -46,6 +46,11 @@ test('a paid invoice asks for nothing', async ({ admin, invoice, send }) => {
   expect((await send()).mail.text).toContain('Nothing is due.');
 });
 
+test('a case’s later title stays within the firm', async ({ admin, invoice, send }) => {
+  await accepted(admin.patch(`/cases/${invoice.caseId}`, { title: 'Slow payer' }));
+  expect((await send()).mail.text).toContain('for Lease dispute');
+});
+
 test('takes another address as people type it', async ({ send }) => {
   expect((await send({ to: ' CFO@Norvik.example ' })).mail.to).toBe('cfo@norvik.example');
 });

@@ -1,5 +1,6 @@
 import type { Client } from '@feenote/domain/api/clients';
 import type { Firm } from '@feenote/domain/api/firm';
+import type { Formats } from '@feenote/domain/formats';
 
 import { clientPath, userPath } from './paths.ts';
 import { findAccount, listClientOfEachFirm, listClientsAt, type NamedClient } from './queries.ts';
@@ -7,19 +8,18 @@ import { getUser } from '../accounts/queries.ts';
 import { fingerprint } from '../accounts/secrets.ts';
 import { getClient } from '../clients/queries.ts';
 import type { FirmContext, Parts, UserContext } from '../context.ts';
+import { firmFormats } from '../firm/formats.ts';
 import { getFirm } from '../firm/queries.ts';
-import { firmToday } from '../firm/today.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Letter } from '../mail/letter.ts';
 import { queueMail } from '../mail/queue.ts';
 import { sealedLinks } from '../pages/sealed-links.ts';
-import { type PortalFormats, portalFormats } from '../portal/formats.ts';
 
 /** Work for whoever holds a mailed link. */
 interface Linked extends FirmContext {
   token: string;
   firm: Firm;
-  formats: PortalFormats;
+  formats: Formats;
 }
 
 export type LinkedUser = Linked & UserContext;
@@ -46,7 +46,7 @@ export function mailLinks(parts: Parts, email: string): void {
   }
   for (const { firmId, clientId } of listClientOfEachFirm(parts, email)) {
     const path = clientPath('confirm', clientLinks.seal(parts, { email, firmId }), clientId);
-    const letter = letterAbout(parts, 'your data as a client', path);
+    const letter = letterAbout(parts, 'your client data', path);
     queueMail({ ...parts, firmId }, { clientId }, { ...letter, to: email });
   }
 }
@@ -72,8 +72,7 @@ export function openClientLink(parts: Parts, token: string, clientId: string): L
 }
 
 function linkedTo(context: FirmContext, token: string): Linked {
-  const firm = getFirm(context);
-  return { ...context, token, firm, formats: portalFormats(firm, firmToday(context)) };
+  return { ...context, token, firm: getFirm(context), formats: firmFormats(context) };
 }
 
 /** Changes with the password, so that a new password ends the links that were mailed before it. */
@@ -86,7 +85,7 @@ function letterAbout({ publicUrl }: Parts, subject: string, path: string): Omit<
     subject: `Confirm the deletion of ${subject}`,
     paragraphs: [
       `Someone asked to delete ${subject}. The link shows what would be erased and what would be kept. There you can confirm, or cancel an earlier request.`,
-      'If it was not you, ignore this mail. Nothing changes unless you confirm.',
+      'If it was not you, ignore this e-mail. Nothing changes unless you confirm.',
     ],
     action: { label: 'Review and confirm', url: new URL(path, publicUrl).href },
     footnote: `This link opens your data, so please do not forward it. It works for ${LINK_MINUTES} minutes.`,

@@ -1,7 +1,12 @@
-import type { Firm } from '@feenote/domain/api/firm';
 import type { Day } from '@feenote/domain/days';
-import { createFormats, type Formats } from '@feenote/domain/formats';
+import type { Formats } from '@feenote/domain/formats';
 import { memoize } from 'es-toolkit';
+
+import type { FirmContext } from '../context.ts';
+import { regionOf } from '../documents/regions.ts';
+import { firmFormats } from '../firm/formats.ts';
+import { getFirm } from '../firm/queries.ts';
+import { firmToday } from '../firm/today.ts';
 
 export interface PortalFormats extends Formats {
   /** `Jan 7`, with the year only where it is not this one. */
@@ -10,29 +15,28 @@ export interface PortalFormats extends Formats {
   moment: (instant: string) => string;
 }
 
-const LOCALE = 'en-US';
+const MOMENT: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZoneName: 'short',
+};
 
 // Intl's formatters take longer to build than a page does.
-const formatsFor = memoize((currency: string) => createFormats(LOCALE, currency));
-const momentsIn = memoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat(LOCALE, {
-      year: 'numeric',
-      month: 'short',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: '2-digit',
-      timeZone,
-      timeZoneName: 'short',
-    }),
+const momentsIn = memoize((locale: string) =>
+  memoize((timeZone: string) => new Intl.DateTimeFormat(locale, { ...MOMENT, timeZone })),
 );
 
-export function portalFormats({ currency, timeZone }: Firm, today: Day): PortalFormats {
-  const formats = formatsFor(currency);
-  const thisYear = today.slice(0, 4);
+export function portalFormats(context: FirmContext): PortalFormats {
+  const firm = getFirm(context);
+  const formats = firmFormats(context);
+  const momentsAt = momentsIn(regionOf(firm).locale);
+  const thisYear = firmToday(context).slice(0, 4);
   return {
     ...formats,
     shortDay: (day) => (day.startsWith(thisYear) ? formats.dayOfMonth(day) : formats.day(day)),
-    moment: (instant) => momentsIn(timeZone).format(new Date(instant)),
+    moment: (instant) => momentsAt(firm.timeZone).format(new Date(instant)),
   };
 }

@@ -6,7 +6,6 @@ import { fingerprint } from '../accounts/secrets.ts';
 import { getClient } from '../clients/queries.ts';
 import type { FirmContext } from '../context.ts';
 import { getFirm } from '../firm/queries.ts';
-import { firmToday } from '../firm/today.ts';
 
 /** Work for a client who is signed in to the portal. */
 export interface Visit extends FirmContext {
@@ -19,12 +18,11 @@ export interface Visit extends FirmContext {
 }
 
 export function createVisit(context: FirmContext, clientId: string, sessionToken: string): Visit {
-  const firm = getFirm(context);
   return {
     ...context,
-    firm,
+    firm: getFirm(context),
     client: getClient(context, clientId),
-    formats: portalFormats(firm, firmToday(context)),
+    formats: portalFormats(context),
     sessionToken,
     formToken: fingerprint(`form ${sessionToken}`),
   };

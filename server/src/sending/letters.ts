@@ -6,11 +6,11 @@ import { coverMessage } from '@feenote/domain/billing/cover-message';
 import { getClient } from '../clients/queries.ts';
 import type { FirmContext } from '../context.ts';
 import { exportInvoice } from '../documents/export-invoice.ts';
+import { firmFormats } from '../firm/formats.ts';
 import { getFirm } from '../firm/queries.ts';
-import { firmToday } from '../firm/today.ts';
 import { brokenRule } from '../http/refusal.ts';
+import { getParticulars } from '../invoices/particulars.ts';
 import type { Attachment, Letter } from '../mail/letter.ts';
-import { portalFormats } from '../portal/formats.ts';
 import { invoicesPath } from '../portal/paths.ts';
 
 export function writeCoverLetter(
@@ -23,15 +23,21 @@ export function writeCoverLetter(
   const to = wording.to ?? client.email;
   if (to === null) throw brokenRule('to', 'This client has no e-mail address. Enter one.');
 
-  const message = wording.message ?? coverMessage(invoice, portalFormats(firm, firmToday(context)));
+  const message = wording.message ?? usualMessage(context, invoice);
   // Invoices get forwarded, so this address signs nobody in.
-  const url = context.publicUrl + invoicesPath(client.id);
+  const url = new URL(invoicesPath(client.id), context.publicUrl).href;
   return {
     to,
     subject: `Invoice ${invoice.number} from ${firm.name}`,
     paragraphs: message.split(/\n{2,}/),
-    action: client.portalEnabled ? { label: 'Open the client portal', url } : undefined,
+    action: client.portalEnabled ? { label: 'Open your portal', url } : undefined,
   };
+}
+
+/** Names the case as the invoice prints it, whatever the firm calls it now. */
+function usualMessage(context: FirmContext, invoice: InvoiceSummary): string {
+  const caseTitle = getParticulars(context, invoice).matter.title;
+  return coverMessage({ ...invoice, caseTitle }, firmFormats(context));
 }
 
 export function attachInvoice(
