@@ -20,6 +20,12 @@ test('mail goes out under the firm’s name', async ({ send }) => {
   expect((await send()).from.value[0].name).toBe('Ashby & Tate LLP');
 });
 
+test('a firm’s name that looks like an address stays a name', async ({ admin, send }) => {
+  const name = 'Tate, "Sons" <tate@mail.example>';
+  await admin.patch('/firm', { name });
+  expect((await send()).from.value).toMatchObject([{ name }]);
+});
+
 test('replies go to the firm’s own address', async ({ admin, send }) => {
   await admin.patch('/firm', { email: 'billing@ashby.example' });
 
