@@ -41,7 +41,7 @@ test('invoices in each status, and paying one, are accessible', async ({ page })
   await expectAccessible(page, 'Balance of');
 
   await page.goto(`${page.url()}/return`);
-  await expectAccessible(page, 'not settled yet');
+  await expectAccessible(page, 'not confirmed yet');
 
   await payAtCheckout(page);
   await expectAccessible(page, 'Thank you');

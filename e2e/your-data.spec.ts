@@ -75,7 +75,7 @@ test('a client without the portal asks for deletion', async ({ page }) => {
   const { admin, client } = await billedClient();
   await addClient(admin, { name: 'Norvik Holdings', email: client.email });
   await page.goto(await newDeletionLink(SERVER_URL, client.email));
-  await expectAccessible(page, 'Also at your address');
+  await expectAccessible(page, 'Also at your e-mail address');
 
   await press(page, 'Request deletion');
   await expectAccessible(page, 'Your request is with the firm');

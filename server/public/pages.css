@@ -56,6 +56,13 @@ body {
 h1 {
   font-size: 1.375rem;
   letter-spacing: -0.02em;
+  line-height: 1.25;
+  text-wrap: balance;
+}
+
+h2 {
+  font-size: 1rem;
+  font-weight: 600;
 }
 
 strong {
@@ -97,12 +104,17 @@ strong {
   font-size: 0.875rem;
 }
 
+.emblem,
 .monogram {
-  display: grid;
   flex: none;
-  place-items: center;
+  align-self: start;
   width: 2.5rem;
   height: 2.5rem;
+}
+
+.monogram {
+  display: grid;
+  place-items: center;
   border-radius: 0.75rem;
   background: var(--accent);
   color: var(--on-accent);
@@ -139,12 +151,25 @@ strong {
   font-size: 1rem;
 }
 
+.field textarea {
+  resize: vertical;
+}
+
+.field :focus-visible {
+  outline-offset: -1px;
+}
+
+.card .field input {
+  background: var(--page);
+}
+
 .field input[readonly] {
   background: var(--quiet-tint);
 }
 
 .field [aria-invalid='true'] {
   border-color: var(--bad);
+  outline-color: var(--bad);
 }
 
 .button {
@@ -180,13 +205,14 @@ strong {
   background: var(--bad);
 }
 
-.button:active {
-  opacity: 0.7;
+@media (hover: hover) {
+  .button:hover {
+    filter: brightness(0.95);
+  }
 }
 
-h2 {
-  font-size: 1rem;
-  font-weight: 600;
+.button:active {
+  opacity: 0.7;
 }
 
 .icon {

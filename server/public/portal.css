@@ -39,8 +39,22 @@ footer {
   font-size: 0.875rem;
 }
 
-.unbroken {
+/* Parts with a dot between them. On a new line, the dot falls outside and is hidden. */
+.dotted {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 0.75rem;
+  overflow: hidden;
+  color: var(--quiet);
+  font-size: 0.875rem;
+}
+
+.dotted > * + ::before {
+  content: '·';
   display: inline-block;
+  width: 0.75rem;
+  margin-left: -0.75rem;
+  text-align: center;
 }
 
 .footnote {
@@ -54,6 +68,14 @@ footer {
   padding: 2rem 1rem;
   text-align: center;
   text-wrap: balance;
+}
+
+.empty .tile {
+  width: 3.5rem;
+  height: 3.5rem;
+  margin: 0 auto 0.75rem;
+  border-radius: 1rem;
+  font-size: 1.375rem;
 }
 
 /* Tabs */
@@ -89,7 +111,7 @@ footer {
 }
 
 .tabs a:active,
-a.row:active {
+.summary:active {
   opacity: 0.7;
 }
 
@@ -106,20 +128,26 @@ a.row:active {
 
 /* Invoices */
 
+.summary {
+  display: grid;
+  gap: 0.25rem;
+  color: inherit;
+  text-decoration: none;
+}
+
+.summary:hover h2 {
+  text-decoration: underline;
+}
+
 .row {
   display: flex;
   align-items: start;
   justify-content: space-between;
   gap: 0.75rem;
-  color: inherit;
-  text-decoration: none;
 }
 
 .row-end {
-  display: grid;
   flex: none;
-  justify-items: end;
-  gap: 0.25rem;
   max-width: 65%;
   font-variant-numeric: tabular-nums;
 }

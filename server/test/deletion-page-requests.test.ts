@@ -67,29 +67,23 @@ test('a deactivated user downloads their account, and nothing of clients', async
   expect(Object.keys(files)).toEqual(['account.json']);
 });
 
-test('no way out: a locked-out sole admin is offered a way back in', async ({
-  admin,
-  guest,
-  follow,
-}) => {
+test('a locked-out sole admin is offered a way back in', async ({ admin, guest, follow }) => {
   const [, path] = /href="([^"]+)"[^>]*>Recover access/.exec(await (await follow(admin)).read());
 
   expect((await guest.get(path)).status).toBe(200);
 });
 
-test('no way out: a locked-out sole admin downloads the firm', async ({
-  admin,
-  client,
-  follow,
-}) => {
+test('a locked-out sole admin downloads the firm', async ({ admin, client, follow }) => {
   const files = await (await follow(admin)).download('firm-export');
 
   expect(files['clients.json']).toMatchObject([{ id: client.id }]);
 });
 
-test('no way out: a locked-out sole admin closes the firm', async ({ server, admin, follow }) => {
+test('a locked-out sole admin closes the firm', async ({ server, admin, follow }) => {
   await (await follow(admin)).press('close-firm');
   server.clock.advanceDays(8);
+  // One round shuts the firm, and the next empties it.
+  await server.runJobs();
   await server.runJobs();
 
   expect(server.parts.database.all('SELECT id FROM firms')).toEqual([]);

@@ -132,6 +132,14 @@ test('a message written as the session ended is shown, to copy', async ({ server
   await expect(writeAsClient(portal, 'My long account')).rejects.toThrow('My long account');
 });
 
+test('a message sent from an out-of-date page is shown, to copy', async ({ portal }) => {
+  const form = { formToken: 'earlier', id: randomUUID(), body: 'My long account' };
+  expect(await portal.submit('/messages', form)).toMatchObject({
+    status: 403,
+    data: expect.stringContaining('My long account'),
+  });
+});
+
 test('a client’s messages are limited by the hour', async ({ portal }) => {
   const write = () => writeAsClient(portal, 'Hello');
   await Promise.all(Array.from({ length: LIMITS.portalMessagesInHour }, write));

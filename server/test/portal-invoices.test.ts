@@ -47,6 +47,16 @@ test('a case’s later title stays within the firm', async ({ admin, portal, inv
   expect(await accepted(portal.get(''))).not.toContain('Slow payer');
 });
 
+test('days are written as the firm’s invoices write them', async ({ admin, client, portal }) => {
+  await admin.patch('/firm', { timeZone: 'Europe/London' });
+  await finalInvoice(admin, { clientId: client.id, dueDate: '2099-03-04' });
+  expect(await accepted(portal.get(''))).toContain('due 4 Mar 2099');
+});
+
+test('the page for a missing invoice keeps the portal’s tabs', async ({ client, portal }) => {
+  expect((await portal.get(`/invoices/${client.id}`)).data).toMatch(/<nav.*was not found/);
+});
+
 test('an invoice downloads as a PDF', async ({ portal, invoice }) => {
   expect(await accepted(portal.get(`/invoices/${invoice.id}/pdf`))).toMatch(/^%PDF/);
 });
@@ -85,7 +95,9 @@ test('coming back from the checkout does not count as paying', async ({
   await connectStripe(admin);
   await startPayment(portal, invoice);
 
-  expect(await accepted(portal.get(`/invoices/${invoice.id}/return`))).toContain('not settled yet');
+  expect(await accepted(portal.get(`/invoices/${invoice.id}/return`))).toContain(
+    'not confirmed yet',
+  );
 });
 
 test('asking after a payment is limited by the hour', async ({ portal, invoice }) => {

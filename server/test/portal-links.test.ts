@@ -84,6 +84,13 @@ test('a mangled link gets a page that says what to do', async ({ guest, link }) 
   expect((await guest.get(`${link}/a/b`)).data).toContain('Ask the firm for a new one.');
 });
 
+test('a browser at the bare address is told how to find its portal', async ({ guest }) => {
+  expect(await guest.get('/', { headers: { accept: 'text/html' } })).toMatchObject({
+    status: 404,
+    data: expect.stringContaining('Clients open their portal from a link'),
+  });
+});
+
 test('the database holds neither the link’s token nor the cookie’s', async ({ server, link }) => {
   const { cookie } = await enterPortal(link);
   const stored = ['portal_links', 'portal_sessions'].flatMap((table) =>

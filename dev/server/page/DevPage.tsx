@@ -25,7 +25,7 @@ interface Props {
 
 export function DevPage({ positions, now, mail, stripe, books, fates }: Props): VNode {
   return (
-    <Page title="Dev page" owner="Feenote" caption="Only the dev server has this page">
+    <Page title="Dev page" caption="Only the dev server has this page">
       <link rel="stylesheet" href="/dev/page.css" />
       <h1>Dev page</h1>
       <Section id="logins" title="Test logins">

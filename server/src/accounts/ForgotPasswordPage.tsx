@@ -15,10 +15,10 @@ export function ForgotPasswordPage({
   error,
 }: Props): VNode {
   return (
-    <Page title={title} owner="Feenote">
+    <Page title={title}>
       <form class="card stack" method="post" action="/forgot-password">
         <h1>{title}</h1>
-        <p class="quiet">Enter your account’s address to get a new link that sets your password.</p>
+        <p class="quiet">Enter your e-mail address to get a link for setting a new password.</p>
         <Field
           label="E-mail"
           name="email"

@@ -5,7 +5,7 @@ import { Page } from '../pages/Page.tsx';
 
 export function ResetSentPage(): VNode {
   return (
-    <Page title="Check your e-mail" owner="Feenote">
+    <Page title="Check your e-mail">
       <section class="card stack">
         <h1>Check your e-mail</h1>
         <p class="quiet">

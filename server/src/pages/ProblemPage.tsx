@@ -1,14 +1,20 @@
-import type { VNode } from 'preact';
+import type { ComponentChildren, VNode } from 'preact';
 
 import { Page } from './Page.tsx';
 
-export function ProblemPage({ message }: { message: string }): VNode {
+interface Props {
+  message: string;
+  children?: ComponentChildren;
+}
+
+export function ProblemPage({ message, children }: Props): VNode {
   return (
-    <Page title="This page is not available" owner="Feenote">
+    <Page title="This page is not available">
       <section class="card stack">
         <h1>This page is not available</h1>
         <p class="quiet">{message}</p>
       </section>
+      {children}
     </Page>
   );
 }

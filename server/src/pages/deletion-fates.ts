@@ -1,10 +1,11 @@
 import type { ClientOutlook, DeletionOutlook } from '@feenote/domain/api/deletion';
 import { formatCount } from '@feenote/domain/formats';
+import { compact } from 'es-toolkit';
 
 import type { Fate, FateLists } from './Fates.tsx';
 
 export const HOW_FIRMS_ANSWER =
-  'The firm has duties to keep records, so it approves your request or tells you why it cannot. It answers by e-mail within a month.';
+  'The firm answers by e-mail within a month. It has a duty to keep some records, and tells you why if it must decline.';
 
 const ACCOUNT: Fate = {
   icon: 'person',
@@ -80,8 +81,11 @@ export const FIRM_FATES: FateLists = {
 };
 
 export function userFates({ counts }: DeletionOutlook): FateLists {
-  const time = formatCount(counts.timeEntries, 'time entry', 'time entries');
-  const entries = { ...ENTRIES, title: `${time}, ${formatCount(counts.expenses, 'expense')}` };
+  const work = compact([
+    counts.timeEntries > 0 && formatCount(counts.timeEntries, 'time entry', 'time entries'),
+    counts.expenses > 0 && formatCount(counts.expenses, 'expense'),
+  ]);
+  const entries = work.length > 0 && { ...ENTRIES, title: work.join(', ') };
   const hasRecords = counts.timeEntries + counts.expenses + counts.invoices > 0;
   const agenda = {
     ...OWN_AGENDA,
@@ -89,7 +93,7 @@ export function userFates({ counts }: DeletionOutlook): FateLists {
   };
   return {
     erased: counts.tasksAndEvents > 0 ? [ACCOUNT, agenda] : [ACCOUNT],
-    kept: hasRecords ? [entries, INVOICES] : [],
+    kept: hasRecords ? compact([entries, INVOICES]) : [],
   };
 }
 
@@ -105,6 +109,6 @@ export function clientFates({ keepsRecords, alsoHeldBy }: ClientOutlook): FateLi
 }
 
 function copyIn(service: string): Fate {
-  const detail = 'Feenote cannot erase it, so the firm is told of it';
+  const detail = 'Only the firm can have that copy erased';
   return { icon: 'cloud', title: `What ${service} holds`, detail };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { SignedOutPage } from './pages/SignedOutPage.tsx';
 import { getPortalContext } from './queries.ts';
+import { sentForm } from './sent-form.ts';
 import { sessionCookie } from './session-cookie.ts';
 import { createVisit, type Visit } from './visit.ts';
 import { fingerprint } from '../accounts/secrets.ts';
@@ -20,14 +21,12 @@ declare module 'fastify' {
 
 export const clientParams = z.object({ clientId: z.string() });
 
-const formSchema = z.object({ formToken: z.string(), body: z.string() }).partial().catch({});
-
 /** Admits the client whom the address names, and only the forms that they were given. */
 export function requireClient(routes: Routes, parts: Parts): void {
   routes.decorateRequest('visit');
   routes.addHook('preValidation', (request, reply, done) => {
     const { clientId } = clientParams.parse(request.params);
-    const { formToken = '', body } = formSchema.parse(request.body ?? {});
+    const { formToken = '', body } = sentForm(request);
     const context = getPortalContext(parts, clientId);
     const sessionToken = sessionCookie(parts, clientId).read(request);
     if (!sessionToken) {
@@ -40,7 +39,7 @@ export function requireClient(routes: Routes, parts: Parts): void {
     // Comparing fingerprints keeps the time taken from telling how much of a guess was right.
     const isOwnForm = fingerprint(formToken) === fingerprint(request.visit.formToken);
     if (request.method === 'POST' && !isOwnForm) {
-      throw notAllowed('That form is out of date. Go back, reload the page and try again.');
+      throw notAllowed('That page was out of date, so nothing was done. Please try again.');
     }
     done();
   });

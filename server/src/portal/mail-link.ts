@@ -16,12 +16,12 @@ const WORDINGS: Record<LinkPurpose, Wording> = {
   }),
   request: (firm, client) => ({
     subject: `Your new link to the portal at ${firm}`,
-    text: `Here is a new link to the client portal for ${client}. If you did not ask for it, you can ignore this mail.`,
+    text: `Here is a new link to the client portal for ${client}. If you did not ask for it, you can ignore this e-mail.`,
     label: 'Open your portal',
   }),
   notice: (firm, client) => ({
     subject: `New message from ${firm}`,
-    text: `A message for ${client} is waiting in the client portal. To keep it private, it is not in this mail.`,
+    text: `A message for ${client} is waiting in the client portal. To keep it private, it is not in this e-mail.`,
     label: 'Read the message',
   }),
 };

@@ -1,5 +1,6 @@
 import cookies from '@fastify/cookie';
 
+import { answerPortalError } from './answer-error.tsx';
 import { dataRoutes } from './data-routes.tsx';
 import { entryRoutes } from './entry-routes.tsx';
 import { requireClient } from './guard.tsx';
@@ -28,6 +29,7 @@ export function portalPageRoutes(routes: Routes, { parts }: Options): void {
 }
 
 function signedInRoutes(routes: Routes, { parts }: Options): void {
+  routes.setErrorHandler(answerPortalError);
   requireClient(routes, parts);
   invoiceRoutes(routes);
   messageRoutes(routes);

@@ -41,7 +41,7 @@ export function ClientPage({ context, outlook }: Props): VNode {
 function OtherClients({ context }: { context: LinkedClient }): VNode {
   return (
     <section class="group">
-      <h2>Also at your address</h2>
+      <h2>Also at your e-mail address</h2>
       <div class="stack">
         {context.others.map(({ id, name }) => (
           <a key={id} class="button outlined" href={clientPath('confirm', context.token, id)}>

@@ -13,7 +13,7 @@ interface Props {
 export function Frame({ title, lead, reader, children }: Props): VNode {
   const caption = reader ? `Feenote · ${reader.name}` : 'Time, expenses and invoices';
   return (
-    <Page title={title} owner={reader?.firmName ?? 'Feenote'} caption={caption}>
+    <Page title={title} owner={reader?.firmName} caption={caption}>
       <div>
         <h1>{title}</h1>
         {lead && <p class="lead">{lead}</p>}

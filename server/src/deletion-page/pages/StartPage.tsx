@@ -20,7 +20,7 @@ export function StartPage({ email, error }: { email?: string; error?: string }):
           autocomplete="email"
           value={email}
           required
-          hint="Nothing is deleted until you confirm by the mailed link."
+          hint="Nothing is deleted until you open the link and confirm."
           error={error}
         />
         <button class="button">Send me a link</button>

@@ -67,7 +67,7 @@ function LastAdminChoices({ context: { formats, token }, outlook }: Props): VNod
         <div>
           <h2>Hand it over</h2>
           <p class="lead">
-            Sign in to the app, and make someone else an admin under Settings, Team. If you are
+            Sign in to the app, and make someone else an admin under Settings &gt; Team. If you are
             locked out, set a new password first.
           </p>
         </div>

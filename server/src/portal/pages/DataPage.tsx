@@ -15,7 +15,7 @@ export function DataPage({ visit, outlook }: { visit: Visit; outlook: ClientOutl
   const { request } = outlook;
   if (!request) {
     return (
-      <PortalPage visit={visit} tab="Your data">
+      <PortalPage visit={visit} title="Your data">
         <EarlierRequest context={visit} subjectId={visit.client.id} />
         <DownloadCard visit={visit} />
         <DeletionCard visit={visit} />
@@ -23,7 +23,7 @@ export function DataPage({ visit, outlook }: { visit: Visit; outlook: ClientOutl
     );
   }
   return (
-    <PortalPage visit={visit} tab="Your data">
+    <PortalPage visit={visit} title="Your data">
       <RequestNotice firmName={visit.firm.name} dueOn={visit.formats.day(request.dueOn)} />
       <Form visit={visit} action={`${dataPath(visit.client.id)}/withdrawal`}>
         <button class="button outlined">Withdraw my request</button>

@@ -12,7 +12,7 @@ import type { Visit } from '../visit.ts';
 export function DeletionPage({ visit, outlook }: { visit: Visit; outlook: ClientOutlook }): VNode {
   const path = dataPath(visit.client.id);
   return (
-    <PortalPage visit={visit} tab="Your data">
+    <PortalPage visit={visit} title="Your data">
       <div>
         <h2>Ask the firm to delete your data</h2>
         <p class="detail">{HOW_FIRMS_ANSWER}</p>

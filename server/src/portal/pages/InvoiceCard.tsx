@@ -11,17 +11,15 @@ export function InvoiceCard({ visit, invoice }: { visit: Visit; invoice: PortalI
   const timing = invoiceTiming(invoice, visit.formats);
   return (
     <article class="card stack">
-      <a class="row" href={invoicePath(invoice)}>
-        <div>
+      <a class="summary" href={invoicePath(invoice)}>
+        <div class="row">
           <h2>{invoice.number}</h2>
-          <p class="detail">
-            {invoice.caseTitle}
-            {timing && ' · '}
-            <span class="unbroken">{timing}</span>
-          </p>
+          <strong class="row-end">{visit.formats.money(invoice.total)}</strong>
         </div>
-        <div class="row-end">
-          <strong>{visit.formats.money(invoice.total)}</strong>
+        <div class="row">
+          <p class="dotted">
+            <span>{invoice.caseTitle}</span> {timing && <span>{timing}</span>}
+          </p>
           <StatusBadge invoice={invoice} />
         </div>
       </a>

@@ -51,7 +51,7 @@ function Facts({ visit, invoice }: Props): VNode {
   return (
     <dl class="facts">
       {invoice.issueDate && <Fact label="Issued" value={day(invoice.issueDate)} />}
-      <Fact label="Due" value={day(invoice.dueDate)} />
+      {invoice.status !== 'void' && <Fact label="Due" value={day(invoice.dueDate)} />}
       <Fact label="Total" value={money(invoice.total)} />
       {listPaymentsOfInvoice(visit, invoice.id).map((payment) => (
         <Fact

@@ -1,6 +1,7 @@
 import type { Page } from '@feenote/domain/api/pages';
 import type { VNode } from 'preact';
 
+import { EmptyState } from './EmptyState.tsx';
 import { InvoiceCard } from './InvoiceCard.tsx';
 import { CardFootnote, HowToPay } from './PaymentWays.tsx';
 import { PortalPage } from './PortalPage.tsx';
@@ -12,7 +13,7 @@ import type { Visit } from '../visit.ts';
 export function InvoicesPage({ visit, page }: { visit: Visit; page: Page<PortalInvoice> }): VNode {
   const { client, formats, stripe } = visit;
   return (
-    <PortalPage visit={visit} tab="Invoices">
+    <PortalPage visit={visit} title="Invoices">
       {stripe.testMode && <TestMode />}
       <section class="card">
         <h2 class="label">Your balance</h2>
@@ -21,10 +22,11 @@ export function InvoicesPage({ visit, page }: { visit: Visit; page: Page<PortalI
       </section>
       <HowToPay visit={visit} invoices={page.items} />
       {page.items.length === 0 && (
-        <section class="empty">
-          <h2>No invoices yet</h2>
-          <p class="detail">Each invoice appears here as soon as the firm issues it.</p>
-        </section>
+        <EmptyState
+          icon="document"
+          title="No invoices yet"
+          text="Each invoice appears here as soon as the firm issues it."
+        />
       )}
       {page.items.map((invoice) => (
         <InvoiceCard key={invoice.id} visit={visit} invoice={invoice} />

@@ -2,6 +2,7 @@ import type { Message } from '@feenote/domain/api/messages';
 import type { Page } from '@feenote/domain/api/pages';
 import type { VNode } from 'preact';
 
+import { EmptyState } from './EmptyState.tsx';
 import { type MessageDraft, MessageForm } from './MessageForm.tsx';
 import { PortalPage } from './PortalPage.tsx';
 import { latestMessagePath, messagesPath } from '../paths.ts';
@@ -18,7 +19,7 @@ interface Props {
 export function MessagesPage({ visit, page, isLatest, draft }: Props): VNode {
   const { client, firm } = visit;
   return (
-    <PortalPage visit={visit} tab="Messages">
+    <PortalPage visit={visit} title="Messages">
       {page.nextCursor && (
         <a
           class="button outlined"
@@ -30,10 +31,11 @@ export function MessagesPage({ visit, page, isLatest, draft }: Props): VNode {
       {page.items.length > 0 ? (
         <Thread visit={visit} messages={page.items.toReversed()} />
       ) : (
-        <section class="empty">
-          <h2>No messages yet</h2>
-          <p class="detail">What you write here goes only to {firm.name}.</p>
-        </section>
+        <EmptyState
+          icon="message"
+          title="No messages yet"
+          text={`What you write here goes only to ${firm.name}.`}
+        />
       )}
       {isLatest ? (
         <MessageForm visit={visit} draft={draft} />

@@ -14,7 +14,7 @@ export function PaymentOutcome({
   invoice: PortalInvoice;
 }): VNode {
   if (invoice.excess > 0) {
-    const text = `The firm can see that it has ${visit.formats.money(invoice.excess)} to return to you.`;
+    const text = `The firm’s records show ${visit.formats.money(invoice.excess)} owed back to you.`;
     return <Notice tone="caution" title="More was paid than was due" text={text} />;
   }
   if (invoice.status === 'paid') {
@@ -30,8 +30,8 @@ export function PaymentOutcome({
   return (
     <Notice
       tone="accent"
-      title="This invoice is not settled yet"
-      text="If you have just paid it, do not pay again. It can take a few minutes to show here."
+      title="Payment not confirmed yet"
+      text="If you have just paid, do not pay again. It can take a few minutes to show here."
     >
       <a class="button outlined" href={`${invoicePath(invoice)}/return`}>
         Check again

@@ -14,13 +14,14 @@ interface Tab {
 
 interface Props {
   visit: Visit;
-  tab: Tab['name'];
-  title?: string;
+  title: string;
+  /** The tab to mark, where the title does not name it. */
+  tab?: Tab['name'];
   children: ComponentChildren;
 }
 
 /** The frame of every page that a signed-in client sees. */
-export function PortalPage({ visit, tab, title = tab, children }: Props): VNode {
+export function PortalPage({ visit, title, tab, children }: Props): VNode {
   const { firm, client } = visit;
   return (
     <Page
@@ -28,7 +29,7 @@ export function PortalPage({ visit, tab, title = tab, children }: Props): VNode 
       owner={firm.name}
       caption={`Client portal · ${client.name}`}
       styleSheet="portal.css"
-      tabs={<Tabs tabs={tabsOf(visit)} current={tab} />}
+      tabs={<Tabs tabs={tabsOf(visit)} current={tab ?? title} />}
       footer={
         <Form visit={visit} action={signOutPath(client.id)}>
           <button class="button bare">Sign out</button>
@@ -51,7 +52,7 @@ function tabsOf(visit: Visit): Tab[] {
   ];
 }
 
-function Tabs({ tabs, current }: { tabs: Tab[]; current: Tab['name'] }): VNode {
+function Tabs({ tabs, current }: { tabs: Tab[]; current: string }): VNode {
   return (
     <nav class="tabs" aria-label="Portal">
       {tabs.map(({ name, path, unread = 0 }) => (

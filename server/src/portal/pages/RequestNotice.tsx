@@ -8,7 +8,7 @@ export function RequestNotice({ firmName, dueOn }: { firmName: string; dueOn: st
     <Notice
       tone="accent"
       title="Your request is with the firm"
-      text={`${firmName} will mail you its answer by ${dueOn}. Until it does, you can withdraw the request.`}
+      text={`${firmName} will answer by e-mail no later than ${dueOn}. Until it does, you can withdraw the request.`}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 
-import { Notice } from '../../pages/Notice.tsx';
+import { UnsentText } from './UnsentText.tsx';
 import { Page } from '../../pages/Page.tsx';
 import { freshLinkPath } from '../paths.ts';
 
@@ -20,17 +20,15 @@ interface Props {
 /** Anyone can reach this page, so it names neither the client nor their address. */
 export function SignedOutPage({ firmName, clientId, reason, unsentText }: Props): VNode {
   return (
-    <Page title={TITLES[reason]} owner={firmName} caption="Client portal" styleSheet="portal.css">
+    <Page title={TITLES[reason]} owner={firmName} caption="Client portal">
       <form class="card stack" method="post" action={freshLinkPath(clientId)}>
         <h1>{TITLES[reason]}</h1>
         <p class="quiet">
-          To open your portal, get a new link at the e-mail address that the firm has for you.
+          You sign in by a link, which goes to the e-mail address that the firm has for you.
         </p>
         <button class="button">Send me a new link</button>
       </form>
-      {unsentText && (
-        <Notice tone="caution" title="Not sent. Copy your message to keep it:" text={unsentText} />
-      )}
+      {unsentText && <UnsentText text={unsentText} />}
     </Page>
   );
 }
