@@ -18,10 +18,10 @@ const TABLES_LEFT_OUT = {
     record_shares, loose_receipts`,
   'keep connected services in step': `checkouts, books_setups, books_queue, books_attempts,
     books_payments, books_problems`,
-  'repeat what is exported': 'message_threads',
+  'repeat what is exported': 'message_threads, invoice_days',
 };
 const COLUMNS_LEFT_OUT = `firmId, passwordHash, searchText, receiptId, announced, accountingDigest,
-  nextStepAt, failures, privateToId, sharedWithId`;
+  nextStepAt, failures, privateToId, sharedWithId, caseSearchText, invoiceSearchText`;
 
 const exportLink = async (admin) => (await accepted(admin.post('/firm/export-link'))).url;
 const firmExport = async (admin) => readZip(admin, await exportLink(admin));

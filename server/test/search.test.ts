@@ -2,6 +2,7 @@ import { addCase, addClient, draftInvoice, finalInvoice } from '@feenote/dev/tes
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
+import { tablesHolding } from './erasure-fixtures.ts';
 import { test } from './fixtures.ts';
 
 const find = async (admin, path, search) =>
@@ -52,6 +53,24 @@ test('finds a case by words of its title and its client', async ({ admin, matter
   await addCase(admin, { clientId: (await addClient(admin, { name: 'Okafor' })).id });
 
   expect(await find(admin, '/cases', 'norvik lease')).toEqual([matter]);
+});
+
+test('finds a case by its new title', async ({ admin, caseId }) => {
+  await admin.patch(`/cases/${caseId}`, { title: 'Appeal' });
+
+  expect(await find(admin, '/cases', 'appeal')).toMatchObject([{ id: caseId }]);
+});
+
+test('finds a case that has moved to another client', async ({ admin, caseId }) => {
+  await admin.patch(`/cases/${caseId}`, { clientId: (await addClient(admin)).id });
+
+  expect(await find(admin, '/cases', 'lease')).toMatchObject([{ id: caseId }]);
+});
+
+test('keeps no word of a deleted case', async ({ server, admin, caseId }) => {
+  await admin.delete(`/cases/${caseId}`);
+
+  expect(tablesHolding(server, 'lease dispute')).toEqual([]);
 });
 
 test('finds an invoice by a number that has an accent', async ({ admin }) => {

@@ -1,6 +1,7 @@
 import type { Case, CaseBasics, CaseQuery } from '@feenote/domain/api/cases';
 import type { PeriodQuery, Unbilled } from '@feenote/domain/api/entries';
 import type { Page } from '@feenote/domain/api/pages';
+import { groupBy } from 'es-toolkit';
 
 import type { FirmContext, UserContext } from '../context.ts';
 import { withBilling } from './billing-queries.ts';
@@ -9,7 +10,9 @@ import { mapPage } from '../database/paging.ts';
 import { listUnbilledExpenses } from '../entries/expense-queries.ts';
 import { listUnbilledTime } from '../entries/time-queries.ts';
 import { notAllowed } from '../http/refusal.ts';
-import { listDraftIdsHolding } from '../invoices/line-queries.ts';
+import { listDraftedEntries } from '../invoices/line-queries.ts';
+
+type Marked<Entry> = Entry & { draftIds: string[] };
 
 export function getCase(context: FirmContext, id: string): Case {
   return withBilling(context, getCaseBasics(context, id));
@@ -27,23 +30,24 @@ export function viewCases(context: UserContext, query: CaseQuery): Page<Case | C
   return mapPage(listCaseBasics(context, query), (basics) => viewCase(context, basics));
 }
 
+/** A timekeeper sees their own entries, and nothing of drafts. */
 export function viewUnbilled(context: UserContext, id: string, period: PeriodQuery): Unbilled {
   const caseId = getCaseBasics(context, id).id;
-  return {
-    timeEntries: viewEntries(context, listUnbilledTime(context, caseId, period)),
-    expenses: viewEntries(context, listUnbilledExpenses(context, caseId, period)),
-  };
-}
+  const isAdmin = context.user.role === 'admin';
+  const drafted = isAdmin ? listDraftedEntries(context, caseId) : [];
+  const draftsByEntry = groupBy(drafted, (row) => row.entryId);
 
-/** A timekeeper sees their own entries, and nothing of drafts. */
-function viewEntries<Entry extends { id: string; userId: string }>(
-  context: UserContext,
-  entries: Entry[],
-): (Entry & { draftIds: string[] })[] {
-  if (context.user.role === 'admin') {
-    return entries.map((entry) => ({ ...entry, draftIds: listDraftIdsHolding(context, entry.id) }));
+  function view<Entry extends { id: string; userId: string }>(entries: Entry[]): Marked<Entry>[] {
+    return entries
+      .filter((entry) => isAdmin || entry.userId === context.user.id)
+      .map((entry) => {
+        const drafts = draftsByEntry[entry.id] ?? [];
+        return { draftIds: drafts.map((row) => row.draftId), ...entry };
+      });
   }
-  return entries
-    .filter((entry) => entry.userId === context.user.id)
-    .map((entry) => ({ ...entry, draftIds: [] }));
+
+  return {
+    timeEntries: view(listUnbilledTime(context, caseId, period)),
+    expenses: view(listUnbilledExpenses(context, caseId, period)),
+  };
 }

@@ -4,24 +4,26 @@ import { searchable } from '@feenote/domain/search';
 
 import type { FirmContext } from '../context.ts';
 import { HAS_UNBILLED_WORK } from './billing-queries.ts';
-import { allOf, rowOrClientHoldsWords, wordsParameter } from '../database/conditions.ts';
+import { allOf } from '../database/conditions.ts';
 import { cursorParameters, PAGE_LIMIT, toPage } from '../database/paging.ts';
+import { planSearch } from '../database/search.ts';
 import { notFound, wrongState } from '../http/refusal.ts';
 
 type CaseRow = CaseBasics & { searchText: string };
 
-const SELECT_CASES = `
-  SELECT cases.id, clientId, clients.name AS clientName, title, matterNo, billingType, status,
-    coalesce(case_rates.rate, hourlyRate) AS myRate, cases.searchText, closedAt
-  FROM cases
-  JOIN clients ON clients.id = clientId
-  LEFT JOIN case_rates ON caseId = cases.id AND userId = :userId`;
+function selectCases(source: string): string {
+  return `SELECT cases.id, clientId, clients.name AS clientName, title, matterNo, billingType,
+      status, coalesce(case_rates.rate, hourlyRate) AS myRate, cases.searchText, closedAt
+    FROM ${source}
+    JOIN clients ON clients.id = clientId
+    LEFT JOIN case_rates ON caseId = cases.id AND userId = :userId`;
+}
 
 export function findCaseBasics(
   { database, firmId, user }: FirmContext,
   id: string,
 ): CaseRow | null {
-  const sql = `${SELECT_CASES} WHERE cases.firmId = :firmId AND cases.id = :id`;
+  const sql = `${selectCases('cases')} WHERE cases.firmId = :firmId AND cases.id = :id`;
   return database.get<CaseRow>(sql, { firmId, id, userId: user?.id }) ?? null;
 }
 
@@ -37,27 +39,20 @@ export function checkCaseIsOpen(context: FirmContext, id: string): void {
   }
 }
 
-export function listCaseBasics(
-  { database, firmId, user }: FirmContext,
-  query: CaseQuery,
-): Page<CaseBasics> {
+export function listCaseBasics(context: FirmContext, query: CaseQuery): Page<CaseBasics> {
+  const { database, firmId, user } = context;
+  const plan = planSearch(context, 'cases', query.search);
   const where = allOf(
     'cases.firmId = :firmId',
     query.status && 'status = :status',
     query.clientId && 'clientId = :clientId',
-    query.search && rowOrClientHoldsWords('cases', query.search),
+    plan.condition,
     query.unbilled && HAS_UNBILLED_WORK,
     query.cursor && '(cases.searchText, cases.id) > (:cursorKey, :cursorId)',
   );
   const rows = database.all<CaseRow>(
-    `${SELECT_CASES} WHERE ${where} ORDER BY cases.searchText, cases.id ${PAGE_LIMIT}`,
-    {
-      ...query,
-      ...wordsParameter(query.search),
-      ...cursorParameters(query.cursor),
-      firmId,
-      userId: user?.id,
-    },
+    `${selectCases(plan.source)} WHERE ${where} ORDER BY cases.searchText, cases.id ${PAGE_LIMIT}`,
+    { ...query, ...plan.parameters, ...cursorParameters(query.cursor), firmId, userId: user?.id },
   );
   return toPage(rows, 'searchText');
 }

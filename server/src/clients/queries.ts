@@ -3,8 +3,9 @@ import type { Page, SearchQuery } from '@feenote/domain/api/pages';
 import { searchable } from '@feenote/domain/search';
 
 import type { FirmContext } from '../context.ts';
-import { allOf, holdsWords, wordsParameter } from '../database/conditions.ts';
+import { allOf } from '../database/conditions.ts';
 import { cursorParameters, mapPage, PAGE_LIMIT, toPage } from '../database/paging.ts';
+import { everyWord, wordsParameter } from '../database/search.ts';
 import { notFound } from '../http/refusal.ts';
 import { IS_UNPAID } from '../invoices/conditions.ts';
 
@@ -36,11 +37,11 @@ export function findClientBasics(
 
 export function listClients(
   { database, firmId }: FirmContext,
-  { search, cursor }: SearchQuery,
+  { search = '', cursor }: SearchQuery,
 ): Page<Client> {
   const where = allOf(
     'firmId = :firmId',
-    search && holdsWords('clients', search),
+    everyWord(search, (word) => `instr(searchText, ${word})`),
     cursor && '(searchText, id) > (:cursorKey, :cursorId)',
   );
   const rows = database.all<ClientRow>(

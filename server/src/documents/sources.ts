@@ -1,5 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
-
 import type { UnsavedDraft } from '@feenote/domain/api/documents';
 import { invoiceTotals, totalAmount } from '@feenote/domain/billing/amounts';
 import { memoize } from 'es-toolkit';
@@ -7,29 +5,13 @@ import { memoize } from 'es-toolkit';
 import type { DocumentSource } from './document-model.ts';
 import { getUser } from '../accounts/queries.ts';
 import type { FirmContext, UserContext } from '../context.ts';
-import { listLines, type StoredLine } from '../invoices/line-queries.ts';
 import { currentParticulars, getParticulars } from '../invoices/particulars.ts';
-import { getInvoice, getInvoiceSummary } from '../invoices/queries.ts';
+import { readInvoiceInSteps } from '../invoices/read-in-steps.ts';
 import { checkDraft, withDefaults } from '../invoices/save-draft.ts';
 
-const LINES_IN_STEP = 500;
-
 export async function savedSource(context: FirmContext, id: string): Promise<DocumentSource> {
-  // A draft is read at once, since it could be edited between two steps.
-  const isDraft = getInvoiceSummary(context, id).status === 'draft';
-  const lines = isDraft ? listLines(context, id) : await listLinesInSteps(context, id);
-  const invoice = getInvoice(context, id, lines);
+  const invoice = await readInvoiceInSteps(context, id);
   return { invoice, particulars: getParticulars(context, invoice) };
-}
-
-/** Lets other requests through while a long invoice is read. */
-async function listLinesInSteps(context: FirmContext, id: string): Promise<StoredLine[]> {
-  const lines: StoredLine[] = [];
-  for (let start = 0; start === lines.length; start += LINES_IN_STEP) {
-    if (start > 0) await pause(1);
-    lines.push(...listLines(context, id, { start, end: start + LINES_IN_STEP }));
-  }
-  return lines;
 }
 
 /** What a draft would print if it were saved. Refuses whatever saving would, and stores nothing. */

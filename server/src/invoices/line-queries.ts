@@ -7,23 +7,40 @@ import { newId } from '../database/ids.ts';
 export type StoredLine = InvoiceLine & { hidden: boolean };
 export type DraftLine = Omit<StoredLine, 'id' | 'timekeeper'>;
 
-/** All of them, or those from position `start` up to but not including `end`. */
-export function listLines(
+type LineRow = InvoiceLine & { hidden: number };
+
+const LINE_COLUMNS = `lines.id, kind, sourceId, hidden, date, description, quantity, minutes, rate,
+  amount, userId, category, taskCode, activityCode, expenseCode,
+  coalesce(timekeeper, (SELECT name FROM users WHERE users.id = userId)) AS timekeeper`;
+
+const OF_INVOICE = 'firmId = :firmId AND invoiceId = :invoiceId';
+
+export function listLines({ database, firmId }: FirmContext, invoiceId: string): StoredLine[] {
+  const rows = database.all<LineRow>(
+    `SELECT ${LINE_COLUMNS} FROM invoice_lines AS lines WHERE ${OF_INVOICE} ORDER BY position`,
+    { firmId, invoiceId },
+  );
+  return rows.map(toLine);
+}
+
+export function listLineIds({ database, firmId }: FirmContext, invoiceId: string): string[] {
+  const sql = `SELECT id FROM invoice_lines WHERE ${OF_INVOICE} ORDER BY position`;
+  return database.all<{ id: string }>(sql, { firmId, invoiceId }).map((line) => line.id);
+}
+
+/** In the order of the ids. */
+export function listChosenLines(
   { database, firmId }: FirmContext,
   invoiceId: string,
-  positions = { start: 0, end: Infinity },
+  ids: string[],
 ): StoredLine[] {
-  const rows = database.all<InvoiceLine & { hidden: number }>(
-    `SELECT lines.id, kind, sourceId, hidden, date, description, quantity, minutes, rate, amount,
-       userId, coalesce(timekeeper, users.name) AS timekeeper, category, taskCode, activityCode,
-       expenseCode
-     FROM invoice_lines AS lines LEFT JOIN users ON users.id = userId
-     WHERE lines.firmId = :firmId AND invoiceId = :invoiceId
-       AND position >= :start AND position < :end
-     ORDER BY position`,
-    { firmId, invoiceId, ...positions },
+  const rows = database.all<LineRow>(
+    `SELECT ${LINE_COLUMNS}
+     FROM json_each(:ids) AS chosen CROSS JOIN invoice_lines AS lines ON lines.id = chosen.value
+     WHERE ${OF_INVOICE} ORDER BY chosen.key`,
+    { firmId, invoiceId, ids: JSON.stringify(ids) },
   );
-  return rows.map((row) => ({ ...row, hidden: row.hidden === 1 }));
+  return rows.map(toLine);
 }
 
 export function replaceLines(
@@ -31,11 +48,7 @@ export function replaceLines(
   invoiceId: string,
   lines: DraftLine[],
 ): void {
-  const scope = { firmId, invoiceId };
-  database.run(
-    'DELETE FROM invoice_lines WHERE firmId = :firmId AND invoiceId = :invoiceId',
-    scope,
-  );
+  database.run(`DELETE FROM invoice_lines WHERE ${OF_INVOICE}`, { firmId, invoiceId });
   for (const [position, line] of lines.entries()) {
     database.run(
       `INSERT INTO invoice_lines (id, firmId, invoiceId, position, kind, sourceId, hidden, date,
@@ -44,7 +57,7 @@ export function replaceLines(
        VALUES (:id, :firmId, :invoiceId, :position, :kind, :sourceId, :hidden, :date,
          :description, :quantity, :minutes, :rate, :amount, :userId, :category, :taskCode,
          :activityCode, :expenseCode)`,
-      { ...line, ...scope, id: newId(), position, hidden: Number(line.hidden) },
+      { id: newId(), firmId, invoiceId, position, ...line, hidden: Number(line.hidden) },
     );
   }
 }
@@ -54,23 +67,31 @@ export function updateLineCodes({ database, firmId }: FirmContext, line: Invoice
     `UPDATE invoice_lines
      SET taskCode = :taskCode, activityCode = :activityCode, expenseCode = :expenseCode
      WHERE firmId = :firmId AND id = :id`,
-    { ...line, firmId },
+    { firmId, ...line },
   );
 }
 
 export function freezeTimekeepers({ database, firmId }: FirmContext, invoiceId: string): void {
   database.run(
     `UPDATE invoice_lines SET timekeeper = (SELECT name FROM users WHERE id = userId)
-     WHERE firmId = :firmId AND invoiceId = :invoiceId AND hidden = 0`,
+     WHERE ${OF_INVOICE} AND hidden = 0`,
     { firmId, invoiceId },
   );
 }
 
-export function listDraftIdsHolding({ database, firmId }: FirmContext, sourceId: string): string[] {
-  const drafts = database.all<{ id: string }>(
-    `SELECT invoices.id FROM invoice_lines AS lines JOIN invoices ON invoices.id = invoiceId
-     WHERE lines.firmId = :firmId AND sourceId = :sourceId AND status = 'draft'`,
-    { firmId, sourceId },
+/** The entries that this case's drafts list, once for each draft. */
+export function listDraftedEntries(
+  { database, firmId }: FirmContext,
+  caseId: string,
+): { entryId: string; draftId: string }[] {
+  return database.all(
+    `SELECT sourceId AS entryId, invoices.id AS draftId
+     FROM invoices INDEXED BY invoices_by_case JOIN invoice_lines ON invoiceId = invoices.id
+     WHERE invoices.firmId = :firmId AND caseId = :caseId AND status = 'draft' AND kind <> 'flat'`,
+    { firmId, caseId },
   );
-  return drafts.map((draft) => draft.id);
+}
+
+function toLine(row: LineRow): StoredLine {
+  return { ...row, hidden: row.hidden === 1 };
 }

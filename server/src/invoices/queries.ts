@@ -1,19 +1,9 @@
-import type {
-  Invoice,
-  InvoiceLine,
-  InvoiceQuery,
-  InvoiceSummary,
-  Receivables,
-} from '@feenote/domain/api/invoices';
-import type { Page } from '@feenote/domain/api/pages';
+import type { Invoice, InvoiceLine, InvoiceSummary } from '@feenote/domain/api/invoices';
 import { balanceOf, excessOf, isOverdue } from '@feenote/domain/billing/invoice-state';
 import { type Day, daysBetween } from '@feenote/domain/days';
 
 import type { FirmContext } from '../context.ts';
-import { HAS_EXCESS, IS_UNPAID } from './conditions.ts';
 import { listLines } from './line-queries.ts';
-import { allOf, rowOrClientHoldsWords, wordsParameter } from '../database/conditions.ts';
-import { cursorParameters, mapPage, PAGE_LIMIT, toPage } from '../database/paging.ts';
 import { firmToday } from '../firm/today.ts';
 import { notFound } from '../http/refusal.ts';
 import { listPaymentsOfInvoice } from '../payments/queries.ts';
@@ -21,14 +11,12 @@ import { listSendings } from '../sending/queries.ts';
 
 type InvoiceRow = Omit<InvoiceSummary, 'showHours' | 'balance' | 'excess' | 'daysOverdue'> & {
   showHours: number;
-  createdAt: string;
 };
 
 const SELECT_INVOICES = `
   SELECT invoices.id, caseId, cases.title AS caseTitle, invoices.clientId,
     clients.name AS clientName, invoices.status, number, issueDate, dueDate, periodStart, periodEnd,
     subtotal, discount, taxPct, tax, total, paid, notes, showHours, invoices.accountingRef,
-    invoices.createdAt,
     (SELECT max(date) FROM payments WHERE invoiceId = invoices.id AND amount > 0) AS lastPaymentDate
   FROM invoices
   JOIN cases ON cases.id = caseId
@@ -71,45 +59,14 @@ export function getInvoice(
   };
 }
 
-export function listInvoices(context: FirmContext, query: InvoiceQuery): Page<InvoiceSummary> {
-  const { database, firmId } = context;
-  const where = allOf(
-    'invoices.firmId = :firmId',
-    query.status && statusCondition(query.status),
-    query.clientId && 'invoices.clientId = :clientId',
-    query.caseId && 'caseId = :caseId',
-    query.search && rowOrClientHoldsWords('invoices', query.search),
-    query.cursor && '(invoices.createdAt, invoices.id) < (:cursorKey, :cursorId)',
-  );
-  const rows = database.all<InvoiceRow>(
-    `${SELECT_INVOICES} WHERE ${where}
-     ORDER BY invoices.createdAt DESC, invoices.id DESC ${PAGE_LIMIT}`,
-    { ...query, ...wordsParameter(query.search), ...cursorParameters(query.cursor), firmId },
-  );
-  const today = firmToday(context);
-  return mapPage(toPage(rows, 'createdAt'), (row) => toSummary(row, today));
-}
-
-export function getReceivables(context: FirmContext): Receivables {
-  return context.database.one<Receivables>(
-    `SELECT total(total - paid) AS outstanding,
-       total(total - paid) FILTER (WHERE dueDate < :today) AS overdue,
-       (SELECT total(paid - iif(status = 'void', 0, total)) FROM invoices
-        WHERE firmId = :firmId AND ${HAS_EXCESS}) AS excess
-     FROM invoices WHERE firmId = :firmId AND ${IS_UNPAID}`,
-    { firmId: context.firmId, today: firmToday(context) },
-  );
-}
-
 export function isNumberUsed({ database, firmId }: FirmContext, number: string): boolean {
   const sql = 'SELECT 1 FROM invoices WHERE firmId = :firmId AND number = :number';
   return database.exists(sql, { firmId, number });
 }
 
-function statusCondition(status: InvoiceQuery['status']): string {
-  if (status === 'unpaid') return IS_UNPAID;
-  if (status === 'excess') return HAS_EXCESS;
-  return 'invoices.status = :status';
+export function isIssued({ database, firmId }: FirmContext, id: string): boolean {
+  const sql = `SELECT 1 FROM invoices WHERE firmId = :firmId AND id = :id AND status <> 'draft'`;
+  return database.exists(sql, { firmId, id });
 }
 
 function toSummary(row: InvoiceRow, today: Day): InvoiceSummary {
@@ -124,9 +81,4 @@ function toSummary(row: InvoiceRow, today: Day): InvoiceSummary {
 
 function sourceIds(lines: InvoiceLine[], kind: InvoiceLine['kind']): string[] {
   return lines.filter((line) => line.kind === kind).flatMap((line) => line.sourceId ?? []);
-}
-
-export function isIssued({ database, firmId }: FirmContext, id: string): boolean {
-  const sql = `SELECT 1 FROM invoices WHERE firmId = :firmId AND id = :id AND status <> 'draft'`;
-  return database.exists(sql, { firmId, id });
 }

@@ -10,7 +10,8 @@ import {
 import { pageOf } from '@feenote/domain/api/pages';
 
 import { finalizeInvoice } from './finalize-invoice.ts';
-import { getInvoice, getReceivables, listInvoices } from './queries.ts';
+import { getReceivables, listInvoices } from './list-queries.ts';
+import { readInvoiceInSteps } from './read-in-steps.ts';
 import { addDraft, deleteDraft, editDraft } from './save-draft.ts';
 import { voidInvoice } from './void-invoice.ts';
 import { adminOnly } from '../accounts/guards.ts';
@@ -32,7 +33,7 @@ export function invoiceRoutes(routes: Routes): void {
   routes.get('/invoices/:id', {
     onRequest: adminOnly,
     schema: { params: idParams, response: { 200: invoiceSchema } },
-    handler: ({ caller, params }) => getInvoice(caller, params.id),
+    handler: ({ caller, params }) => readInvoiceInSteps(caller, params.id),
   });
 
   routes.post('/invoices', {
