@@ -20,8 +20,8 @@ class IncompleteRefusal extends Refusal {
 }
 
 /** LEDES cannot mark a draft or a void invoice, which a receiver would take for a bill to pay. */
-export function exportLedes(context: FirmContext, id: string): Download {
-  const source = getLedesSource(context, id);
+export async function exportLedes(context: FirmContext, id: string): Promise<Download> {
+  const source = await getLedesSource(context, id);
   const { status, number, issueDate } = source.invoice;
   if (status === 'void') throw wrongState('void', 'A void invoice has no LEDES file.');
 
@@ -34,6 +34,6 @@ export function exportLedes(context: FirmContext, id: string): Download {
   return {
     name: invoiceFileName(source.invoice, 'txt'),
     type: 'text/plain',
-    bytes: Buffer.from(writeLedes(source, { number, issueDate })),
+    bytes: Buffer.from(await writeLedes(source, { number, issueDate })),
   };
 }

@@ -1,6 +1,7 @@
 import { LEDES_ID_LENGTH, type LedesGap, type LedesGaps } from '@feenote/domain/api/ledes';
 import { formatCount } from '@feenote/domain/formats';
 import { CODES_OF_LINE } from '@feenote/domain/ledes/utbms';
+import { memoize } from 'es-toolkit';
 
 import type { LedesSource } from './source.ts';
 import { isLedesId } from './text.ts';
@@ -16,9 +17,10 @@ const NOUNS: Record<LedesGap['field'], string> = {
 const ID_RULE = `at most ${LEDES_ID_LENGTH} plain characters, without | or square brackets`;
 
 export function findGaps({ invoice, firm, client, matter, timekeepers }: LedesSource): LedesGaps {
+  const isCode = memoize(isLedesId);
   const uncoded = invoice.lines.filter((line) => {
     const [neededCode] = CODES_OF_LINE[line.kind];
-    return !isLedesId(line[neededCode]);
+    return !isCode(line[neededCode]);
   });
   return {
     missing: uncoded.map((line) => line.id),

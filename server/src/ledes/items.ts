@@ -5,6 +5,7 @@ import type { CodeName } from '@feenote/domain/ledes/utbms';
 
 import { type Figures, lumpFigures, timeFigures, unitFigures, writeMoney } from './figures.ts';
 import type { LedesSource } from './source.ts';
+import { inSteps } from '../jobs/in-steps.ts';
 
 /** What differs from row to row of a LEDES file. */
 export interface Item
@@ -17,7 +18,7 @@ export interface Item
 
 const OTHER_EXPENSE = 'E124';
 
-export function listItems(source: LedesSource): Item[] {
+export async function listItems(source: LedesSource): Promise<Item[]> {
   const { lines, discount, tax } = source.invoice;
   const fees = lines.filter((line) => line.kind !== 'expense');
   const offFees = Math.min(discount, totalAmount(fees));
@@ -25,10 +26,12 @@ export function listItems(source: LedesSource): Item[] {
   // Some receivers take only one IF row, so a flat fee's row carries the discount.
   const hasFlatFee = fees.some((line) => line.kind === 'flat');
 
-  const items = lines.map((line) => {
+  function toItem(line: InvoiceLine): Item {
     if (line.kind === 'flat') return flatFeeItem(source, line, offFees);
     return line.kind === 'time' ? timeItem(source, line) : expenseItem(source, line);
-  });
+  }
+
+  const items = (await inSteps(lines, (part) => part.map(toItem))).flat();
   if (offFees > 0 && !hasFlatFee) items.push(discountItem(source, 'IF', offFees));
   if (offExpenses > 0) items.push(discountItem(source, 'IE', offExpenses));
   if (tax > 0) items.push(taxItem(source));
@@ -36,7 +39,7 @@ export function listItems(source: LedesSource): Item[] {
 }
 
 function timeItem({ firm }: LedesSource, line: InvoiceLine): Item {
-  return { ...line, type: 'F', ...timeFigures(line, firm.currency) };
+  return { type: 'F', ...line, ...timeFigures(line, firm.currency) };
 }
 
 function expenseItem({ firm }: LedesSource, line: InvoiceLine): Item {

@@ -11,7 +11,7 @@ export function ledesRoutes(routes: Routes): void {
   routes.get('/invoices/:id/ledes-gaps', {
     onRequest: adminOnly,
     schema: { params: idParams, response: { 200: ledesGapsSchema } },
-    handler: ({ caller, params }) => findGaps(getLedesSource(caller, params.id)),
+    handler: async ({ caller, params }) => findGaps(await getLedesSource(caller, params.id)),
   });
 
   routes.patch('/invoices/:id/line-codes', {

@@ -10,7 +10,7 @@ import { getClient } from '../clients/queries.ts';
 import type { FirmContext } from '../context.ts';
 import { getFirm } from '../firm/queries.ts';
 import { getParticulars } from '../invoices/particulars.ts';
-import { getInvoice } from '../invoices/queries.ts';
+import { readInvoiceInSteps } from '../invoices/read-in-steps.ts';
 
 /** The invoice as it was issued, with the ids that only LEDES uses as they are now. */
 export interface LedesSource {
@@ -21,8 +21,8 @@ export interface LedesSource {
   timekeepers: Map<string, Timekeeper>;
 }
 
-export function getLedesSource(context: FirmContext, id: string): LedesSource {
-  const invoice = getInvoice(context, id);
+export async function getLedesSource(context: FirmContext, id: string): Promise<LedesSource> {
+  const invoice = await readInvoiceInSteps(context, id);
   const issued = getParticulars(context, invoice);
   const client = getClient(context, invoice.clientId);
   const matter = getCase(context, invoice.caseId);

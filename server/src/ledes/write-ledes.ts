@@ -6,6 +6,7 @@ import { type Item, listItems } from './items.ts';
 import type { LedesSource } from './source.ts';
 import { plainDescription, plainText, surnameFirst } from './text.ts';
 import type { Timekeeper } from './timekeepers.ts';
+import { inSteps } from '../jobs/in-steps.ts';
 
 interface Issue {
   number: string;
@@ -48,14 +49,22 @@ const FIELDS: Record<string, (row: Row) => string | null | undefined> = {
   CLIENT_MATTER_ID: ({ matter }) => matter.clientMatterId ?? matter.matterNo,
 };
 
-export function writeLedes(source: LedesSource, issue: Issue): string {
-  const rows = listItems(source).map((item, index) => {
-    const person = item.userId ? source.timekeepers.get(item.userId) : undefined;
-    const row = { ...source, ...issue, item, position: index + 1, person };
-    return Object.values(FIELDS).map((valueIn) => valueIn(row) ?? '');
-  });
-  const lines = [['LEDES1998B'], Object.keys(FIELDS), ...rows];
-  return lines.map((fields) => `${fields.join('|')}[]\r\n`).join('');
+export async function writeLedes(source: LedesSource, issue: Issue): Promise<string> {
+  const issued = { ...source, ...issue };
+  const rows = await inSteps(await listItems(source), (items, start) =>
+    items.map((item, index) => writeItem(issued, item, start + index + 1)),
+  );
+  return [writeLine(['LEDES1998B']), writeLine(Object.keys(FIELDS)), ...rows.flat()].join('');
+}
+
+function writeItem(issued: LedesSource & Issue, item: Item, position: number): string {
+  const person = item.userId ? issued.timekeepers.get(item.userId) : undefined;
+  const row = { item, position, person, ...issued };
+  return writeLine(Object.values(FIELDS).map((valueIn) => valueIn(row) ?? ''));
+}
+
+function writeLine(fields: string[]): string {
+  return `${fields.join('|')}[]\r\n`;
 }
 
 function writeDay(day: Day): string {
