@@ -1,5 +1,12 @@
-import { draftInvoice, editEntry, finalInvoice, logTime } from '@feenote/dev/testing/builders';
+import {
+  draftInvoice,
+  editEntry,
+  finalInvoice,
+  logTime,
+  today,
+} from '@feenote/dev/testing/builders';
 import { accepted, signIn } from '@feenote/dev/testing/people';
+import { plusDays } from '@feenote/domain/days';
 import { expect } from 'vitest';
 
 import { test } from './fixtures.ts';
@@ -104,4 +111,15 @@ test('dates an invoice by the firm’s time zone', async ({ server, admin }) => 
   server.clock.moveTo(new Date('2027-02-01T05:00Z'));
 
   expect((await finalInvoice(await signIn(server.url, admin))).issueDate).toBe('2027-01-31');
+});
+
+test('a due date that has passed gives way to the firm’s terms', async ({ admin }) => {
+  await admin.patch('/firm', { termsDays: 14 });
+  const invoice = await finalInvoice(admin, { dueDate: plusDays(today(), -1) });
+
+  expect(invoice.dueDate).toBe(plusDays(today(), 14));
+});
+
+test('an invoice can be due on the day that it is issued', async ({ admin }) => {
+  expect((await finalInvoice(admin, { dueDate: today() })).dueDate).toBe(today());
 });

@@ -1,5 +1,5 @@
 import { draftInvoice, finalInvoice, pay, today } from '@feenote/dev/testing/builders';
-import { accepted } from '@feenote/dev/testing/people';
+import { accepted, signIn } from '@feenote/dev/testing/people';
 import { plusDays } from '@feenote/domain/days';
 import { expect } from 'vitest';
 
@@ -28,17 +28,20 @@ test.for(['clientId', 'caseId'])('filters by %s', async (field, { admin }) => {
   expect(await list(admin, { [field]: invoice[field] })).toMatchObject([{ id: invoice.id }]);
 });
 
-test('counts the days that an invoice is overdue', async ({ admin }) => {
-  await finalInvoice(admin, { dueDate: plusDays(today(), -3) });
+test('counts the days that an invoice is overdue', async ({ server, admin }) => {
+  await finalInvoice(admin, { dueDate: today() });
+  server.clock.advanceDays(3);
 
-  expect(await list(admin)).toMatchObject([{ daysOverdue: 3 }]);
+  expect(await list(await signIn(server.url, admin))).toMatchObject([{ daysOverdue: 3 }]);
 });
 
-test('what is due today is outstanding, and not yet overdue', async ({ admin }) => {
-  await finalInvoice(admin, { total: 10_000, dueDate: today() });
-  await finalInvoice(admin, { total: 5_000, dueDate: plusDays(today(), -1) });
+test('what is due today is outstanding, and not yet overdue', async ({ server, admin }) => {
+  await finalInvoice(admin, { total: 10_000, dueDate: plusDays(today(), 1) });
+  await finalInvoice(admin, { total: 5_000, dueDate: today() });
+  server.clock.advanceDays(1);
+  const nextDay = await signIn(server.url, admin);
 
-  expect(await accepted(admin.get('/receivables'))).toMatchObject({
+  expect(await accepted(nextDay.get('/receivables'))).toMatchObject({
     outstanding: 15_000,
     overdue: 5_000,
   });

@@ -4,7 +4,7 @@ import type { DraftFields } from '@feenote/domain/api/invoices';
 import { pick } from 'es-toolkit';
 
 import type { FirmContext } from '../context.ts';
-import { type DraftLine, listLines } from './line-queries.ts';
+import type { DraftLine } from './line-queries.ts';
 import { listUnbilledExpenses } from '../entries/expense-queries.ts';
 import { listUnbilledTime } from '../entries/time-queries.ts';
 
@@ -20,11 +20,7 @@ const BLANK_LINE = {
 };
 
 /** The lines that a draft comes to now. A chosen entry that can no longer be billed has none. */
-export function buildLines(
-  context: FirmContext,
-  matter: Case,
-  draft: DraftFields & { id?: string },
-): DraftLine[] {
+export function buildLines(context: FirmContext, matter: Case, draft: DraftFields): DraftLine[] {
   const period = { from: draft.periodStart, to: draft.periodEnd };
   const time = chosen(listUnbilledTime(context, matter.id, period), draft.timeEntryIds);
   const expenses = chosen(listUnbilledExpenses(context, matter.id, period), draft.expenseIds);
@@ -33,12 +29,11 @@ export function buildLines(
     matter.billingType === 'hourly'
       ? time.map(timeLine)
       : [...flatFeeLines(matter, draft), ...time.map((entry) => coveredTimeLine(entry, draft))];
-  const lines = [...feeLines, ...expenses.map(expenseLine)];
-  return draft.id ? keepCodes(lines, listLines(context, draft.id)) : lines;
+  return [...feeLines, ...expenses.map(expenseLine)];
 }
 
 /** A code set on the draft stays where the source has none, as a flat fee never does. */
-function keepCodes(lines: DraftLine[], storedLines: DraftLine[]): DraftLine[] {
+export function keepCodes(lines: DraftLine[], storedLines: DraftLine[]): DraftLine[] {
   const storedBySource = new Map(storedLines.map((line) => [line.sourceId, line]));
   return lines.map((line) => {
     const stored = storedBySource.get(line.sourceId) ?? line;
@@ -60,8 +55,8 @@ function flatFeeLines({ title, unbilled }: Case, { periodEnd }: DraftFields): Dr
   if (unbilled.flatFee === null) return [];
   return [
     {
-      ...BLANK_LINE,
       kind: 'flat',
+      ...BLANK_LINE,
       date: periodEnd,
       description: `Flat fee: ${title}`,
       quantity: 1,
@@ -73,10 +68,10 @@ function flatFeeLines({ title, unbilled }: Case, { periodEnd }: DraftFields): Dr
 
 function timeLine(entry: TimeEntry): DraftLine {
   return {
+    kind: 'time',
     ...BLANK_LINE,
     ...pick(entry, ['date', 'description', 'minutes', 'rate', 'amount', 'userId']),
     ...pick(entry, ['taskCode', 'activityCode']),
-    kind: 'time',
     sourceId: entry.id,
     quantity: entry.minutes / 60,
   };
@@ -88,9 +83,9 @@ function coveredTimeLine(entry: TimeEntry, { showHours }: DraftFields): DraftLin
 
 function expenseLine(expense: Expense): DraftLine {
   return {
+    kind: 'expense',
     ...BLANK_LINE,
     ...pick(expense, ['date', 'quantity', 'amount', 'userId', 'category', 'expenseCode']),
-    kind: 'expense',
     sourceId: expense.id,
     description: expense.description || expense.category,
     rate: expense.unitCost,

@@ -2,17 +2,18 @@ import type { Invoice } from '@feenote/domain/api/invoices';
 import { matchesRecord } from '@feenote/domain/api/sync';
 import { totalAmount } from '@feenote/domain/billing/amounts';
 import { issuedStatus } from '@feenote/domain/billing/invoice-state';
+import { plusDays } from '@feenote/domain/days';
 
-import { buildLines } from './draft-lines.ts';
+import { buildLines, keepCodes } from './draft-lines.ts';
 import { type DraftLine, freezeTimekeepers, listLines } from './line-queries.ts';
 import { queueInvoice } from '../accounting/queue/enqueue.ts';
 import { logActivity } from '../activity/queries.ts';
 import { getCase } from '../cases/case-views.ts';
 import type { UserContext } from '../context.ts';
 import { getParticulars } from './particulars.ts';
-import { getInvoice, isNumberUsed } from './queries.ts';
+import { getInvoice, getInvoiceSummary, isNumberUsed } from './queries.ts';
 import { storeDraft } from './save-draft.ts';
-import { markIssued } from './write-queries.ts';
+import { type IssueDates, markIssued } from './write-queries.ts';
 import { lockEntries } from '../entries/invoice-links.ts';
 import { checkNumberConfirmed } from '../firm/numbering.ts';
 import { getFirm, updateFirm } from '../firm/queries.ts';
@@ -22,11 +23,12 @@ import { brokenRule, wrongState } from '../http/refusal.ts';
 /** Issues a draft under the firm's next number. Repeating the call changes nothing. */
 export function finalizeInvoice(context: UserContext, id: string, expectedTotal?: number): Invoice {
   const invoice = context.database.transaction(() => {
-    const saved = getInvoice(context, id);
+    const storedLines = listLines(context, id);
+    const saved = getInvoice(context, id, storedLines);
     const isAsExpected = expectedTotal === undefined || expectedTotal === saved.total;
     if (saved.status !== 'draft' || !isAsExpected) return saved;
-    issueOrCorrect(context, saved);
-    return getInvoice(context, id);
+    issueOrCorrect(context, saved, storedLines);
+    return { ...saved, ...getInvoiceSummary(context, id) };
   });
 
   // Refused only now that the transaction has committed, so that the correction is kept.
@@ -38,10 +40,10 @@ export function finalizeInvoice(context: UserContext, id: string, expectedTotal?
   return invoice;
 }
 
-function issueOrCorrect(context: UserContext, draft: Invoice): void {
+function issueOrCorrect(context: UserContext, draft: Invoice, storedLines: DraftLine[]): void {
   const matter = getCase(context, draft.caseId);
-  const lines = buildLines(context, matter, draft);
-  if (areSame(lines, listLines(context, draft.id))) {
+  const lines = keepCodes(buildLines(context, matter, draft), storedLines);
+  if (areSame(lines, storedLines)) {
     issue(context, draft);
   } else {
     const discount = Math.min(draft.discount, totalAmount(lines));
@@ -61,13 +63,20 @@ function issue(context: UserContext, draft: Invoice): void {
     id: draft.id,
     status: issuedStatus(draft.total, 0),
     number: takeNextNumber(context),
-    issueDate: firmToday(context),
+    ...datesAtIssue(context, draft),
     particulars: getParticulars(context, draft),
   });
   freezeTimekeepers(context, draft.id);
   lockEntries(context, draft.id);
   queueInvoice(context, draft.id);
   logActivity(context, 'finalized', 'invoice', draft.id);
+}
+
+/** No invoice starts overdue, so a due date that has passed gives way to the firm's terms. */
+function datesAtIssue(context: UserContext, { dueDate }: Invoice): IssueDates {
+  const issueDate = firmToday(context);
+  if (dueDate >= issueDate) return { issueDate, dueDate };
+  return { issueDate, dueDate: plusDays(issueDate, getFirm(context).termsDays) };
 }
 
 function takeNextNumber(context: UserContext): string {

@@ -7,9 +7,9 @@ import { draftProblem } from '@feenote/domain/billing/draft-rules';
 import { logActivity } from '../activity/queries.ts';
 import { getCase } from '../cases/case-views.ts';
 import type { UserContext } from '../context.ts';
-import { buildLines } from './draft-lines.ts';
-import { type DraftLine, replaceLines } from './line-queries.ts';
-import { getInvoice } from './queries.ts';
+import { buildLines, keepCodes } from './draft-lines.ts';
+import { type DraftLine, listLines, replaceLines } from './line-queries.ts';
+import { getInvoice, getInvoiceSummary } from './queries.ts';
 import { deleteInvoiceRow, upsertDraft } from './write-queries.ts';
 import { isRepeatedCreate, newId } from '../database/ids.ts';
 import { findExpense } from '../entries/expense-queries.ts';
@@ -23,7 +23,9 @@ type Draft = CaseDraft & { id: string };
 export function addDraft(context: UserContext, { id = newId(), ...given }: NewDraft): Invoice {
   return context.database.transaction(() => {
     if (!isRepeatedCreate(context, 'invoices', id)) {
-      saveDraft(context, { id, ...withDefaults(context, given) }, given);
+      const draft = { id, ...withDefaults(context, given) };
+      const { matter, lines } = checkDraft(context, draft, given);
+      storeDraft(context, matter, draft, lines);
       logActivity(context, 'created', 'invoice', id);
     }
     return getInvoice(context, id);
@@ -36,7 +38,11 @@ export function editDraft(
   changes: Partial<DraftFields>,
 ): Invoice {
   return context.database.transaction(() => {
-    saveDraft(context, { ...getDraft(context, id), ...changes }, changes);
+    checkIsDraft(context, id);
+    const storedLines = listLines(context, id);
+    const draft = { ...getInvoice(context, id, storedLines), ...changes };
+    const { matter, lines } = checkDraft(context, draft, changes);
+    storeDraft(context, matter, draft, keepCodes(lines, storedLines));
     logActivity(context, 'updated', 'invoice', id);
     return getInvoice(context, id);
   });
@@ -44,7 +50,8 @@ export function editDraft(
 
 export function deleteDraft(context: UserContext, id: string): void {
   context.database.transaction(() => {
-    deleteInvoiceRow(context, getDraft(context, id).id);
+    checkIsDraft(context, id);
+    deleteInvoiceRow(context, id);
     logActivity(context, 'deleted', 'invoice', id);
   });
 }
@@ -83,17 +90,10 @@ export function checkDraft(
   return { matter, lines };
 }
 
-function getDraft(context: UserContext, id: string): Invoice {
-  const invoice = getInvoice(context, id);
-  if (invoice.status !== 'draft') {
+function checkIsDraft(context: UserContext, id: string): void {
+  if (getInvoiceSummary(context, id).status !== 'draft') {
     throw wrongState('not_a_draft', 'Only a draft can be edited or deleted.');
   }
-  return invoice;
-}
-
-function saveDraft(context: UserContext, draft: Draft, given: Partial<DraftFields>): void {
-  const { matter, lines } = checkDraft(context, draft, given);
-  storeDraft(context, matter, draft, lines);
 }
 
 function checkEveryChoiceHasLine(

@@ -4,7 +4,7 @@ import { canVoid } from '@feenote/domain/billing/invoice-state';
 import { queueInvoice } from '../accounting/queue/enqueue.ts';
 import { logActivity } from '../activity/queries.ts';
 import type { UserContext } from '../context.ts';
-import { getInvoice } from './queries.ts';
+import { getInvoice, getInvoiceSummary } from './queries.ts';
 import { updateStanding } from './write-queries.ts';
 import { freeEntries } from '../entries/invoice-links.ts';
 import { wrongState } from '../http/refusal.ts';
@@ -13,8 +13,8 @@ import { flagOpenCheckout } from '../online-payments/check-schedule.ts';
 /** Keeps the number, and frees the entries and any flat fee to be billed again. */
 export function voidInvoice(context: UserContext, id: string): Invoice {
   return context.database.transaction(() => {
-    const invoice = getInvoice(context, id);
-    if (invoice.status === 'void') return invoice;
+    const invoice = getInvoiceSummary(context, id);
+    if (invoice.status === 'void') return getInvoice(context, id);
     if (invoice.status === 'draft') {
       throw wrongState('draft', 'A draft cannot be voided. Delete it instead.');
     }

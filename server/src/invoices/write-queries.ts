@@ -13,9 +13,13 @@ interface DraftRow extends DraftFields, InvoiceTotals {
   holdsFlatFee: boolean;
 }
 
-interface Issue extends Pick<InvoiceSummary, 'id' | 'status'> {
-  number: string;
+export interface IssueDates {
   issueDate: Day;
+  dueDate: Day;
+}
+
+interface Issue extends IssueDates, Pick<InvoiceSummary, 'id' | 'status'> {
+  number: string;
   particulars: Particulars;
 }
 
@@ -43,7 +47,7 @@ export function upsertDraft({ database, clock, firmId }: FirmContext, draft: Dra
 export function markIssued({ database, firmId }: FirmContext, issue: Issue): void {
   database.run(
     `UPDATE invoices SET status = :status, number = :number, issueDate = :issueDate,
-       particulars = :particulars, searchText = :searchText
+       dueDate = :dueDate, particulars = :particulars, searchText = :searchText
      WHERE firmId = :firmId AND id = :id`,
     {
       ...issue,

@@ -27,7 +27,7 @@ export function useFinalize(): Finalize {
     ask({ total, dueDate }) {
       const due =
         dueDate < today
-          ? `was due on ${day(dueDate)}, so it starts overdue`
+          ? `a new due date by your payment terms, as ${day(dueDate)} has passed`
           : `is due on ${day(dueDate)}`;
       return confirm({
         title: `Finalize for ${money(total)}?`,
