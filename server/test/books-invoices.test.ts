@@ -166,6 +166,21 @@ withEachProvider((test) => {
     ]);
   });
 
+  test('one entered by hand under another customer gets its payments', async ({
+    admin,
+    company,
+    sync,
+    answer,
+  }) => {
+    enterByHand(company, 19_800);
+    await pay(admin, await finalInvoice(admin));
+    await sync();
+
+    await answer('same');
+
+    expect(company.invoices()).toMatchObject([{ balance: 0 }]);
+  });
+
   test('voiding an invoice that the books refuse ends its problem', async ({
     admin,
     company,

@@ -15,14 +15,16 @@ test.for([
   expect(await books.findCustomers(ourCustomer({ name }))).toMatchObject([{ name: spelling }]);
 });
 
-test('a customer is found by its marker after the client is renamed', async ({ books }) => {
+test('a customer is found by its marker, also past the first page', async ({ books, company }) => {
+  for (const number of range(1_000)) company.addCustomer({ name: `Other ${number}` });
   const { id, marker } = await create(books);
-  expect(await books.findCustomers(ourCustomer({ marker }))).toMatchObject([{ id }]);
+  expect(await books.findMarkedCustomer(marker)).toMatchObject({ id });
 });
 
-test('a customer past the first page is found', async ({ books, company }) => {
-  for (const number of range(1_001)) company.addCustomer({ name: `Client ${number}` });
-  expect(await books.findCustomers(ourCustomer({ name: 'CLIENT 1000' }))).toHaveLength(1);
+test('a name that only a wildcard fits is no match', async ({ books, company }) => {
+  company.addCustomer({ name: 'Möller' });
+
+  expect(await books.findCustomers(ourCustomer({ name: 'Müller' }))).toEqual([]);
 });
 
 test('a vendor’s name is reported as taken', async ({ books, company }) => {
@@ -49,7 +51,7 @@ test('an update keeps what only the bookkeeper filled in', async ({ books, compa
 
 test('an invoice for an inactive customer says so', async ({ books, company }) => {
   const customerId = company.addCustomer({ name: 'Acme' });
-  company.deactivateCustomer(customerId);
+  company.archiveCustomer(customerId);
   expect((await sendInvoice(books, { customerId })).message).toContain('inactive');
 });
 

@@ -30,7 +30,7 @@ test('our contact is found after it is renamed and archived', async ({ books, ap
   const customer = ourCustomer();
   const { id } = await books.createCustomer(customer, 'request');
   await api.post(`/Contacts/${id}`, { Name: 'Old client', ContactStatus: 'ARCHIVED' });
-  expect(await books.findCustomers(customer)).toMatchObject([{ id, marker: customer.marker }]);
+  expect(await books.findMarkedCustomer(customer.marker)).toMatchObject({ id });
 });
 
 test('a supplier is no match, but its name is taken', async ({ books, company }) => {

@@ -48,6 +48,10 @@ export interface Company {
   payments: () => CompanyPayment[];
 
   addCustomer: (customer: { name: string; email?: string }) => string;
+  archiveCustomer: (id: string) => void;
+  restoreCustomer: (id: string) => void;
+  /** Moves its invoices to the other customer, and archives it. */
+  mergeCustomer: (id: string, intoId: string) => void;
   addVendor: (name: string) => void;
   addInvoice: (invoice: { customerId: string; number: string; total: number }) => string;
   addPayment: (payment: Omit<CompanyPayment, 'id'>) => string;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { ProviderContext } from './provider-context.ts';
 import { send } from './send.ts';
+import { appAuthorization } from '../providers/app-authorization.ts';
 import { BooksError } from '../providers/books-error.ts';
 
 export const CALLBACK_PATH = '/integrations/accounting/callback';
@@ -56,11 +57,10 @@ async function requestTokens(
   context: ProviderContext,
   grant: Record<string, string>,
 ): Promise<Tokens> {
-  const { clientId, clientSecret, tokenUrl } = context.provider.app;
-  const credentials = Buffer.from(`${clientId}:${clientSecret}`).toString('base64');
-  const response = await send(context, new URL(tokenUrl), {
+  const { app } = context.provider;
+  const response = await send(context, new URL(app.tokenUrl), {
     method: 'POST',
-    headers: { accept: 'application/json', authorization: `Basic ${credentials}` },
+    headers: { accept: 'application/json', authorization: appAuthorization(app) },
     body: new URLSearchParams(grant),
   });
 

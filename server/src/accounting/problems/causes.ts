@@ -19,8 +19,11 @@ const CAUSES = {
   clientRefused: { ...OF_CLIENT, remedies: ['retry'] },
   clientInDoubt: { ...OF_CLIENT, remedies: ['same', 'different'] },
 
+  customerGone: { ...OF_CLIENT, remedies: ['retry', 'sendAgain'] },
   invoiceRefused: { ...OF_INVOICE, remedies: ['retry'] },
   invoiceInDoubt: { ...OF_INVOICE, remedies: ['retry', 'same'] },
+  mayBeLost: { ...OF_INVOICE, remedies: ['same', 'different'] },
+  mayReplaceLost: { ...OF_INVOICE, remedies: ['retry', 'different'] },
   invoiceDeleted: { ...OF_INVOICE, remedies: ['sendAgain', 'done'] },
   invoiceVoided: { ...OF_INVOICE, remedies: ['done'] },
   totalDiffers: { ...OF_INVOICE, remedies: ['retry'] },

@@ -16,3 +16,13 @@ export function clientInDoubt({ booksName }: Wording, theirs: BooksCustomer): Fi
     reasonOnceErased: `${booksName} already has a customer of this name. Is it the same one?`,
   };
 }
+
+export function customerGone({ booksName }: Wording, customerId: string): Finding {
+  return {
+    cause: 'customerGone',
+    subject: customerId,
+    reason:
+      `Its customer was archived or merged in ${booksName}, so its invoices wait. ` +
+      'Restore the customer there and try again, or send the client again.',
+  };
+}

@@ -25,6 +25,21 @@ export function invoiceInDoubt({ booksName }: Wording, theirs: BooksInvoice): Fi
   };
 }
 
+export function lostInvoiceInDoubt(
+  { booksName, formats }: Wording,
+  ours: { total: number },
+  { id: subject, number, total }: BooksInvoice,
+): Finding {
+  const news =
+    `${booksName} has invoice ${number} to this client for ${formats.money(total)}, ` +
+    'which Feenote lost when it was restored from a backup.';
+  if (total === ours.total) {
+    return { cause: 'mayBeLost', subject, reason: `${news} Is this the same invoice?` };
+  }
+  const advice = 'If this one bills the same work, void that one there, then try again.';
+  return { cause: 'mayReplaceLost', subject, reason: `${news} ${advice}` };
+}
+
 export function invoiceDeleted({ booksName }: Wording, theirs: BooksInvoice): Finding {
   return {
     cause: 'invoiceDeleted',

@@ -3,6 +3,8 @@ interface Details {
   retryAfterSeconds?: number;
   /** With `person`, where a customer's name or an invoice's number is taken in the books. */
   isTaken?: boolean;
+  /** With `person`, where the cause may be a customer that was archived or merged. */
+  isInactive?: boolean;
 }
 
 /** A failure, sorted by what it needs. Its message tells an admin the cause and the way out. */

@@ -56,13 +56,18 @@ export interface Books {
   /** Safe to repeat. */
   prepare: (setup: BooksSetup) => Promise<Mapping>;
 
-  /** The customers that carry this client's marker, or have its name as the books would spell it. */
+  /** The active customers that have this client's name, as the books would spell it. */
   findCustomers: (customer: OurCustomer) => Promise<BooksCustomer[]>;
+  /** May have to read every customer. */
+  findMarkedCustomer: (marker: string) => Promise<BooksCustomer | undefined>;
+  /** Its own id while it is active. Otherwise the one it was merged into, if the books tell. */
+  traceCustomer: (id: string) => Promise<string | null>;
   createCustomer: (customer: OurCustomer, requestId: string) => Promise<BooksCustomer>;
   updateCustomer: (id: string, customer: OurCustomer) => Promise<void>;
 
   /** The invoices that have these numbers, whoever made them. */
   findInvoices: (numbers: string[]) => Promise<BooksInvoice[]>;
+  listInvoicesChangedSince: (since: Date) => Promise<BooksInvoice[]>;
   /** One for each id. An invoice that is no longer there comes as `deleted`. */
   readInvoices: (ids: string[]) => Promise<BooksInvoice[]>;
   createInvoices: (

@@ -54,6 +54,7 @@ export interface BooksCustomer {
 export interface BooksInvoice {
   id: string;
   marker: string | null;
+  customerId: string;
   number: string;
   state: 'live' | 'voided' | 'deleted';
   total: number;
@@ -61,6 +62,11 @@ export interface BooksInvoice {
   /** The total, less payments and credits. */
   balance: number;
   paymentIds: string[];
+}
+
+export function deletedInvoice(id: string): BooksInvoice {
+  const blanks = { marker: null, customerId: '', number: '', paymentIds: [] };
+  return { id, state: 'deleted', total: 0, tax: 0, balance: 0, ...blanks };
 }
 
 /** The cash that one payment puts on one invoice. A check that covers two invoices is two of these. */

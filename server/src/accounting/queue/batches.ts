@@ -16,6 +16,8 @@ const FAILURES_BEFORE_SPLIT = 3;
 
 const IN_BATCH = 'firmId = :firmId AND batchId = :batchId';
 const THIS_RECORD = 'firmId = :firmId AND recordId = :recordId';
+const WAITS_FOR_CLIENT = `firmId = :firmId AND kind = 'invoice' AND dueAt IS NULL
+  AND (SELECT clientId FROM invoices WHERE id = recordId) = :clientId`;
 
 /** Invoices go before clients, since an invoice brings its own client along. */
 export function takeBatch(context: FirmContext, size: number): Batch | undefined {
@@ -57,13 +59,14 @@ export function waitForClient({ database, firmId }: FirmContext, recordId: strin
   );
 }
 
+export function hasWaitingInvoices({ database, firmId }: FirmContext, clientId: string): boolean {
+  const sql = `SELECT 1 FROM books_queue WHERE ${WAITS_FOR_CLIENT}`;
+  return database.exists(sql, { firmId, clientId });
+}
+
 export function wakeInvoicesOf({ database, clock, firmId }: FirmContext, clientId: string): void {
-  database.run(
-    `UPDATE books_queue SET dueAt = :now
-     WHERE firmId = :firmId AND kind = 'invoice' AND dueAt IS NULL
-       AND (SELECT clientId FROM invoices WHERE id = recordId) = :clientId`,
-    { firmId, clientId, now: clock().toISOString() },
-  );
+  const sql = `UPDATE books_queue SET dueAt = :now WHERE ${WAITS_FOR_CLIENT}`;
+  database.run(sql, { firmId, clientId, now: clock().toISOString() });
 }
 
 export function endBackOff({ database, clock, firmId }: FirmContext): void {

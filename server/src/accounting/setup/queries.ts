@@ -55,9 +55,9 @@ export function forgetLinks({ database, firmId }: FirmContext): void {
     'DELETE FROM books_queue WHERE firmId = :firmId',
     'DELETE FROM books_problems WHERE firmId = :firmId',
     'DELETE FROM books_payments WHERE firmId = :firmId',
+    `UPDATE restores SET lostInvoices = '[]' WHERE firmId = :firmId`,
     'UPDATE invoices SET accountingRef = NULL WHERE firmId = :firmId AND accountingRef IS NOT NULL',
-    `UPDATE clients SET accountingRef = NULL, accountingDigest = NULL
-     WHERE firmId = :firmId AND accountingRef IS NOT NULL`,
+    'UPDATE clients SET accountingRef = NULL WHERE firmId = :firmId AND accountingRef IS NOT NULL',
     `UPDATE payments SET origin = 'manual', providerId = NULL
      WHERE firmId = :firmId AND providerId IS NOT NULL AND origin = 'books'`,
   ];

@@ -1,6 +1,6 @@
 import type { FirmContext } from '../../context.ts';
 
-interface CustomerLink {
+export interface CustomerLink {
   customerId: string;
   /** Null where it is not known which of the client's details the books have. */
   digest: string | null;
@@ -17,6 +17,8 @@ export interface PaymentLink {
 const SELECT_CUSTOMER_LINK = `SELECT accountingRef AS customerId, accountingDigest AS digest
   FROM clients WHERE firmId = :firmId AND id = :clientId AND accountingRef IS NOT NULL`;
 
+const NOTE_CUSTOMER_ATTEMPTS = `UPDATE clients SET accountingDigest = ''
+  WHERE firmId = :firmId AND accountingDigest IS NULL`;
 const OF_INVOICE = 'firmId = :firmId AND invoiceId = :invoiceId';
 
 export function findCustomerLink(
@@ -45,6 +47,36 @@ export function saveCustomerLink(
      WHERE firmId = :firmId AND id = :clientId`,
     { ...link, firmId, clientId },
   );
+}
+
+/** A digest without a link says that the books may have made a customer of this client. */
+export function noteCustomerAttempt({ database, firmId }: FirmContext, clientId: string): void {
+  database.run(`${NOTE_CUSTOMER_ATTEMPTS} AND id = :clientId`, { firmId, clientId });
+}
+
+export function noteEveryCustomerAttempted({ database, firmId }: FirmContext): void {
+  database.run(NOTE_CUSTOMER_ATTEMPTS, { firmId });
+}
+
+export function wasCustomerAttempted({ database, firmId }: FirmContext, clientId: string): boolean {
+  return database.exists(
+    `SELECT 1 FROM clients
+     WHERE firmId = :firmId AND id = :clientId AND accountingDigest IS NOT NULL`,
+    { firmId, clientId },
+  );
+}
+
+/** The id in the books of the client's newest invoice there. */
+export function findLatestAccountingRef(
+  { database, firmId }: FirmContext,
+  clientId: string,
+): string | undefined {
+  return database.get<{ accountingRef: string }>(
+    `SELECT accountingRef FROM invoices
+     WHERE firmId = :firmId AND clientId = :clientId AND accountingRef IS NOT NULL
+     ORDER BY createdAt DESC LIMIT 1`,
+    { firmId, clientId },
+  )?.accountingRef;
 }
 
 export function saveAccountingRef(

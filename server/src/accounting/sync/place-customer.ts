@@ -1,5 +1,12 @@
 import { type BatchContext, requestIdFor } from './context.ts';
-import { findCustomerLink, isCustomerLinked, saveCustomerLink } from './links.ts';
+import {
+  type CustomerLink,
+  findCustomerLink,
+  isCustomerLinked,
+  noteCustomerAttempt,
+  saveCustomerLink,
+  wasCustomerAttempted,
+} from './links.ts';
 import { fingerprint } from '../../accounts/secrets.ts';
 import { findClientBasics, isClientErased } from '../../clients/queries.ts';
 import type { Finding } from '../problems/causes.ts';
@@ -9,19 +16,35 @@ import { BooksError, keepRefusal } from '../providers/books-error.ts';
 import type { BooksCustomer, OurCustomer } from '../providers/records.ts';
 import { wakeInvoicesOf } from '../queue/batches.ts';
 
-type Placement = { customerId: string; isFromEarlierTry?: boolean } | { doubt: Finding };
+type Placement = { customerId: string } | { doubt: Finding };
 
 /** Links a client to its customer, which it makes if need be. Returns any doubt that stops it. */
-export async function placeCustomer(context: BatchContext, ours: OurCustomer): Promise<Finding[]> {
-  const placement = await underFreeName(ours, (named) => findOrCreate(context, named));
+export async function placeCustomer(
+  context: BatchContext,
+  clientId: string,
+  ours: OurCustomer,
+): Promise<Finding[]> {
+  const fromEarlierTry =
+    wasCustomerAttempted(context, clientId) &&
+    (await context.company.findMarkedCustomer(ours.marker));
+  if (fromEarlierTry) {
+    linkCustomer(context, clientId, { customerId: fromEarlierTry.id, digest: null });
+    return [];
+  }
+
+  const placement = await underFreeName(ours, (named) => findOrCreate(context, clientId, named));
   if ('doubt' in placement) return [placement.doubt];
 
-  const digest = placement.isFromEarlierTry ? null : digestOf(ours);
-  context.database.transaction(() => {
-    saveCustomerLink(context, ours.marker, { customerId: placement.customerId, digest });
-    wakeInvoicesOf(context, ours.marker);
-  });
+  const digest = digestOf({ ...ours, marker: clientId });
+  linkCustomer(context, clientId, { ...placement, digest });
   return [];
+}
+
+export function linkCustomer(context: BatchContext, clientId: string, link: CustomerLink): void {
+  context.database.transaction(() => {
+    saveCustomerLink(context, clientId, link);
+    wakeInvoicesOf(context, clientId);
+  });
 }
 
 /** Sends a linked client's details, if they have changed. */
@@ -48,17 +71,22 @@ async function underFreeName<Result>(
   }
 }
 
-async function findOrCreate(context: BatchContext, ours: OurCustomer): Promise<Placement> {
-  const found = await context.company.findCustomers(ours);
-  const marked = found.find(({ marker }) => marker === ours.marker);
-  if (marked) return { customerId: marked.id, isFromEarlierTry: true };
-  if (found[0]) return judgeNamesake(context, ours, found[0]);
+async function findOrCreate(
+  context: BatchContext,
+  clientId: string,
+  ours: OurCustomer,
+): Promise<Placement> {
+  const [namesake] = await context.company.findCustomers(ours);
+  if (namesake) return judgeNamesake(context, { ...ours, marker: clientId }, namesake);
 
+  noteCustomerAttempt(context, clientId);
   const made = await context.company.createCustomer(ours, requestIdFor(context, ours));
   return { customerId: made.id };
 }
 
 function judgeNamesake(context: BatchContext, ours: OurCustomer, theirs: BooksCustomer): Placement {
+  if (theirs.marker === ours.marker) return { customerId: theirs.id };
+
   const doubt = clientInDoubt(context, theirs);
   const answer = answerTo(context, ours.marker, doubt);
   if (answer === 'different' || isAnotherClients(context, theirs)) {
@@ -74,6 +102,6 @@ function isAnotherClients(context: BatchContext, { id, marker }: BooksCustomer):
   return marker !== null && findClientBasics(context, marker) !== null;
 }
 
-function digestOf(ours: OurCustomer): string {
+export function digestOf(ours: OurCustomer): string {
   return fingerprint(JSON.stringify(ours));
 }

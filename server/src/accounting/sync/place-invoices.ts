@@ -1,17 +1,20 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+
 import type { InvoiceSummary } from '@feenote/domain/api/invoices';
 import { partition, zip } from 'es-toolkit';
 
 import { concludeInvoice } from './conclude-invoice.ts';
 import { type BatchContext, type Pair, requestIdFor } from './context.ts';
+import { isCustomerGone } from './follow-customer.ts';
 import { findCustomerLink, saveAccountingRef } from './links.ts';
 import { toOurInvoice } from './our-invoice.ts';
+import { readSuspects, recognizeInvoice } from './recognize-invoice.ts';
 import { bringClientAlong } from './sync-clients.ts';
 import type { Finding } from '../problems/causes.ts';
-import { answerTo } from '../problems/findings.ts';
-import { invoiceInDoubt, invoiceRefused, numberTaken } from '../problems/invoice-findings.ts';
+import { invoiceRefused } from '../problems/invoice-findings.ts';
 import { BooksError, keepRefusal } from '../providers/books-error.ts';
-import type { BooksInvoice } from '../providers/records.ts';
 import { waitForClient } from '../queue/batches.ts';
+import { queueClient } from '../queue/enqueue.ts';
 
 /**
  * Gets invoices into the books, and returns those that made it. It looks before it sends, since an
@@ -24,11 +27,17 @@ export async function placeInvoices(
   const ready = await withClientsInBooks(context, invoices);
   if (ready.length === 0) return [];
 
-  const found = await context.company.findInvoices(ready.flatMap(({ number }) => number ?? []));
-  const [present, absent] = partition(ready, (ours) => underNumberOf(ours, found).length > 0);
-  const recognized = context.database.transaction(() =>
-    present.flatMap((ours) => recognize(context, ours, underNumberOf(ours, found))),
-  );
+  const suspects = await readSuspects(context, ready);
+  const recognized: Pair[] = [];
+  const absent: InvoiceSummary[] = [];
+  context.database.transaction(() => {
+    for (const ours of ready) {
+      const verdict = recognizeInvoice(context, ours, suspects);
+      if (!verdict) absent.push(ours);
+      else if ('doubt' in verdict) giveUp(context, ours, verdict.doubt);
+      else recognized.push(link(context, { ours, ...verdict }));
+    }
+  });
   return [...recognized, ...(await create(context, absent))];
 }
 
@@ -47,47 +56,45 @@ async function withClientsInBooks(
   return ready;
 }
 
-function underNumberOf(ours: InvoiceSummary, found: BooksInvoice[]): BooksInvoice[] {
-  return found
-    .filter(({ state }) => state !== 'deleted')
-    .filter(({ number }) => number.toLowerCase() === ours.number?.toLowerCase());
-}
-
-/** A number alone never proves that an invoice is ours. Our marker does, or an admin's word. */
-function recognize(context: BatchContext, ours: InvoiceSummary, found: BooksInvoice[]): Pair[] {
-  const marked = found.find(({ marker }) => marker === ours.id);
-  if (marked) return link(context, ours, marked);
-
-  const twin = found.find(
-    ({ marker, state, total }) => marker === null && state === 'live' && total === ours.total,
-  );
-  if (!twin) return giveUp(context, ours, numberTaken(context));
-  const doubt = invoiceInDoubt(context, twin);
-  const isSame = answerTo(context, ours.id, doubt) === 'same';
-  return isSame ? link(context, ours, twin) : giveUp(context, ours, doubt);
-}
-
 async function create(context: BatchContext, invoices: InvoiceSummary[]): Promise<Pair[]> {
   if (invoices.length === 0) return [];
   const request = invoices.map((invoice) => toOurInvoice(context, invoice));
   const requestId = requestIdFor(context, request);
   const outcomes = await context.company.createInvoices(request, context.mapping, requestId);
-  return context.database.transaction(() =>
-    zip(invoices, outcomes).flatMap(([ours, outcome]) =>
-      outcome instanceof BooksError
-        ? giveUp(context, ours, invoiceRefused(keepRefusal(outcome)))
-        : link(context, ours, outcome),
+  const made = context.database.transaction(() =>
+    zip(invoices, outcomes).flatMap(([ours, theirs]) =>
+      theirs instanceof BooksError ? [] : link(context, { ours, theirs }),
     ),
   );
+  for (const [ours, outcome] of zip(invoices, outcomes)) {
+    if (outcome instanceof BooksError) await noteRefusal(context, ours, keepRefusal(outcome));
+  }
+  return made;
 }
 
-function link(context: BatchContext, ours: InvoiceSummary, theirs: BooksInvoice): Pair[] {
-  saveAccountingRef(context, ours.id, theirs.id);
-  return [{ ours, theirs }];
+async function noteRefusal(
+  context: BatchContext,
+  ours: InvoiceSummary,
+  refusal: BooksError,
+): Promise<void> {
+  if (refusal.details.isInactive && (await isCustomerGone(context, ours.clientId))) {
+    context.database.transaction(() => {
+      waitForClient(context, ours.id);
+      queueClient(context, ours.clientId);
+    });
+  } else {
+    giveUp(context, ours, invoiceRefused(refusal));
+    // A whole batch can be refused, and each of these waits for the disk.
+    await letRequestsIn();
+  }
+}
+
+function link(context: BatchContext, pair: Pair): Pair {
+  saveAccountingRef(context, pair.ours.id, pair.theirs.id);
+  return pair;
 }
 
 /** The books lose nothing by a void invoice that they would not take. */
-function giveUp(context: BatchContext, ours: InvoiceSummary, finding: Finding): Pair[] {
+function giveUp(context: BatchContext, ours: InvoiceSummary, finding: Finding): void {
   concludeInvoice(context, ours, ours.status === 'void' ? [] : [finding]);
-  return [];
 }

@@ -1,4 +1,5 @@
 import type { SyncContext } from './context.ts';
+import { searchAfterRestore } from './lost-invoices.ts';
 import { pullIfDue } from './pull-changes.ts';
 import { syncNextBatch } from './sync-batch.ts';
 import type { FirmContext } from '../../context.ts';
@@ -45,7 +46,10 @@ function takeStep(firm: FirmContext, stopping: AbortSignal, step: Step): Promise
     if (!connection || isHeldBack(firm, connection)) return false;
     try {
       const context = openSync(firm, connection, stopping);
-      const didWork = context !== undefined && (await step(context));
+      if (!context) return false;
+
+      await searchAfterRestore(context);
+      const didWork = await step(context);
       if (didWork) markAnswered(firm, connection);
       return didWork;
     } catch (error) {

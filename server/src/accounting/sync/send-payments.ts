@@ -3,7 +3,7 @@ import { totalAmount } from '@feenote/domain/billing/amounts';
 import { chunk, zip } from 'es-toolkit';
 
 import { type BatchContext, type Pair, requestIdFor, type Standing } from './context.ts';
-import { getCustomerId, linkPayment, listPaymentLinks, noteAttempt } from './links.ts';
+import { linkPayment, listPaymentLinks, noteAttempt } from './links.ts';
 import { referenceInBooks } from './lookalikes.ts';
 import { listPaymentsOfInvoice } from '../../payments/queries.ts';
 import { type Finding, rulesOf } from '../problems/causes.ts';
@@ -74,17 +74,17 @@ async function create(context: BatchContext, shares: Share[]): Promise<InvoiceFi
   database.transaction(() => {
     for (const { payment } of shares) noteAttempt(context, payment.invoiceId, payment.id);
   });
-  const request = shares.map((share) => toOurPayment(context, share));
+  const request = shares.map(toOurPayment);
   const outcomes = await company.createPayments(request, mapping, requestIdFor(context, request));
   return database.transaction(() =>
     zip(shares, outcomes).flatMap(([share, outcome]) => noteOutcome(context, share, outcome)),
   );
 }
 
-function toOurPayment(context: BatchContext, { pair, payment, fits }: Share): OurPayment {
+function toOurPayment({ pair, payment, fits }: Share): OurPayment {
   return {
     marker: payment.id,
-    customerId: getCustomerId(context, pair.ours.clientId),
+    customerId: pair.theirs.customerId,
     invoiceId: pair.theirs.id,
     amount: fits,
     date: payment.date,

@@ -3,6 +3,7 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { pick } from 'es-toolkit';
 
 import type { BatchContext } from './context.ts';
+import { followCustomer } from './follow-customer.ts';
 import { findCustomerLink } from './links.ts';
 import { placeCustomer, updateCustomer } from './place-customer.ts';
 import { findClientBasics, getClient } from '../../clients/queries.ts';
@@ -11,7 +12,8 @@ import { clientRefused } from '../problems/client-findings.ts';
 import { saveFindings } from '../problems/findings.ts';
 import { listProblemsOf } from '../problems/queries.ts';
 import { keepRefusal } from '../providers/books-error.ts';
-import { dequeue } from '../queue/batches.ts';
+import type { OurCustomer } from '../providers/records.ts';
+import { dequeue, hasWaitingInvoices } from '../queue/batches.ts';
 
 /** A client that was deleted here stays in the books. */
 export async function syncClients(context: BatchContext, clientIds: string[]): Promise<void> {
@@ -39,11 +41,21 @@ async function sendClient(context: BatchContext, clientId: string): Promise<Find
   const details = pick(getClient(context, clientId), ['name', 'code', 'email', 'phone', 'address']);
   const customer = { ...details, marker: clientId };
   try {
-    const isLinked = findCustomerLink(context, clientId) !== undefined;
-    const doubts = isLinked ? [] : await placeCustomer(context, customer);
-    await updateCustomer(context, customer);
+    const doubts = await ensureCustomer(context, customer);
+    if (doubts.length === 0) await updateCustomer(context, customer).catch(ignoreIfInactive);
     return doubts;
   } catch (error) {
     return [clientRefused(keepRefusal(error))];
   }
+}
+
+async function ensureCustomer(context: BatchContext, ours: OurCustomer): Promise<Finding[]> {
+  const clientId = ours.marker;
+  if (!findCustomerLink(context, clientId)) return placeCustomer(context, clientId, ours);
+  return hasWaitingInvoices(context, clientId) ? followCustomer(context, ours) : [];
+}
+
+/** A customer that is gone needs nobody's attention until there is an invoice for it. */
+function ignoreIfInactive(error: unknown): void {
+  if (!keepRefusal(error).details.isInactive) throw error;
 }

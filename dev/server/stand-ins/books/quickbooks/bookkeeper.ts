@@ -5,7 +5,7 @@ import type { Views } from './company-views.ts';
 import { addCreditMemo, applyCredit } from './credits.ts';
 import { deleteInvoice, voidInvoice } from './invoices.ts';
 import { sum } from './money.ts';
-import { createCustomer } from './names.ts';
+import { archiveCustomer, createCustomer, mergeCustomer, restoreCustomer } from './names.ts';
 import { deletePayment, recordPayment } from './payments.ts';
 import type { Ledger, PaymentLine, Settings } from './state.ts';
 import { change, getRow, insert } from './tables.ts';
@@ -26,7 +26,6 @@ export interface Bookkeeper extends Omit<
   /** One that is not yet applied to an invoice. */
   addCreditMemo: (memo: Sale) => void;
   depositPayment: (id: string) => void;
-  deactivateCustomer: (id: string) => void;
 }
 
 export function bookkeeperOf(ledger: Ledger): Bookkeeper {
@@ -36,6 +35,9 @@ export function bookkeeperOf(ledger: Ledger): Bookkeeper {
       const PrimaryEmailAddr = email ? { Address: email } : undefined;
       return createCustomer(ledger, { DisplayName: name, PrimaryEmailAddr }).Id;
     },
+    archiveCustomer: (id) => archiveCustomer(ledger, id),
+    restoreCustomer: (id) => restoreCustomer(ledger, id),
+    mergeCustomer: (id, intoId) => mergeCustomer(ledger, id, intoId),
     addVendor: (name) => insert(ledger, 'Vendor', { DisplayName: name, Active: true }),
     addInvoice: (sale) => enterInvoice(ledger, sale),
     addPayment: (payment) => enterPayment(ledger, payment),
@@ -47,7 +49,6 @@ export function bookkeeperOf(ledger: Ledger): Bookkeeper {
     changeSettings: (changes) => Object.assign(settings, changes),
     addCreditMemo: (sale) => addCreditMemo(ledger, fieldsOf(ledger, sale)),
     depositPayment: (id) => depositPayment(ledger, id),
-    deactivateCustomer: (id) => deactivateCustomer(ledger, id),
   };
 }
 
@@ -96,9 +97,4 @@ function creditInvoice(ledger: Ledger, id: string, total: number): void {
 function depositPayment(ledger: Ledger, id: string): void {
   const payment = getRow(ledger, 'Payment', id);
   change(ledger, payment, { LinkedTxn: [{ TxnId: `deposit-${id}`, TxnType: 'Deposit' }] });
-}
-
-function deactivateCustomer(ledger: Ledger, id: string): void {
-  const customer = getRow(ledger, 'Customer', id);
-  change(ledger, customer, { Active: false, DisplayName: `${customer.DisplayName} (deleted)` });
 }

@@ -6,11 +6,14 @@ import {
   change,
   getCurrent,
   getReferenced,
+  getRow,
   insert,
   referenceSchema,
   rowsOf,
   versionSchema,
 } from './tables.ts';
+
+const INACTIVE_SUFFIX = ' (deleted)';
 
 const customerSchema = z.strictObject({
   DisplayName: z.string().trim().min(1).max(100),
@@ -49,6 +52,24 @@ export function updateCustomer(ledger: Ledger, body: unknown): Rows['Customer'] 
   const customer = getCurrent(ledger, 'Customer', body);
   if (fields.DisplayName) requireFreeName(fields.DisplayName, partyNames(ledger, customer.Id));
   return change(ledger, customer, sparse ? fields : { ...BLANK_CUSTOMER, ...fields });
+}
+
+export function archiveCustomer(ledger: Ledger, id: string): void {
+  const customer = getRow(ledger, 'Customer', id);
+  change(ledger, customer, { Active: false, DisplayName: customer.DisplayName + INACTIVE_SUFFIX });
+}
+
+export function restoreCustomer(ledger: Ledger, id: string): void {
+  const customer = getRow(ledger, 'Customer', id);
+  const DisplayName = customer.DisplayName.replace(INACTIVE_SUFFIX, '');
+  change(ledger, customer, { Active: true, DisplayName });
+}
+
+export function mergeCustomer(ledger: Ledger, id: string, intoId: string): void {
+  for (const row of [...rowsOf(ledger, 'Invoice'), ...rowsOf(ledger, 'Payment')]) {
+    if (row.CustomerRef.value === id) change(ledger, row, { CustomerRef: { value: intoId } });
+  }
+  archiveCustomer(ledger, id);
 }
 
 export function createItem(ledger: Ledger, body: unknown): Rows['Item'] {

@@ -28,8 +28,6 @@ export interface OAuthRules {
   seconds: Record<Secret['kind'] | 'grace', number>;
   /** A younger refresh token is handed back as it is. Without this, every refresh rotates. */
   rotatesAfterSeconds?: number;
-  /** For an access token that carries claims. It must differ each time. */
-  newAccessToken?: (grant: Grant) => string;
 }
 
 export interface Tokens {
@@ -97,15 +95,11 @@ export class OAuth {
   }
 
   private tokensFor(grant: Grant, refreshToken: string): Tokens {
-    const accessToken = this.issue('access', grant, this.rules.newAccessToken?.(grant));
-    return { grant, accessToken, refreshToken };
+    return { grant, accessToken: this.issue('access', grant), refreshToken };
   }
 
-  private issue(
-    kind: Secret['kind'],
-    grant: Grant,
-    value = randomBytes(24).toString('base64url'),
-  ): string {
+  private issue(kind: Secret['kind'], grant: Grant): string {
+    const value = randomBytes(24).toString('base64url');
     const issuedAt = this.rules.now().getTime();
     const expiresAt = issuedAt + this.rules.seconds[kind] * 1_000;
     this.state.secrets[value] = { kind, grantId: grant.id, issuedAt, expiresAt };

@@ -36,6 +36,13 @@ export function companyOf({ now, save, oauth }: World, organisation: Organisatio
       (ledger, customer) =>
         createContact(ledger, { Name: customer.name, EmailAddress: customer.email }).id,
     ),
+    archiveCustomer: saved((_ledger, contactId) => {
+      withId(contacts, contactId).ContactStatus = 'ARCHIVED';
+    }),
+    restoreCustomer: saved((_ledger, contactId) => {
+      withId(contacts, contactId).ContactStatus = 'ACTIVE';
+    }),
+    mergeCustomer: saved(mergeContact),
     addVendor: saved((ledger, Name) => {
       createContact(ledger, { Name }).IsSupplier = true;
     }),
@@ -63,6 +70,15 @@ function toCompanyInvoice(invoice: Invoice): CompanyInvoice {
   const balance = amountDue(invoice);
   const isVoid = status === 'VOIDED';
   return { id, customerId: contactId, number, date, isVoid, tax, total, balance };
+}
+
+function mergeContact({ organisation }: Ledger, id: string, intoId: string): void {
+  const contact = withId(organisation.contacts, id);
+  contact.ContactStatus = 'ARCHIVED';
+  contact.MergedToContactID = intoId;
+  for (const invoice of organisation.invoices) {
+    if (invoice.contactId === id) invoice.contactId = intoId;
+  }
 }
 
 function addInvoice(ledger: Ledger, invoice: Parameters<Company['addInvoice']>[0]): string {

@@ -37,6 +37,7 @@ export interface Contact {
   updatedAt: number;
   Name: string;
   ContactStatus: 'ACTIVE' | 'ARCHIVED';
+  MergedToContactID?: string;
   ContactNumber?: string;
   EmailAddress?: string;
   IsCustomer: boolean;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { QuickBooksApi } from './api.ts';
 import { retryIfStale } from './faults.ts';
-import { select, selectIn } from './query.ts';
+import { select, selectAlike, selectIn } from './query.ts';
 import { markerIn, noteFor, shorten } from './text.ts';
 import { BooksError } from '../books-error.ts';
 import type { BooksCustomer, OurCustomer } from '../records.ts';
@@ -20,16 +20,27 @@ const CUSTOMER = {
   }),
 };
 
-/** Matches here, since QuickBooks cannot search notes and its queries break on curly quotes. */
 export async function findCustomers(
   api: QuickBooksApi,
   ours: OurCustomer,
 ): Promise<BooksCustomer[]> {
-  const name = displayNameOf(ours).toLowerCase();
-  const customers = (await select(api, CUSTOMER)).map(readCustomer);
-  return customers.filter(
-    (theirs) => theirs.marker === ours.marker || theirs.name.toLowerCase() === name,
-  );
+  const name = displayNameOf(ours);
+  const alike = await selectAlike(api, CUSTOMER, 'DisplayName', name);
+  return alike.map(readCustomer).filter((each) => each.name.toLowerCase() === name.toLowerCase());
+}
+
+/** QuickBooks cannot search notes. */
+export async function findMarkedCustomer(
+  api: QuickBooksApi,
+  marker: string,
+): Promise<BooksCustomer | undefined> {
+  return (await select(api, CUSTOMER)).map(readCustomer).find((each) => each.marker === marker);
+}
+
+/** QuickBooks does not say what a customer was merged into. */
+export async function traceCustomer(api: QuickBooksApi, id: string): Promise<string | null> {
+  const [active] = await selectIn(api, CUSTOMER, 'Id', [id]);
+  return active?.Id ?? null;
 }
 
 export async function createCustomer(
@@ -46,10 +57,9 @@ export function updateCustomer(api: QuickBooksApi, id: string, ours: OurCustomer
   return retryIfStale(async () => {
     const [current] = await selectIn(api, CUSTOMER, 'Id', [id]);
     if (!current) {
-      throw new BooksError(
-        'person',
-        'This customer is inactive in QuickBooks. Make it active there, then retry.',
-      );
+      throw new BooksError('person', 'This customer is inactive in QuickBooks.', {
+        isInactive: true,
+      });
     }
     const body = { ...writeCustomer(ours), Id: id, SyncToken: current.SyncToken, sparse: true };
     await api.save(CUSTOMER, body, { operation: 'update' });

@@ -14,6 +14,7 @@ const CLOSED: Sorting = [
 const INACTIVE: Sorting = [
   'person',
   'Its customer, account or invoice is inactive or deleted in QuickBooks. Restore that, or save the set-up again, then retry.',
+  { isInactive: true },
 ];
 
 const SORTINGS: Record<number, Sorting> = {

@@ -2,23 +2,24 @@ import { toMinorUnits } from '@feenote/domain/currency';
 import { keyBy, partition } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Company, QuickBooksApi } from './api.ts';
+import { type Company, type QuickBooksApi, referenceSchema } from './api.ts';
 import { createAll } from './create-all.ts';
 import { retryIfStale } from './faults.ts';
 import { linkedIds, linksSchema } from './links.ts';
 import { readMapping } from './mapping.ts';
-import { quote, select, selectIn } from './query.ts';
+import { select, selectAlike, selectIn } from './query.ts';
 import { markerIn } from './text.ts';
 import { writeInvoice } from './write-invoice.ts';
 import { BooksError } from '../books-error.ts';
 import type { Mapping, Outcomes } from '../provider.ts';
-import type { BooksInvoice, OurInvoice } from '../records.ts';
+import { type BooksInvoice, deletedInvoice, type OurInvoice } from '../records.ts';
 
 const INVOICE = {
   name: 'Invoice',
   schema: z.object({
     Id: z.string(),
     SyncToken: z.string(),
+    CustomerRef: referenceSchema,
     DocNumber: z.string().default(''),
     PrivateNote: z.string().default(''),
     TotalAmt: z.number(),
@@ -29,20 +30,24 @@ const INVOICE = {
 };
 type Row = z.infer<typeof INVOICE.schema>;
 
-const NOT_ASCII = /\P{ASCII}+/gu;
-
 export async function findInvoices(
   { api, currency }: Company,
   numbers: string[],
 ): Promise<BooksInvoice[]> {
-  const [plain, unusual] = partition(numbers, (number) => !number.match(NOT_ASCII));
+  const [plain, unusual] = partition(numbers, (number) => /^\p{ASCII}+$/u.test(number));
   const rows = await selectIn(api, INVOICE, 'DocNumber', plain);
-  // An en dash or a curly quote breaks a query, so a wildcard takes its place.
   for (const number of unusual) {
-    const pattern = quote(number.replaceAll(NOT_ASCII, '%'));
-    const alike = await select(api, INVOICE, `DocNumber LIKE ${pattern}`);
+    const alike = await selectAlike(api, INVOICE, 'DocNumber', number);
     rows.push(...alike.filter((row) => row.DocNumber === number));
   }
+  return rows.map((row) => readInvoice(row, currency));
+}
+
+export async function listInvoicesChangedSince(
+  { api, currency }: Company,
+  since: Date,
+): Promise<BooksInvoice[]> {
+  const rows = await select(api, INVOICE, `MetaData.LastUpdatedTime >= '${since.toISOString()}'`);
   return rows.map((row) => readInvoice(row, currency));
 }
 
@@ -51,7 +56,7 @@ export async function readInvoices(
   ids: string[],
 ): Promise<BooksInvoice[]> {
   const rowsById = keyBy(await selectIn(api, INVOICE, 'Id', ids), (row) => row.Id);
-  return ids.map((id) => (rowsById[id] ? readInvoice(rowsById[id], currency) : deleted(id)));
+  return ids.map((id) => (rowsById[id] ? readInvoice(rowsById[id], currency) : deletedInvoice(id)));
 }
 
 export async function createInvoices(
@@ -87,6 +92,7 @@ function readInvoice(row: Row, currency: string): BooksInvoice {
   return {
     id: row.Id,
     marker: markerIn(row.PrivateNote),
+    customerId: row.CustomerRef.value,
     number: row.DocNumber,
     state: isVoided(row) ? 'voided' : 'live',
     total: toMinorUnits(row.TotalAmt, currency),
@@ -99,9 +105,4 @@ function readInvoice(row: Row, currency: string): BooksInvoice {
 /** QuickBooks has no status for it: it zeroes the amounts and says so in the note. */
 function isVoided(row: Row): boolean {
   return row.TotalAmt === 0 && row.PrivateNote.includes('Voided');
-}
-
-function deleted(id: string): BooksInvoice {
-  const amounts = { total: 0, tax: 0, balance: 0 };
-  return { id, marker: null, number: '', state: 'deleted', ...amounts, paymentIds: [] };
 }

@@ -41,6 +41,16 @@ export async function selectIn<Row>(
   return rows;
 }
 
-export function quote(text: string): string {
+/** May find more than the text: an en dash or a curly quote breaks a query, so a wildcard stands in. */
+export function selectAlike<Row>(
+  api: QuickBooksApi,
+  entity: Entity<Row>,
+  field: string,
+  text: string,
+): Promise<Row[]> {
+  return select(api, entity, `${field} LIKE ${quote(text.replaceAll(/\P{ASCII}+/gu, '%'))}`);
+}
+
+function quote(text: string): string {
   return `'${text.replaceAll(/['\\]/g, '\\$&')}'`;
 }

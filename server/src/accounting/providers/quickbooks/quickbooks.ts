@@ -2,11 +2,24 @@ import type { Choice } from '@feenote/domain/api/accounting';
 
 import { QuickBooksApi } from './api.ts';
 import { listChanges } from './changes.ts';
-import { createCustomer, findCustomers, updateCustomer } from './customers.ts';
-import { createInvoices, findInvoices, readInvoices, voidInvoice } from './invoices.ts';
+import {
+  createCustomer,
+  findCustomers,
+  findMarkedCustomer,
+  traceCustomer,
+  updateCustomer,
+} from './customers.ts';
+import {
+  createInvoices,
+  findInvoices,
+  listInvoicesChangedSince,
+  readInvoices,
+  voidInvoice,
+} from './invoices.ts';
 import { createPayments, deletePayment, readPayments } from './payments.ts';
 import { readCompany, readPreferences } from './settings.ts';
 import { prepare, readChoices } from './setup.ts';
+import { appAuthorization } from '../app-authorization.ts';
 import { BooksError } from '../books-error.ts';
 import type { Books, Call, Provider, ProviderApp } from '../provider.ts';
 
@@ -45,7 +58,7 @@ async function revoke(app: ProviderApp, call: Call, token: string): Promise<void
   const response = await call(new URL(app.revokeUrl), {
     method: 'POST',
     headers: {
-      authorization: `Basic ${btoa(`${app.clientId}:${app.clientSecret}`)}`,
+      authorization: appAuthorization(app),
       'content-type': 'application/json',
     },
     body: JSON.stringify({ token }),
@@ -61,9 +74,12 @@ function open(api: QuickBooksApi, currency: string): Books {
     readChoices: () => readChoices(api),
     prepare: (setup) => prepare(api, setup),
     findCustomers: (customer) => findCustomers(api, customer),
+    findMarkedCustomer: (marker) => findMarkedCustomer(api, marker),
+    traceCustomer: (id) => traceCustomer(api, id),
     createCustomer: (customer, requestId) => createCustomer(api, customer, requestId),
     updateCustomer: (id, customer) => updateCustomer(api, id, customer),
     findInvoices: (numbers) => findInvoices(company, numbers),
+    listInvoicesChangedSince: (since) => listInvoicesChangedSince(company, since),
     readInvoices: (ids) => readInvoices(company, ids),
     createInvoices: (...batch) => createInvoices(company, ...batch),
     voidInvoice: (id) => voidInvoice(api, id),

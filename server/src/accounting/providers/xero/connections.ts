@@ -3,6 +3,7 @@ import { partition } from 'es-toolkit';
 import { z } from 'zod';
 
 import { readBody } from './replies.ts';
+import { appAuthorization } from '../app-authorization.ts';
 import type { Call, ProviderApp } from '../provider.ts';
 
 const connectionSchema = z.object({
@@ -47,10 +48,9 @@ async function listConnections(app: ProviderApp, call: Call): Promise<Connection
 }
 
 async function revokeToken(app: ProviderApp, call: Call, token: string): Promise<void> {
-  const credentials = Buffer.from(`${app.clientId}:${app.clientSecret}`).toString('base64');
   const response = await call(new URL(app.revokeUrl), {
     method: 'POST',
-    headers: { authorization: `Basic ${credentials}` },
+    headers: { authorization: appAuthorization(app) },
     body: new URLSearchParams({ token }),
   });
   await readBody(response, z.unknown());

@@ -1,4 +1,3 @@
-import { unionBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { type Api, create, list, listEveryPage, update } from './api.ts';
@@ -10,6 +9,8 @@ import type { BooksCustomer, OurCustomer } from '../records.ts';
 const contactSchema = z.object({
   ContactID: z.guid(),
   ContactNumber: z.string().nullish(),
+  ContactStatus: z.string().default('ACTIVE'),
+  MergedToContactID: z.guid().nullish(),
   Name: z.string(),
   EmailAddress: z.string().nullish(),
   IsCustomer: z.boolean().nullish(),
@@ -20,16 +21,28 @@ type Contact = z.infer<typeof contactSchema>;
 const CONTACTS = { name: 'Contacts', row: contactSchema };
 
 export async function findContacts(api: Api, customer: OurCustomer): Promise<BooksCustomer[]> {
-  const where = `ContactNumber=="${withMarker(customer.marker)}"`;
-  const marked = await list(api, CONTACTS, { query: { where, includeArchived: 'true' } });
-
   // A name stays out of `where`, which has no documented way to escape a quote.
   const name = nameInXero(customer.name);
   const similar = await listEveryPage(api, CONTACTS, { query: { searchTerm: name } });
-  const namesakes = similar
+  return similar
     .filter((contact) => contact.Name.toLowerCase() === name.toLowerCase())
-    .filter((contact) => contact.IsCustomer || !contact.IsSupplier);
-  return unionBy(marked, namesakes, (contact) => contact.ContactID).map(toCustomer);
+    .filter((contact) => contact.IsCustomer || !contact.IsSupplier)
+    .map(toCustomer);
+}
+
+export async function findMarkedContact(
+  api: Api,
+  marker: string,
+): Promise<BooksCustomer | undefined> {
+  const where = `ContactNumber=="${withMarker(marker)}"`;
+  const [marked] = await list(api, CONTACTS, { query: { where, includeArchived: 'true' } });
+  return marked && toCustomer(marked);
+}
+
+export async function traceContact(api: Api, id: string): Promise<string | null> {
+  const [contact] = await list(api, CONTACTS, { query: { IDs: id, includeArchived: 'true' } });
+  if (contact?.ContactStatus === 'ACTIVE') return id;
+  return contact?.MergedToContactID ?? null;
 }
 
 export async function createContact(

@@ -8,7 +8,7 @@ import { amountOf } from './replies.ts';
 import { mappingSchema } from './setup.ts';
 import { BooksError } from '../books-error.ts';
 import type { Mapping, Outcomes } from '../provider.ts';
-import type { BooksInvoice, OurInvoice } from '../records.ts';
+import { type BooksInvoice, deletedInvoice, type OurInvoice } from '../records.ts';
 
 /** Keeps a query under 2,000 characters. */
 const VALUES_IN_FILTER = 50;
@@ -24,6 +24,7 @@ const invoiceSchema = z.object({
   InvoiceID: z.guid(),
   Type: z.string(),
   Status: z.string(),
+  Contact: z.object({ ContactID: z.guid() }),
   InvoiceNumber: z.string().default(''),
   Reference: z.string().nullish(),
   Total: z.number(),
@@ -49,10 +50,18 @@ export async function findInvoices(api: Api, numbers: string[]): Promise<BooksIn
     .map((invoice) => toBooksInvoice(invoice, api.currency));
 }
 
+export async function listInvoicesChangedSince(api: Api, since: Date): Promise<BooksInvoice[]> {
+  const changed = await listEveryPage(api, INVOICES, {
+    headers: { 'if-modified-since': since.toISOString() },
+    query: { where: 'Type=="ACCREC"' },
+  });
+  return changed.map((invoice) => toBooksInvoice(invoice, api.currency));
+}
+
 export async function readInvoices(api: Api, ids: string[]): Promise<BooksInvoice[]> {
   const found = await listBy(api, 'IDs', ids);
   const byId = new Map(found.map((each) => [each.InvoiceID, toBooksInvoice(each, api.currency)]));
-  return ids.map((id) => byId.get(id) ?? missingInvoice(id));
+  return ids.map((id) => byId.get(id) ?? deletedInvoice(id));
 }
 
 export async function createInvoices(
@@ -87,6 +96,7 @@ function toBooksInvoice(invoice: Invoice, currency: string): BooksInvoice {
   return {
     id: invoice.InvoiceID,
     marker: splitMarker(invoice.Reference).marker,
+    customerId: invoice.Contact.ContactID,
     number: invoice.InvoiceNumber,
     state: ENDED_STATES[invoice.Status] ?? 'live',
     total: amountOf(invoice.Total, currency),
@@ -94,9 +104,4 @@ function toBooksInvoice(invoice: Invoice, currency: string): BooksInvoice {
     balance: amountOf(invoice.AmountDue, currency),
     paymentIds: invoice.Payments.map((payment) => payment.PaymentID),
   };
-}
-
-function missingInvoice(id: string): BooksInvoice {
-  const amounts = { total: 0, tax: 0, balance: 0 };
-  return { id, marker: null, number: '', state: 'deleted', ...amounts, paymentIds: [] };
 }

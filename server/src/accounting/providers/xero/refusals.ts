@@ -5,7 +5,7 @@ import { BooksError } from '../books-error.ts';
 interface KnownRefusal {
   wording: RegExp;
   reason: string;
-  isTaken?: boolean;
+  details?: BooksError['details'];
 }
 
 // Xero's rules have no codes, so they are known by their wording. The first that matches wins.
@@ -13,12 +13,12 @@ const KNOWN_REFUSALS: KnownRefusal[] = [
   {
     wording: /contact name .* already assigned to another contact/i,
     reason: 'Another contact in Xero has this name. Rename one of them, then retry.',
-    isTaken: true,
+    details: { isTaken: true },
   },
   {
     wording: /Invoice # must be unique/i,
     reason: 'Another invoice in Xero has this number. Renumber that one, then retry.',
-    isTaken: true,
+    details: { isTaken: true },
   },
   {
     wording: /(period|end of year) lock date/i,
@@ -41,6 +41,7 @@ const KNOWN_REFUSALS: KnownRefusal[] = [
   {
     wording: /^(?!account).*contact.* archived/i,
     reason: 'The client is archived in Xero. Restore the contact there, then retry.',
+    details: { isInactive: true },
   },
   {
     wording: /has been archived|not a valid code|cannot be used with/i,
@@ -64,7 +65,7 @@ const KNOWN_REFUSALS: KnownRefusal[] = [
 /** Turns Xero's validation messages into a reason for an admin. Unknown ones are quoted. */
 export function explainRefusal(messages: string[]): BooksError {
   const known = KNOWN_REFUSALS.find(({ wording }) => messages.some((text) => wording.test(text)));
-  if (known) return new BooksError('person', known.reason, { isTaken: known.isTaken });
+  if (known) return new BooksError('person', known.reason, known.details);
   const quoted = uniq(messages).join(' ') || 'It gave no reason.';
   return new BooksError('person', `Xero refused this. ${quoted}`);
 }

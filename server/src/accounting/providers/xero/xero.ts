@@ -1,8 +1,20 @@
 import { type Api, openApi } from './api.ts';
 import { listChanges } from './changes.ts';
 import { disconnect, listOrganisations } from './connections.ts';
-import { createContact, findContacts, updateContact } from './contacts.ts';
-import { createInvoices, findInvoices, readInvoices, voidInvoice } from './invoices.ts';
+import {
+  createContact,
+  findContacts,
+  findMarkedContact,
+  traceContact,
+  updateContact,
+} from './contacts.ts';
+import {
+  createInvoices,
+  findInvoices,
+  listInvoicesChangedSince,
+  readInvoices,
+  voidInvoice,
+} from './invoices.ts';
 import { createPayments, deletePayment, readPayments } from './payments.ts';
 import { prepare, readChoices, readCurrency } from './setup.ts';
 import type { Books, Provider, ProviderApp } from '../provider.ts';
@@ -41,10 +53,13 @@ function booksAt(api: Api): Books {
     prepare: (setup) => prepare(api, setup),
 
     findCustomers: (customer) => findContacts(api, customer),
+    findMarkedCustomer: (marker) => findMarkedContact(api, marker),
+    traceCustomer: (id) => traceContact(api, id),
     createCustomer: (customer, requestId) => createContact(api, customer, requestId),
     updateCustomer: (id, customer) => updateContact(api, id, customer),
 
     findInvoices: (numbers) => findInvoices(api, numbers),
+    listInvoicesChangedSince: (since) => listInvoicesChangedSince(api, since),
     readInvoices: (ids) => readInvoices(api, ids),
     createInvoices: (invoices, mapping, requestId) =>
       createInvoices(api, invoices, mapping, requestId),
