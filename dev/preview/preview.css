@@ -9,6 +9,12 @@ body {
   overflow: hidden;
 }
 
+/* A covered screen keeps its layout, as on a phone. A list of rows with no height draws them all. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* The app draws its own focus border, as a phone has no outline. */
 input,
 textarea {
