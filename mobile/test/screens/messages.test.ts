@@ -1,9 +1,12 @@
 import { addClient } from '@feenote/dev/testing/builders';
-import { openPortal, writeAsClient } from '@feenote/dev/testing/portal';
-import { screen } from '@testing-library/react-native';
+import { openPortal, writeAsClient, writeAsFirm } from '@feenote/dev/testing/portal';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
+import { FlatList } from 'react-native';
 
-import { openAs } from '../support/app';
+import { killAndReopen } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, client, url;
@@ -15,8 +18,8 @@ beforeEach(async () => {
 });
 
 async function typeReply(body) {
-  const phone = await openAs(admin);
-  await tapThrough('Clients', 'Norvik Marine', 'Messages');
+  const phone = await openAt(admin, '/messages');
+  await tap('Norvik Marine');
   await see('Is the hearing still on?');
   await fill('Message', body);
   return phone;
@@ -36,7 +39,7 @@ async function repliesOnceSent() {
 }
 
 test('a message counts as unread until its thread is opened', async () => {
-  await openAs(admin);
+  await openAt(admin, '/more');
   await tapThrough('More', '1 unread', 'Norvik Marine');
   await see('Today');
   await tap('Back');
@@ -71,17 +74,42 @@ test('what is typed while a message is on its way stays in the box', async () =>
   expect(await screen.findByDisplayValue('Bring the lease')).toBeVisible();
 });
 
-test('leaving asks before it drops a typed message', async () => {
-  const { device } = await typeReply('Yes, at');
-  device.confirm.mockResolvedValue(false);
+test('a message left unsent shows in the inbox as a draft', async () => {
+  await typeReply('Yes, at');
+
   await tap('Back');
 
-  expect(screen.getByDisplayValue('Yes, at')).toBeVisible();
+  await see('Draft: Yes, at');
+});
+
+test('a message whose answer was lost outlasts the app, and still arrives once', async () => {
+  const phone = await typeReply('Yes, at ten.');
+  await sendAndLoseReply(phone);
+
+  killAndReopen(phone, `/thread?clientId=${client.id}`);
+  await screen.findByDisplayValue('Yes, at ten.');
+  await tap('Send');
+
+  expect(await repliesOnceSent()).toEqual(['Yes, at ten.']);
+});
+
+test('a long thread loads its oldest messages once it is scrolled to the top', async () => {
+  await Promise.all(range(50).map(() => writeAsFirm(admin, client.id, 'An update')));
+  await openAt(admin, `/thread?clientId=${client.id}`);
+  await see('An update');
+  const oldestLoaded = () => screen.UNSAFE_getByType(FlatList).props.data.at(-1).body;
+  expect(oldestLoaded()).toBe('An update');
+
+  await fireEventAsync(screen.getAllByText('An update')[0], 'endReached');
+
+  await waitFor(() => expect(oldestLoaded()).toBe('Is the hearing still on?'));
 });
 
 test('the thread says when the client cannot read it', async () => {
   await admin.patch(`/clients/${client.id}`, { portalEnabled: false });
-  await typeReply('Yes.');
+  await openAt(admin, `/clients/${client.id}`);
+
+  await tap('Messages');
 
   await see(/cannot read messages until you invite them/);
 });

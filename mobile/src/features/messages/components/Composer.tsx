@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
-import { FieldNote } from '@/components/form/FieldNote';
-import { FormError } from '@/components/form/FormError';
+import { Notice } from '@/components/feedback/Notice';
 import { Input } from '@/components/form/Input';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Column } from '@/components/layout/Column';
@@ -11,33 +9,28 @@ import { Row } from '@/components/layout/Row';
 import { SendButton } from './SendButton';
 import { useComposer } from '../hooks/useComposer';
 
-export function Composer({
-  clientId,
-  onSent,
-}: {
+interface Props {
   clientId: string;
   onSent: () => void;
-}): ReactNode {
-  const { control, send } = useComposer(clientId, onSent);
-  const { field, fieldState } = useController({ control, name: 'body' });
-  const { value, onChange } = field;
-  const isBlank = value.trim() === '';
+}
+
+export function Composer({ clientId, onSent }: Props): ReactNode {
+  const { text, setText, send, failure } = useComposer(clientId, onSent);
   return (
     <BottomBar>
-      <FormError control={control} />
-      {!isBlank && <FieldNote error={fieldState.error?.message} />}
+      {failure !== undefined && <Notice tone="bad" message={failure} />}
       <Row align="flex-end">
         <Column flex={1}>
           <Input
             aria-label="Message"
             placeholder="Write a message"
-            value={value}
-            onChangeText={onChange}
+            value={text}
+            onChangeText={setText}
             multiline
             grows
           />
         </Column>
-        <SendButton onPress={send} disabled={isBlank} />
+        <SendButton onPress={send} disabled={text.trim() === ''} />
       </Row>
     </BottomBar>
   );

@@ -34,6 +34,7 @@ export function MessageList({ ref, clientId }: Props): ReactNode {
       ListFooterComponent={status}
       onEndReached={list.loadMore}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
     />
   );
 }
