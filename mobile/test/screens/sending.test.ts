@@ -2,8 +2,8 @@ import { addClient, finalInvoice } from '@feenote/dev/testing/builders';
 import { mailTo } from '@feenote/dev/testing/portal';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openAs } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { advanceServerClock, newFirm, server } from '../support/server';
 
 let admin, email, invoice;
@@ -14,8 +14,8 @@ beforeEach(async () => {
 });
 
 async function openForm() {
-  const phone = await openAs(admin);
-  await tapThrough('Invoices', 'Norvik Marine', 'Send', 'Send by e-mail');
+  const phone = await openAt(admin, `/invoices/${invoice.id}`);
+  await tapThrough('Send', 'Send by e-mail');
   await see('Attach');
   return phone;
 }
@@ -23,8 +23,7 @@ async function openForm() {
 async function openAfterSendingTo(to) {
   await admin.post(`/invoices/${invoice.id}/send`, { to });
   await advanceServerClock(0);
-  await openAs(admin);
-  await tapThrough('Invoices', 'Norvik Marine');
+  await openAt(admin, `/invoices/${invoice.id}`);
 }
 
 test('the form mails the admin’s own words to the client', async () => {
@@ -34,6 +33,35 @@ test('the form mails the admin’s own words to the client', async () => {
   await see(`${email} · INV-1.pdf`);
 
   expect(JSON.stringify(await mailTo(server.url, email))).toContain('As discussed today.');
+});
+
+describe('after the answer to a mail is lost', () => {
+  beforeEach(async () => {
+    const { signal } = await openForm();
+    signal.befall(`POST /invoices/${invoice.id}/send`, 'loseReply');
+    await tap('Send');
+    await see('Online only. Connect and try again.');
+    signal.fate = () => 'pass';
+  });
+
+  async function recipientsOnceSent() {
+    await seeNo('Attach');
+    const { sendings } = (await admin.get(`/invoices/${invoice.id}`)).data;
+    return sendings.map(({ to }) => to);
+  }
+
+  test('sending it again mails it once', async () => {
+    await tap('Send');
+
+    expect(await recipientsOnceSent()).toEqual([email]);
+  });
+
+  test('a corrected address gets the mail too', async () => {
+    await fill('To', 'accounts@norvik.example');
+    await tap('Send');
+
+    expect(await recipientsOnceSent()).toEqual(['accounts@norvik.example', email]);
+  });
 });
 
 test('the form needs an attachment', async () => {

@@ -9,20 +9,22 @@ import { useFormats } from '@/services/useFormats';
 import type { Tone } from '@/theme/colors';
 
 const STANDINGS: Record<Sending['status'], { words: string; tone: Tone }> = {
-  waiting: { words: 'Waiting to send since', tone: 'caution' },
+  waiting: { words: 'Waiting to send', tone: 'caution' },
   sent: { words: 'Sent', tone: 'quiet' },
   failed: { words: 'Not sent', tone: 'bad' },
 };
 
 export function SendingRow({ sending }: { sending: Sending }): ReactNode {
   const { shortDay, time } = useFormats();
+  const { to, reason, fileNames } = sending;
   const { words, tone } = STANDINGS[sending.status];
   const instant = sending.sentAt ?? sending.createdAt;
+  const when = `${shortDay(localDay(new Date(instant)))}, ${time(instant)}`;
   return (
     <ListRow
       leading={<IconTile icon="mail-outline" tone={tone} />}
-      title={`${words} ${shortDay(localDay(new Date(instant)))}, ${time(instant)}`}
-      subtitle={joinDetails(sending.to, sending.reason ?? sending.fileNames.join(', '))}
+      title={sending.status === 'waiting' ? words : `${words} ${when}`}
+      subtitle={reason ? `${reason}\n${to}` : joinDetails(to, fileNames.join(', '))}
     />
   );
 }
