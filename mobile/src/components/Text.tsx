@@ -14,6 +14,9 @@ interface Props extends Omit<TextProps, 'style'> {
   underlined?: boolean;
 }
 
+// Large system text doubles the body, and adds no more points than that to a large figure.
+const MOST_POINTS_ADDED = 16;
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -31,5 +34,6 @@ export function Text({
     fontVariant: tabular ? ['tabular-nums'] : undefined,
     textDecorationLine: underlined ? 'underline' : undefined,
   };
-  return <NativeText maxFontSizeMultiplier={2} style={style} {...props} />;
+  const mostScale = Math.min(2, 1 + MOST_POINTS_ADDED / typography[variant].fontSize);
+  return <NativeText maxFontSizeMultiplier={mostScale} style={style} {...props} />;
 }

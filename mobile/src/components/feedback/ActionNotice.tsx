@@ -20,7 +20,7 @@ interface Props {
   tone: Tone;
   icon: IconName;
   title: string;
-  amount: string | null;
+  amount?: string | null;
   message: string;
   actions: NoticeAction[];
 }
@@ -33,13 +33,11 @@ export function ActionNotice({ tone, icon, title, amount, message, actions }: Pr
     <View style={[styles.notice, { backgroundColor: colors.tint[tone] }]}>
       <Icon name={icon} color={tone} />
       <Column gap="none" flex={1}>
-        <Row align="flex-start">
-          <Column flex={1}>
-            <Text variant="strong" color={tone}>
-              {title}
-            </Text>
-          </Column>
-          {amount !== null && (
+        <Row gap="tiny" spread wrap>
+          <Text variant="strong" color={tone}>
+            {title}
+          </Text>
+          {Boolean(amount) && (
             <Text variant="strong" color={tone} tabular>
               {amount}
             </Text>

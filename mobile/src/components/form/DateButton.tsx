@@ -5,9 +5,10 @@ import { useDevice } from '@/device/useDevice';
 import { useFormats } from '@/services/useFormats';
 import { useToday } from '@/services/useNow';
 
-import { PickerButton } from './PickerButton';
+import { PickerButton, type PickerRef } from './PickerButton';
 
 interface Props {
+  ref?: PickerRef;
   label: string;
   hint?: string;
   error?: string;
@@ -19,7 +20,7 @@ interface Props {
 
 export function DateButton({ day, onPick, ...field }: Props): ReactNode {
   const { DatePicker } = useDevice();
-  const formats = useFormats();
+  const { shortDay } = useFormats();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -32,7 +33,7 @@ export function DateButton({ day, onPick, ...field }: Props): ReactNode {
     <>
       <PickerButton
         {...field}
-        chosen={day === null ? undefined : { label: formats.day(day) }}
+        chosen={day === null ? undefined : { label: shortDay(day) }}
         icon="calendar-outline"
         onPress={() => setIsOpen(true)}
       />

@@ -8,13 +8,15 @@ import type { FieldProps } from './field-props';
 export function DateField<Values extends FieldValues>(props: FieldProps<Values, Day>): ReactNode {
   const { control, name, label, hint } = props;
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
   return (
     <DateButton
+      ref={ref}
       label={label}
       hint={hint}
       error={fieldState.error?.message}
-      day={field.value}
-      onPick={field.onChange}
+      day={value}
+      onPick={onChange}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
@@ -6,8 +6,13 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
 import { useFieldStyles } from './field-styles';
+import { ScrollToFieldContext } from './scroll-to-field';
+
+/** A form focuses its first field with an error, which scrolls a picker into sight. */
+export type PickerRef = Ref<{ focus: () => void }>;
 
 interface Props {
+  ref?: PickerRef;
   label: string;
   hint?: string;
   error?: string;
@@ -19,10 +24,16 @@ interface Props {
 }
 
 /** A field that opens a picker. */
-export function PickerButton(props: Props): ReactNode {
+export function PickerButton({ ref, onPress, ...props }: Props): ReactNode {
   const { label, hint, error, chosen, placeholder = 'Choose', icon = 'chevron-down' } = props;
   const styles = useFieldStyles();
+  const scrollToField = use(ScrollToFieldContext);
+  const content = useRef<View>(null);
   const text = chosen?.label ?? placeholder;
+
+  useImperativeHandle(ref, () => ({
+    focus: () => content.current && scrollToField(content.current),
+  }));
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -30,17 +41,22 @@ export function PickerButton(props: Props): ReactNode {
         style={[styles.box, Boolean(error) && styles.invalid]}
         aria-label={label}
         aria-valuetext={text}
+        accessibilityHint={error}
         onPress={() => {
           Keyboard.dismiss();
-          props.onPress();
+          onPress();
         }}
       >
-        <View style={styles.content}>
-          <Text variant={chosen?.note ? 'action' : 'body'} color={chosen ? 'text' : 'quiet'}>
+        <View ref={content} style={styles.content}>
+          <Text
+            variant={chosen?.note ? 'action' : 'body'}
+            color={chosen ? 'text' : 'quiet'}
+            numberOfLines={2}
+          >
             {text}
           </Text>
           {Boolean(chosen?.note) && (
-            <Text variant="detail" color="quiet">
+            <Text variant="detail" color="quiet" numberOfLines={2}>
               {chosen?.note}
             </Text>
           )}

@@ -19,15 +19,17 @@ interface Props<Values extends FieldValues> extends FieldProps<Values, string> {
 export function PickerField<Values extends FieldValues>(props: Props<Values>): ReactNode {
   const { control, name, label, hint, placeholder, optionOf, source, emptyMessage } = props;
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
       <PickerButton
+        ref={ref}
         label={label}
         hint={hint}
         error={fieldState.error?.message}
-        chosen={optionOf(field.value)}
+        chosen={optionOf(value)}
         placeholder={placeholder}
         onPress={() => setIsOpen(true)}
       />
@@ -35,11 +37,11 @@ export function PickerField<Values extends FieldValues>(props: Props<Values>): R
         <PickerSheet
           title={label}
           source={source}
-          chosenValue={field.value}
+          chosenValue={value}
           emptyMessage={emptyMessage}
-          onPick={(value) => {
-            props.beforePick?.(value);
-            field.onChange(value);
+          onPick={(picked) => {
+            props.beforePick?.(picked);
+            onChange(picked);
           }}
           onClose={() => setIsOpen(false)}
         />

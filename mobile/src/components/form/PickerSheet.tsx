@@ -1,18 +1,13 @@
-import { BottomSheetFlatList, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 
-import { themedStyles, useTheme } from '@/theme/theme';
-
+import { type Option, type OptionSource, searchAmong } from './options';
+import { OptionSearchList } from './OptionSearchList';
 import { EmptyNote } from '../feedback/EmptyNote';
 import { Icon } from '../Icon';
-import { GroupSlice } from '../layout/GroupSlice';
+import { Group } from '../layout/Group';
 import { ListRow } from '../layout/ListRow';
 import { Sheet } from '../layout/Sheet';
 import { Text } from '../Text';
-import { type Option, type OptionSource, searchAmong } from './options';
-import { SearchInput } from './SearchInput';
 
 interface Props {
   title: string;
@@ -24,65 +19,58 @@ interface Props {
   onClose: () => void;
 }
 
-const MOST_WITHOUT_SEARCH = 10;
+const MOST_WITHOUT_SEARCH = 12;
 
+/** A short fixed list gets a sheet of its own height, and any other a tall one with a search box. */
 export function PickerSheet(props: Props): ReactNode {
-  return (
-    <Sheet tall onClose={props.onClose}>
-      <Choices {...props} />
-    </Sheet>
+  const { title, source, chosenValue, onPick, onClose } = props;
+  const { emptyMessage = 'There is nothing to choose from.' } = props;
+  const heading = (
+    <Text variant="heading" role="heading">
+      {title}
+    </Text>
   );
-}
 
-function Choices({ title, source, chosenValue, emptyMessage, onPick, onClose }: Props): ReactNode {
-  const styles = useStyles();
-  const { space } = useTheme();
-  const insets = useSafeAreaInsets();
-  const [text, setText] = useState('');
-  const isShortList = Array.isArray(source) && source.length <= MOST_WITHOUT_SEARCH;
-  const search = Array.isArray(source) ? searchAmong(source) : source;
-  const options = search(text);
-  const emptyNote = text === '' && emptyMessage ? emptyMessage : 'Nothing matches.';
-
-  function pick({ value }: Option): void {
+  function pick(value: string): void {
     onPick(value);
     onClose();
   }
 
-  return (
-    <>
-      <View style={styles.top}>
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
-        {!isShortList && (
-          <SearchInput as={BottomSheetTextInput} label="Search" value={text} onChange={setText} />
-        )}
-      </View>
-      <BottomSheetFlatList<Option>
-        data={options}
-        keyExtractor={(option) => option.value}
-        renderItem={({ item, index }) => (
-          <GroupSlice index={index} count={options.length}>
-            <ListRow
-              role="radio"
-              aria-checked={item.value === chosenValue}
-              title={item.label}
-              subtitle={item.note}
-              trailing={item.value === chosenValue && <Icon name="checkmark" color="accent" />}
-              onPress={() => pick(item)}
-            />
-          </GroupSlice>
-        )}
-        ListEmptyComponent={<EmptyNote>{emptyNote}</EmptyNote>}
-        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + space.edge }]}
-        keyboardShouldPersistTaps="handled"
+  function renderOption({ value, label, note }: Option): ReactNode {
+    return (
+      <ListRow
+        key={value}
+        role="radio"
+        aria-checked={value === chosenValue}
+        title={label}
+        subtitle={note}
+        trailing={value === chosenValue && <Icon name="checkmark" color="accent" />}
+        onPress={() => pick(value)}
       />
-    </>
+    );
+  }
+
+  if (Array.isArray(source) && source.length <= MOST_WITHOUT_SEARCH) {
+    return (
+      <Sheet onClose={onClose}>
+        {heading}
+        {source.length > 0 ? (
+          <Group>{source.map(renderOption)}</Group>
+        ) : (
+          <EmptyNote>{emptyMessage}</EmptyNote>
+        )}
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet tall onClose={onClose}>
+      <OptionSearchList
+        heading={heading}
+        search={Array.isArray(source) ? searchAmong(source) : source}
+        renderOption={renderOption}
+        emptyMessage={emptyMessage}
+      />
+    </Sheet>
   );
 }
-
-const useStyles = themedStyles(({ space }) => ({
-  top: { gap: space.medium, paddingHorizontal: space.edge, paddingBottom: space.medium },
-  list: { paddingHorizontal: space.edge },
-}));

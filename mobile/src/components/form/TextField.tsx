@@ -19,12 +19,14 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
   const { control, name, label, hint, tidy, hidesError, alsoChecks, onBlur, ...inputProps } = props;
   const { field, fieldState } = useController({ control, name, rules: { deps: alsoChecks } });
   const { ref, value, onChange } = field;
+  const error = fieldState.error?.message;
 
   return (
-    <Field label={label} hint={hint} error={hidesError ? undefined : fieldState.error?.message}>
+    <Field label={label} hint={hint} error={hidesError ? undefined : error}>
       <Input
         ref={ref}
         aria-label={label}
+        accessibilityHint={error}
         value={value}
         onChangeText={onChange}
         onBlur={() => {

@@ -1,6 +1,6 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -10,6 +10,7 @@ import { messageOf } from '@/services/api/errors';
 
 import { type SchemaForm, useSchemaForm } from './useSchemaForm';
 import { showToast } from '../feedback/show-toast';
+import { useCloseModal } from '../useCloseModal';
 
 export interface ModalForm<Values extends FieldValues, Output> extends SchemaForm<Values, Output> {
   /** Closes the form without asking, says what was done, and then takes any next step. */
@@ -33,13 +34,10 @@ export function useModalForm<Values extends FieldValues, Output>(
 ): ModalForm<Values, Output> {
   const { confirm } = useDevice();
   const navigation = useNavigation();
+  const close = useCloseModal();
   const form = useSchemaForm(schema, defaultValues);
   const { isDirty } = useFormState({ control: form.control });
   const isFinished = useRef(false);
-  const nextStep = useRef<() => void>(undefined);
-
-  // Only once the modal has gone: a link followed from it would open in the first tab.
-  useEffect(() => () => nextStep.current?.(), []);
 
   usePreventRemove(isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
@@ -49,9 +47,7 @@ export function useModalForm<Values extends FieldValues, Output>(
 
   function finish(message?: string, next?: () => void): void {
     isFinished.current = true;
-    nextStep.current = next;
-    // The person may have closed it already, while a slow save was under way.
-    if (navigation.isFocused()) router.back();
+    close(next);
     if (message) showToast(message);
   }
 

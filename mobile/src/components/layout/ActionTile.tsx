@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { themedStyles, useTheme } from '@/theme/theme';
 
+import { useRoom } from './useRoom';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -16,14 +17,23 @@ interface Props {
   busy?: boolean;
 }
 
+// With less room than this, a tile takes the width that its label needs.
+const ROOM_FOR_EQUAL_TILES = 360;
+
 /** A quick action. Several share a `Row`. */
 export function ActionTile({ icon, label, onPress, busy }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { run, isRunning } = useAction(onPress);
+  const isFitted = useRoom() < ROOM_FOR_EQUAL_TILES;
   const isBusy = busy ?? isRunning;
   return (
-    <Touchable style={styles.tile} onPress={run} aria-label={label} aria-busy={isBusy}>
+    <Touchable
+      style={[styles.tile, !isFitted && styles.equal]}
+      onPress={run}
+      aria-label={label}
+      aria-busy={isBusy}
+    >
       {isBusy ? <ActivityIndicator color={colors.accent} /> : <Icon name={icon} color="accent" />}
       <Text variant="control" align="center" maxFontSizeMultiplier={1.4}>
         {label}
@@ -34,7 +44,8 @@ export function ActionTile({ icon, label, onPress, busy }: Props): ReactNode {
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: space.tiny,
@@ -45,4 +56,5 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  equal: { flexBasis: 0 },
 }));

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Text } from '../Text';
 import { Row } from './Row';
@@ -9,17 +10,19 @@ interface Props {
   strong?: boolean;
 }
 
-/** A label with its value at the far end, as in a list of totals. */
+/** A label with its value at the far end, as in a list of totals. A long one drops below. */
 export function Fact({ label, value, strong }: Props): ReactNode {
   const variant = strong ? 'heading' : 'detail';
   return (
-    <Row spread>
+    <Row gap="tiny" wrap>
       <Text variant={variant} color={strong ? 'text' : 'quiet'}>
         {label}
       </Text>
-      <Text variant={variant} align="right" tabular>
-        {value}
-      </Text>
+      <View style={{ flexGrow: 1, flexShrink: 1 }}>
+        <Text variant={variant} align="right" tabular>
+          {value}
+        </Text>
+      </View>
     </Row>
   );
 }

@@ -1,53 +1,48 @@
+import { compact } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, View } from 'react-native';
+import { type AccessibilityProps, useWindowDimensions, View } from 'react-native';
 
 import type { TextColor } from '@/theme/colors';
 import { themedStyles } from '@/theme/theme';
 
-import { Badge, type BadgeProps } from '../Badge';
+import { type Figures, RowFigures, widthOfFigures } from './RowFigures';
+import { useRoom } from './useRoom';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
+interface Props extends Figures, Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   titleColor?: TextColor;
   /** Sets the title as running text, with room for more lines. */
   isSentence?: boolean;
-  subtitle?: string | null;
+  /** Each part of a list takes exactly one line. */
+  subtitle?: string | string[] | null;
   leading?: ReactNode;
-  /** At the far end: a sum in bold, a quiet value, a badge, and then anything else. */
-  amount?: string | null;
-  value?: string | null;
-  badge?: BadgeProps | null;
   trailing?: ReactNode;
   chevron?: boolean;
   onPress?: () => void;
 }
 
+// The page's margins and the row's, around the least that a title needs.
+const LEAST_WIDTH = 186;
+const LEADING_WIDTH = 52;
+
 export function ListRow(props: Props): ReactNode {
-  const { title, titleColor, subtitle, leading, amount, value, badge, ...rest } = props;
-  const { isSentence, trailing, chevron, onPress, ...accessibility } = rest;
+  const { leading, trailing, chevron, onPress } = props;
   const styles = useStyles();
+  const widthNeeded = LEAST_WIDTH + (leading ? LEADING_WIDTH : 0) + widthOfFigures(props);
+  const isStacked = useRoom() < widthNeeded;
 
   const content = (
     <>
       {leading}
       <View style={styles.words}>
-        <Text
-          variant={isSentence ? 'detail' : 'strong'}
-          color={titleColor}
-          numberOfLines={isSentence ? 5 : 2}
-        >
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="quiet" numberOfLines={3}>
-            {subtitle}
-          </Text>
-        )}
+        <Words {...props} />
+        {isStacked && <RowFigures figures={props} isBelow />}
       </View>
-      <Figures amount={amount} value={value} badge={badge} />
+      {!isStacked && <RowFigures figures={props} />}
       {trailing}
       {chevron && <Icon name="chevron-forward" size={18} />}
     </>
@@ -55,29 +50,40 @@ export function ListRow(props: Props): ReactNode {
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable style={styles.row} onPress={() => onPress()} {...accessibility}>
+    <Touchable
+      style={styles.row}
+      onPress={() => onPress()}
+      {...pick(props, ['role', 'aria-checked', 'aria-label'])}
+    >
       {content}
     </Touchable>
   );
 }
 
-function Figures({ amount, value, badge }: Pick<Props, 'amount' | 'value' | 'badge'>): ReactNode {
-  const styles = useStyles();
-  if (!amount && !value && !badge) return null;
+function Words({ title, titleColor, isSentence, subtitle, onPress }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
+  /** A row that opens nothing is never cut, as its words can be read nowhere else. */
+  function mostLines(usualCount: number): number | undefined {
+    return onPress && Math.round(usualCount * fontScale);
+  }
+
+  const subtitleLines = Array.isArray(subtitle) ? 1 : mostLines(3);
   return (
-    <View style={styles.figures}>
-      {Boolean(amount) && (
-        <Text variant="strong" tabular>
-          {amount}
+    <>
+      <Text
+        variant={isSentence ? 'detail' : 'strong'}
+        color={titleColor}
+        numberOfLines={mostLines(isSentence ? 5 : 2)}
+      >
+        {title}
+      </Text>
+      {compact([subtitle].flat()).map((part, index) => (
+        <Text key={index} variant="caption" color="quiet" numberOfLines={subtitleLines}>
+          {part}
         </Text>
-      )}
-      {Boolean(value) && (
-        <Text variant={amount ? 'caption' : 'detail'} color="quiet" align="right">
-          {value}
-        </Text>
-      )}
-      {badge && <Badge {...badge} />}
-    </View>
+      ))}
+    </>
   );
 }
 
@@ -91,5 +97,4 @@ const useStyles = themedStyles(({ size, space }) => ({
     paddingVertical: space.medium,
   },
   words: { flex: 1, gap: 3 },
-  figures: { alignItems: 'flex-end', gap: 3, maxWidth: '55%' },
 }));

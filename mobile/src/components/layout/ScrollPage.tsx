@@ -5,8 +5,14 @@ import { usePageStyles } from './page-styles';
 import { useRefreshControl } from './useRefreshControl';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 
+interface Props {
+  /** A heading that scrolls away with the page. */
+  top?: ReactNode;
+  children: ReactNode;
+}
+
 /** The body of a signed-in screen that is not one long list. */
-export function ScrollPage({ children }: { children: ReactNode }): ReactNode {
+export function ScrollPage({ top, children }: Props): ReactNode {
   const styles = usePageStyles();
   const refreshControl = useRefreshControl();
   return (
@@ -14,6 +20,7 @@ export function ScrollPage({ children }: { children: ReactNode }): ReactNode {
       contentContainerStyle={[styles.margins, styles.gaps]}
       refreshControl={refreshControl}
     >
+      {top}
       <OfflineBanner />
       {children}
     </ScrollView>

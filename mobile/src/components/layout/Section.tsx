@@ -19,13 +19,15 @@ export function Section({ title, prominent, aside, children }: Props): ReactNode
   return (
     <View style={Boolean(children) && styles.section}>
       <View style={styles.heading}>
-        <Text
-          variant={prominent ? 'heading' : 'overline'}
-          color={prominent ? 'text' : 'quiet'}
-          role="heading"
-        >
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text
+            variant={prominent ? 'heading' : 'overline'}
+            color={prominent ? 'text' : 'quiet'}
+            role="heading"
+          >
+            {title}
+          </Text>
+        </View>
         {aside}
       </View>
       <View style={styles.content}>{children}</View>
@@ -44,5 +46,6 @@ const useStyles = themedStyles(({ size, space }) => ({
     minHeight: size.touch,
     marginBottom: -space.tiny,
   },
+  title: { flexShrink: 1, paddingVertical: 10 },
   content: { gap: space.medium },
 }));

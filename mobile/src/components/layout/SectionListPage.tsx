@@ -4,6 +4,7 @@ import { GroupSlice } from './GroupSlice';
 import { ListPage } from './ListPage';
 import { Section } from './Section';
 import { type ListSection, type SectionedRow, sectionedRows } from './sectioned-rows';
+import { Text } from '../Text';
 
 interface Props<Item> {
   sections: ListSection<Item>[];
@@ -18,7 +19,7 @@ export function SectionListPage<Item extends { id: string }>(props: Props<Item>)
   const { sections, renderRow, ...listProps } = props;
 
   function renderItem(row: SectionedRow<Item>): ReactElement {
-    if (row.type === 'heading') return <Section title={row.title} />;
+    if (row.type === 'heading') return <Heading title={row.title} total={row.total} />;
     return (
       <GroupSlice index={row.index} count={row.count}>
         {renderRow(row.item)}
@@ -34,4 +35,13 @@ export function SectionListPage<Item extends { id: string }>(props: Props<Item>)
       {...listProps}
     />
   );
+}
+
+function Heading({ title, total }: { title: string; total?: string }): ReactNode {
+  const aside = (
+    <Text variant="label" color="quiet" tabular>
+      {total}
+    </Text>
+  );
+  return <Section title={title} aside={total !== undefined && aside} />;
 }

@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles, useTheme } from '@/theme/theme';
@@ -17,13 +17,16 @@ interface Props {
   children: ReactNode;
 }
 
-const TALL = ['85%'];
+// Leaves some backdrop to tap, above even the longest sheet.
+const TALLEST_SHARE = 0.85;
+const TALL = [`${TALLEST_SHARE * 100}%`];
 
 /** A bottom sheet, which is open for as long as it is mounted. */
 export function Sheet({ onClose, tall, children }: Props): ReactNode {
   const styles = useStyles();
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const sheet = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -53,6 +56,7 @@ export function Sheet({ onClose, tall, children }: Props): ReactNode {
       onDismiss={onClose}
       snapPoints={tall ? TALL : undefined}
       enableDynamicSizing={!tall}
+      maxDynamicContentSize={height * TALLEST_SHARE}
       topInset={insets.top}
       keyboardBehavior="extend"
       backdropComponent={Backdrop}
@@ -67,7 +71,15 @@ export function Sheet({ onClose, tall, children }: Props): ReactNode {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+      accessibilityHint="Closes this sheet"
+    />
+  );
 }
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
