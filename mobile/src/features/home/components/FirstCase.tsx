@@ -5,13 +5,13 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Card } from '@/components/layout/Card';
+import { useHasPulled } from '@/features/sync/hooks/useHasPulled';
 import { useAccount, useIsAdmin } from '@/services/session/useAccount';
-import { isFirstPullDone } from '@/storage/cursor';
 
 /** Leads a new firm to its first case, since nothing can be logged without one. */
 export function FirstCase(): ReactNode {
   const { records } = useAccount();
-  const hasPulled = useStore(records.cursor.store, isFirstPullDone);
+  const hasPulled = useHasPulled();
   const hasCases = useStore(records.cases.store, (cases) => cases.size > 0);
   if (!hasPulled || hasCases) return null;
   return (

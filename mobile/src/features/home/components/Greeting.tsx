@@ -46,7 +46,6 @@ const useStyles = themedStyles(({ space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.small,
-    paddingHorizontal: space.edge,
-    paddingVertical: space.small,
+    paddingTop: space.small,
   },
 }));

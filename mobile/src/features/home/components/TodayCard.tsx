@@ -1,38 +1,50 @@
 import type { Day } from '@feenote/domain/days';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/layout/Card';
-import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import type { EntrySummary } from '@/features/entries/entry-summary';
 import { useFormats } from '@/services/useFormats';
 
-import { totalOfDay, totalsOfWeek } from '../week-hours';
+import { type DayTotal, totalOfDay, totalsOfWeek } from '../week-hours';
 import { WeekChart } from './WeekChart';
 
 export function TodayCard({ week, today }: { week: EntrySummary[]; today: Day }): ReactNode {
-  const { hours } = useFormats();
-  const { billableMinutes, otherMinutes } = totalOfDay(week, today);
   return (
-    <Card>
-      <Row>
-        <Column gap="none" flex={1}>
-          <Text variant="label" color="quiet">
-            Today
-          </Text>
-          <Text variant="title">
-            {hours(billableMinutes)}{' '}
-            <Text variant="detail" color="quiet">
-              billable
-            </Text>
-          </Text>
-          <Text variant="detail" color="quiet">
-            {hours(otherMinutes)} non-billable
-          </Text>
-        </Column>
-        <WeekChart totals={totalsOfWeek(week, today)} today={today} />
-      </Row>
-    </Card>
+    <Touchable
+      accessibilityHint="Opens the timesheet"
+      onPress={() => router.navigate('/timesheet')}
+    >
+      <Card>
+        <Row wrap align="stretch">
+          <TodaysHours total={totalOfDay(week, today)} />
+          <WeekChart totals={totalsOfWeek(week, today)} today={today} />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+function TodaysHours({ total }: { total: DayTotal }): ReactNode {
+  const { hours } = useFormats();
+  return (
+    <View style={{ flexGrow: 1, justifyContent: 'space-between' }}>
+      <Text variant="label" color="quiet">
+        Today
+      </Text>
+      <Text variant="title">
+        {hours(total.billableMinutes)}{' '}
+        <Text variant="detail" color="quiet">
+          billable
+        </Text>
+      </Text>
+      <Text variant="detail" color="quiet">
+        {hours(total.otherMinutes)} non-billable
+      </Text>
+    </View>
   );
 }

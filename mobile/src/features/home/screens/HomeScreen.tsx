@@ -8,13 +8,13 @@ import { ComingUp } from '@/features/calendar/components/ComingUp';
 import { FirmClosingNotice } from '@/features/deletion/components/FirmClosingNotice';
 import { useMyEntries } from '@/features/entries/hooks/useMyEntries';
 import { RefusedReceipts } from '@/features/receipts/components/RefusedReceipts';
+import { FirstPull } from '@/features/sync/components/FirstPull';
 import { DueToday } from '@/features/tasks/components/DueToday';
 import { useIsAdmin } from '@/services/session/useAccount';
 import { useToday } from '@/services/useNow';
 
 import { DecisionNotices } from '../components/DecisionNotices';
 import { FirstCase } from '../components/FirstCase';
-import { FirstPull } from '../components/FirstPull';
 import { FirstSteps } from '../components/FirstSteps';
 import { Greeting } from '../components/Greeting';
 import { HomeTimer } from '../components/HomeTimer';
@@ -28,8 +28,7 @@ export function HomeScreen(): ReactNode {
   const week = useMyEntries('timeEntry', weekOf(today));
   return (
     <Screen>
-      <Greeting />
-      <ScrollPage>
+      <ScrollPage top={<Greeting />}>
         <FirmClosingNotice leadsOn />
         <FirstPull />
         <DecisionNotices />

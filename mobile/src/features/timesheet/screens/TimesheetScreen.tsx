@@ -1,64 +1,46 @@
-import { DAYS_KEPT_ON_PHONE } from '@feenote/domain/api/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { Header } from '@/components/layout/Header';
-import { ListPage } from '@/components/layout/ListPage';
 import { Screen } from '@/components/layout/Screen';
+import { SectionListPage } from '@/components/layout/SectionListPage';
 import { Segments } from '@/components/layout/Segments';
-import { useMyEntries } from '@/features/entries/hooks/useMyEntries';
+import { MyEntryRow } from '@/features/entries/components/MyEntryRow';
+import { FirstPull } from '@/features/sync/components/FirstPull';
+import { useHasPulled } from '@/features/sync/hooks/useHasPulled';
 
-import { TimesheetItem } from '../components/TimesheetItem';
-import { timesheetRows } from '../timesheet-rows';
+import { NoEntries } from '../components/NoEntries';
+import { useTimesheetSections } from '../hooks/useTimesheetSections';
 
 const KINDS = [
   { value: 'timeEntry', label: 'Time' },
   { value: 'expense', label: 'Expenses' },
 ] as const;
 
-const WHEN_EMPTY = {
-  timeEntry: { icon: 'time-outline', title: 'No time yet', action: 'Add time', form: '/time-form' },
-  expense: {
-    icon: 'receipt-outline',
-    title: 'No expenses yet',
-    action: 'Add expense',
-    form: '/expense-form',
-  },
-} as const;
-
 export function TimesheetScreen(): ReactNode {
   const params = useLocalSearchParams<{ kind?: string }>();
   const kind = params.kind === 'expense' ? 'expense' : 'timeEntry';
-  const entries = useMyEntries(kind);
-  const { icon, title, action, form } = WHEN_EMPTY[kind];
-
-  const empty = (
-    <EmptyState
-      icon={icon}
-      title={title}
-      message={`Your last ${DAYS_KEPT_ON_PHONE} days show here, with or without a signal.`}
-    >
-      <Button label={action} onPress={() => router.navigate(form)} />
-    </EmptyState>
-  );
+  const hasPulled = useHasPulled();
+  const sections = useTimesheetSections(kind);
+  const isEmpty = sections.every(({ items }) => items.length === 0);
 
   return (
     <Screen>
       <Header title="Timesheet" />
-      <ListPage
+      <SectionListPage
         header={
-          <Segments
-            segments={KINDS}
-            value={kind}
-            onChange={(chosen) => router.setParams({ kind: chosen })}
-          />
+          <>
+            <FirstPull />
+            <Segments
+              segments={KINDS}
+              value={kind}
+              onChange={(chosen) => router.setParams({ kind: chosen })}
+            />
+          </>
         }
-        items={timesheetRows(entries)}
-        renderItem={(row) => <TimesheetItem row={row} />}
-        getItemType={(row) => row.type}
-        footer={entries.length === 0 && empty}
+        sections={sections}
+        renderRow={(entry) => <MyEntryRow entry={entry} />}
+        footer={hasPulled && isEmpty && <NoEntries kind={kind} />}
       />
     </Screen>
   );
