@@ -5,7 +5,7 @@ import { Column } from '@/components/layout/Column';
 import { Grid } from '@/components/layout/Grid';
 import { Text } from '@/components/Text';
 
-import { compareLines, type Line, type Version } from '../versions';
+import { compareLines, isProse, type Line, type Version } from '../versions';
 import { VersionCard } from './VersionCard';
 
 interface Props {
@@ -19,6 +19,9 @@ export function Comparison({ title, mine, theirs }: Props): ReactNode {
   const myLines = compareLines(mine, theirs);
   const shared = myLines.some(differs) ? myLines.filter((line) => !differs(line)) : [];
   const unshared = (lines: Line[]): Line[] => (shared.length > 0 ? lines.filter(differs) : lines);
+  const onPhone = unshared(myLines);
+  const onServer = unshared(compareLines(theirs, mine));
+  const Pair = [...onPhone, ...onServer].some(isProse) ? Column : Grid;
   return (
     <>
       <Column gap="none">
@@ -29,10 +32,10 @@ export function Comparison({ title, mine, theirs }: Props): ReactNode {
           {joinDetails(...shared.map((line) => line.text)) || 'Choose the version to keep.'}
         </Text>
       </Column>
-      <Grid>
-        <VersionCard label="On this phone" lines={unshared(myLines)} />
-        <VersionCard label="On the server" lines={unshared(compareLines(theirs, mine))} />
-      </Grid>
+      <Pair>
+        <VersionCard label="On this phone" lines={onPhone} />
+        <VersionCard label="On the server" lines={onServer} />
+      </Pair>
     </>
   );
 }
