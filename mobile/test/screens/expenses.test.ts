@@ -1,10 +1,10 @@
 import { addCase } from '@feenote/dev/testing/builders';
-import { accepted } from '@feenote/dev/testing/people';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openAs } from '../support/app';
 import { fill, tap, tapThrough } from '../support/gestures';
 import { newFirm } from '../support/server';
+import { entriesOnServer } from '../support/services';
 
 let admin;
 beforeEach(async () => {
@@ -20,8 +20,9 @@ test('mileage at a fraction of a cent reaches the server, rounded once', async (
   await tap('Save');
 
   await waitFor(async () => {
-    const { expenses } = await accepted(admin.get(`/cases/${matter.id}/unbilled`));
-    expect(expenses).toMatchObject([{ category: 'Mileage', unitCost: 72.5, amount: 2_538 }]);
+    expect(await entriesOnServer(admin, matter.id)).toMatchObject([
+      { category: 'Mileage', unitCost: 72.5, amount: 2_538 },
+    ]);
   });
 });
 

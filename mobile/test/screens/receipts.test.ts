@@ -1,10 +1,10 @@
 import { addCase, addExpense, addReceipt, finalInvoice } from '@feenote/dev/testing/builders';
-import { accepted } from '@feenote/dev/testing/people';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { killAndReopen, launch, openAs, phoneOf } from '../support/app';
 import { fill, goOffline, goOnline, see, seeNo, tap, tapThrough } from '../support/gestures';
 import { newFirm } from '../support/server';
+import { entriesOnServer } from '../support/services';
 
 const EXPENSES = '/timesheet?kind=expense';
 
@@ -19,11 +19,8 @@ async function fillExpense() {
   await fill('Amount', '42');
 }
 
-function expectOnServer(expected) {
-  return waitFor(async () => {
-    const { expenses } = await accepted(admin.get(`/cases/${caseId}/unbilled`));
-    expect(expenses).toMatchObject([expected]);
-  });
+function expectOnServer(entries) {
+  return waitFor(async () => expect(await entriesOnServer(admin, caseId)).toMatchObject(entries));
 }
 
 async function expenseWithReceipt() {
@@ -41,7 +38,7 @@ test('an expense added in airplane mode is pending, and syncs with its receipt o
   await goOnline(phone);
 
   await seeNo('Pending');
-  await expectOnServer({ amount: 4_200, receiptUrl: expect.any(String) });
+  await expectOnServer([{ amount: 4_200, receiptUrl: expect.any(String) }]);
 });
 
 test('a refused camera offers Settings, and the expense still saves', async () => {
@@ -50,7 +47,7 @@ test('a refused camera offers Settings, and the expense still saves', async () =
   await tapThrough('Take photo', 'Allow the camera in Settings', 'Save');
 
   expect(phone.device.openSettings).toHaveBeenCalled();
-  await expectOnServer({ amount: 4_200, receiptUrl: null });
+  await expectOnServer([{ amount: 4_200, receiptUrl: null }]);
 });
 
 test('closing a form that holds only a photo asks first', async () => {
@@ -65,7 +62,7 @@ test('a receipt can be replaced', async () => {
   launch(await phoneOf(admin), EXPENSES);
   await tapThrough('Filing fee', 'Replace or remove', 'Choose photo', 'Save');
 
-  await expectOnServer({ receiptUrl: expect.stringMatching(`^(?!${receiptUrl})`) });
+  await expectOnServer([{ receiptUrl: expect.stringMatching(`^(?!${receiptUrl})`) }]);
 });
 
 test('the receipt of an invoiced expense opens full screen', async () => {
@@ -83,7 +80,8 @@ test('a receipt that the server refuses shows why, until it is discarded', async
   await tapThrough('Choose photo', 'Save');
   killAndReopen(phone, EXPENSES);
   await tap('Check receipt');
-  await tapThrough(/must be a JPEG, PNG or WebP photo/, 'Discard my change');
+  await see(/must be a JPEG, PNG or WebP photo/);
+  await tap('Discard my change');
 
   await see('Take photo');
   expect(phone.fileNames()).toEqual([]);

@@ -1,10 +1,10 @@
-import { addCase, addFlatCase, logTime } from '@feenote/dev/testing/builders';
-import { accepted } from '@feenote/dev/testing/people';
+import { addCase, addFlatCase, finalInvoice, logTime } from '@feenote/dev/testing/builders';
 import { waitFor } from '@testing-library/react-native';
 
 import { openAs } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough, toggle } from '../support/gestures';
 import { newFirm } from '../support/server';
+import { entriesOnServer } from '../support/services';
 
 let admin, timekeeper, caseId;
 beforeEach(async () => {
@@ -12,10 +12,8 @@ beforeEach(async () => {
   caseId = (await addCase(admin, { hourlyRate: 20_000 })).id;
 });
 
-function expectOnServer(timeEntries) {
-  return waitFor(async () => {
-    expect(await accepted(admin.get(`/cases/${caseId}/unbilled`))).toMatchObject({ timeEntries });
-  });
+function expectOnServer(entries) {
+  return waitFor(async () => expect(await entriesOnServer(admin, caseId)).toMatchObject(entries));
 }
 
 test('the amount follows an admin’s rate override as it is typed', async () => {
@@ -75,6 +73,16 @@ test('an entry deleted in the Timesheet leaves the server', async () => {
   await tapThrough('More', 'Timesheet', 'Draft brief', 'Delete entry');
 
   await expectOnServer([]);
+});
+
+test('an invoiced entry leads an admin to its invoice', async () => {
+  await logTime(admin, { caseId, description: 'Draft brief' });
+  await finalInvoice(admin, { caseId });
+  await openAs(admin);
+
+  await tapThrough('Draft brief', 'Open invoice');
+
+  await see('Record payment');
 });
 
 test('an admin corrects a colleague’s entry from its case', async () => {

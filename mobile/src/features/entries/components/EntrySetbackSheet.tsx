@@ -7,6 +7,7 @@ import { latestFields, serverRecord } from '@/storage/local-record';
 import { entryInWords } from '../entry-in-words';
 import type { LocalEntry } from '../entry-summary';
 import { usePricing } from '../hooks/usePricing';
+import { lockReason } from '../lock-reason';
 
 interface Props {
   local: LocalEntry;
@@ -19,14 +20,13 @@ export function EntrySetbackSheet({ local, onEdit, onClose }: Props): ReactNode 
   const formats = useFormats();
   const mine = latestFields<LocalEntry['kind']>(local);
   const theirs = serverRecord<LocalEntry['kind']>(local);
-  const isOnClosedCase = theirs && pricing.cases.get(theirs.caseId)?.status === 'closed';
   return (
     <SetbackSheet
       local={local}
       noun="entry"
       mine={mine && entryInWords(mine, pricing, formats)}
       theirs={theirs && entryInWords(theirs, pricing, formats)}
-      onEdit={theirs?.invoiceId || isOnClosedCase ? undefined : onEdit}
+      onEdit={lockReason(local, pricing) ? undefined : onEdit}
       onClose={onClose}
     />
   );

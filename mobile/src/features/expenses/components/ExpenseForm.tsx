@@ -60,16 +60,14 @@ export function ExpenseForm({ opened, likelyCaseId }: Props): ReactNode {
         label="Case"
         beforePick={(caseId) => suggestCode({ caseId })}
       />
-      <Grid minWidth={140}>
-        <DateField control={control} name="date" label="Date" />
-        <SelectField
-          control={control}
-          name="category"
-          label="Category"
-          options={CATEGORY_OPTIONS}
-          beforePick={(category) => suggestCode({ category })}
-        />
-      </Grid>
+      <DateField control={control} name="date" label="Date" />
+      <SelectField
+        control={control}
+        name="category"
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        beforePick={(category) => suggestCode({ category })}
+      />
       <Grid minWidth={140}>
         <MoneyField control={control} name="unitCost" label="Amount" typed={typed.unitCost} />
         <NumberField control={control} name="quantity" label="Quantity" typed={typed.number} />

@@ -6,7 +6,7 @@ import { ActionTile } from '@/components/layout/ActionTile';
 import { Column } from '@/components/layout/Column';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/layout/ListRow';
-import { MenuSheet } from '@/components/layout/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/components/layout/MenuSheet';
 import { Row } from '@/components/layout/Row';
 import { useDevice } from '@/device/useDevice';
 import type { LocalRecord } from '@/storage/local-record';
@@ -54,27 +54,19 @@ export function ReceiptField({ opened, draft }: Props): ReactNode {
 
 function ChangeRow({ draft }: Pick<Props, 'draft'>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const items: MenuItem[] = [
+    ...SOURCES.map(({ source, icon, label }) => ({
+      icon,
+      label,
+      action: () => draft.pick(source),
+    })),
+    { icon: 'trash-outline', label: 'Remove receipt', isDestructive: true, action: draft.remove },
+  ];
+
   return (
     <>
       <ListRow title="Replace or remove" titleColor="accent" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <MenuSheet
-          title="Receipt"
-          items={[
-            ...SOURCES.map(({ source, ...item }) => ({
-              ...item,
-              action: () => draft.pick(source),
-            })),
-            {
-              icon: 'trash-outline',
-              label: 'Remove receipt',
-              isDestructive: true,
-              action: draft.remove,
-            },
-          ]}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <MenuSheet title="Receipt" items={items} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

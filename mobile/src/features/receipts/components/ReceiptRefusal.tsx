@@ -1,8 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { Notice } from '@/components/feedback/Notice';
-import { joinDetails } from '@/components/join-details';
-import { MenuSheet } from '@/components/layout/MenuSheet';
+import { ActionNotice } from '@/components/feedback/ActionNotice';
+import { joinDetails, shorten } from '@/components/join-details';
 import type { Question } from '@/device/device';
 import { useDevice } from '@/device/useDevice';
 import { useAccount } from '@/services/session/useAccount';
@@ -13,6 +12,8 @@ interface Props {
   /** Names the expense, where the screen does not. */
   expenseTitle?: string;
 }
+
+const LONGEST_TITLE = 40;
 
 const DISCARD: Question = {
   title: 'Discard this photo?',
@@ -25,7 +26,6 @@ const DISCARD: Question = {
 export function ReceiptRefusal({ waiting, expenseTitle }: Props): ReactNode {
   const { receipts } = useAccount();
   const { confirm } = useDevice();
-  const [isDeciding, setIsDeciding] = useState(false);
   const { expenseId, photo, refusal } = waiting;
   if (refusal === null) return null;
 
@@ -35,32 +35,15 @@ export function ReceiptRefusal({ waiting, expenseTitle }: Props): ReactNode {
 
   const title = photo ? 'Receipt not uploaded' : 'Receipt not removed';
   return (
-    <>
-      <Notice
-        tone="bad"
-        title={joinDetails(title, expenseTitle)}
-        message={refusal}
-        onPress={() => setIsDeciding(true)}
-      />
-      {isDeciding && (
-        <MenuSheet
-          title={title}
-          items={[
-            {
-              icon: 'refresh-outline',
-              label: 'Try again',
-              action: () => receipts.retry(expenseId),
-            },
-            {
-              icon: 'trash-outline',
-              label: 'Discard my change',
-              isDestructive: true,
-              action: discard,
-            },
-          ]}
-          onClose={() => setIsDeciding(false)}
-        />
-      )}
-    </>
+    <ActionNotice
+      tone="bad"
+      icon="alert-circle-outline"
+      title={joinDetails(title, expenseTitle && shorten(expenseTitle, LONGEST_TITLE))}
+      message={refusal}
+      actions={[
+        { label: 'Try again', onPress: () => receipts.retry(expenseId) },
+        { label: 'Discard my change', onPress: discard },
+      ]}
+    />
   );
 }

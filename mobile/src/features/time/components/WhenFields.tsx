@@ -1,3 +1,4 @@
+import { LIMITS } from '@feenote/domain/limits';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
@@ -33,6 +34,7 @@ export function WhenFields({ form: { control, setValue }, round }: Props): React
   const { errors, isSubmitted } = useFormState({ control });
   const [hours, minutes] = useWatch({ control, name: ['hours', 'minutes'] });
   const worked = typedMinutes({ hours, minutes }, formats.typed);
+  const isRounded = round(worked) !== worked && worked <= LIMITS.minutes;
   const roundingNote = `Rounded up to ${formats.hours(round(worked))}: the firm bills in steps of ${billingIncrement} minutes.`;
 
   function add(step: number): void {
@@ -65,7 +67,7 @@ export function WhenFields({ form: { control, setValue }, round }: Props): React
       </Grid>
       <FieldNote
         error={errors.hours?.message ?? errors.minutes?.message}
-        hint={round(worked) === worked ? undefined : roundingNote}
+        hint={isRounded ? roundingNote : undefined}
       />
       <Row wrap>
         {STEPS.map((step) => (
