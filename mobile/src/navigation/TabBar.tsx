@@ -11,10 +11,11 @@ import { themedStyles } from '@/theme/theme';
 import { type Tab, TABS_BY_ROLE } from './tabs';
 
 interface Props extends BottomTabBarProps {
-  onAdd: () => void;
+  /** The button between the tabs. */
+  children: ReactNode;
 }
 
-export function TabBar({ state, navigation, insets, onAdd }: Props): ReactNode {
+export function TabBar({ state, navigation, insets, children }: Props): ReactNode {
   const styles = useStyles();
   const { left, right } = TABS_BY_ROLE[useMe().role];
   const activeGroup = state.routes[state.index]?.name;
@@ -33,11 +34,7 @@ export function TabBar({ state, navigation, insets, onAdd }: Props): ReactNode {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {left.map(button)}
-      <View style={styles.addSlot}>
-        <Touchable style={styles.add} aria-label="Add" onPress={onAdd}>
-          <Icon name="add" color="onAccent" size={28} />
-        </Touchable>
-      </View>
+      <View style={styles.middle}>{children}</View>
       {right.map(button)}
     </View>
   );
@@ -68,7 +65,7 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,
@@ -76,15 +73,5 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.bar,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.small },
-  addSlot: { flex: 1, alignItems: 'center' },
-  add: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 56,
-    height: 56,
-    marginTop: -space.edge,
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
-    boxShadow: `0 4px 12px -2px ${colors.scrim}`,
-  },
+  middle: { flex: 1, alignItems: 'center' },
 }));

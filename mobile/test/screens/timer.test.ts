@@ -1,5 +1,4 @@
 import { addCase, today } from '@feenote/dev/testing/builders';
-import { accepted } from '@feenote/dev/testing/people';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import * as textModule from '@/components/Text';
@@ -9,6 +8,7 @@ import { killAndReopen, launch, openAs, signInAs } from '../support/app';
 import { passMinutes, stopClock } from '../support/clock';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
 import { newFirm } from '../support/server';
+import { entriesOnServer } from '../support/services';
 
 let admin, timekeeper, caseId, phone, startDay;
 
@@ -25,10 +25,8 @@ beforeEach(async () => {
   await see('0:10:00');
 });
 
-function expectOnServer(timeEntries) {
-  return waitFor(async () => {
-    expect(await accepted(admin.get(`/cases/${caseId}/unbilled`))).toMatchObject({ timeEntries });
-  });
+function expectOnServer(entries) {
+  return waitFor(async () => expect(await entriesOnServer(admin, caseId)).toMatchObject(entries));
 }
 
 async function stopAndSave() {
@@ -96,6 +94,13 @@ test('a timer is discarded only once the person confirms', async () => {
   await see('Start timer');
 });
 
+test('a stopped timer can be discarded from its form', async () => {
+  await tapThrough('Stop timer', '+1 h', 'Discard timer');
+
+  await see('Start timer');
+  expect(phone.device.confirm).toHaveBeenCalledTimes(1);
+});
+
 test('a timer left for over 24 hours saves only a corrected time, on its first day', async () => {
   passMinutes(30 * 60);
   await stopAndSave();
@@ -104,6 +109,10 @@ test('a timer left for over 24 hours saves only a corrected time, on its first d
 
   await tapThrough('+1 h', 'Save');
   await expectOnServer([{ minutes: 60, date: startDay }]);
+});
+
+test('the add button tells that the timer is running', () => {
+  expect(screen.getByLabelText('Add')).toHaveAccessibilityValue({ text: 'Timer running' });
 });
 
 test('the add button offers no second timer', async () => {

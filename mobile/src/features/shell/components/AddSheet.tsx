@@ -14,7 +14,7 @@ export function AddSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   function open(screen: Href): void {
     onClose();
-    router.push(screen);
+    router.navigate(screen);
   }
 
   return (

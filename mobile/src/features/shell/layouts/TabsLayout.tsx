@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { TabBar } from '@/navigation/TabBar';
 import { useIsAdmin } from '@/services/session/useAccount';
 
+import { AddButton } from '../components/AddButton';
 import { AddSheet } from '../components/AddSheet';
 import { useFollowRole } from '../hooks/useFollowRole';
 
@@ -15,7 +16,11 @@ export function TabsLayout(): ReactNode {
     <>
       <Tabs
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} onAdd={() => setIsAdding(true)} />}
+        tabBar={(props) => (
+          <TabBar {...props}>
+            <AddButton onPress={() => setIsAdding(true)} />
+          </TabBar>
+        )}
       >
         <Tabs.Screen name="(home)" />
         <Tabs.Protected guard={isAdmin}>

@@ -23,10 +23,12 @@ interface Props {
   initial: TimeEntryFields;
   /** Shown above the fields. */
   notice?: ReactNode;
+  /** Shown below them. Its `close` does not ask about typed input. */
+  renderDiscard?: (close: () => void) => ReactNode;
   onSaved?: () => void;
 }
 
-export function TimeForm({ opened, initial, notice, onSaved }: Props): ReactNode {
+export function TimeForm({ opened, initial, notice, renderDiscard, onSaved }: Props): ReactNode {
   const { typed } = useFormats();
   const isAdmin = useIsAdmin();
   const existing = shownFields(opened);
@@ -68,6 +70,7 @@ export function TimeForm({ opened, initial, notice, onSaved }: Props): ReactNode
       />
       <BillingFields control={control} rate={rate} />
       {existing && <Button label="Delete entry" variant="danger" onPress={remove} />}
+      {renderDiscard?.(form.finish)}
     </FormBody>
   );
 }

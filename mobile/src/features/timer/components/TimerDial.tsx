@@ -9,6 +9,7 @@ import { Column } from '@/components/layout/Column';
 import { Grid } from '@/components/layout/Grid';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/services/useFormats';
+import { useToday } from '@/services/useNow';
 
 import { TimerDigits } from './TimerDigits';
 import { useTimerActions } from '../hooks/useTimerActions';
@@ -17,6 +18,7 @@ import { useTimerActions } from '../hooks/useTimerActions';
 export function TimerDial({ timer }: { timer: RunningTimer }): ReactNode {
   const { dayOfWeek } = useFormats();
   const { pause, resume } = useTimerActions();
+  const today = useToday();
   const paused = isPaused(timer);
 
   function stop(): void {
@@ -31,7 +33,7 @@ export function TimerDial({ timer }: { timer: RunningTimer }): ReactNode {
           <Badge label={paused ? 'Paused' : 'Running'} tone={paused ? 'quiet' : 'good'} />
           <TimerDigits timer={timer} variant="display" color={paused ? 'quiet' : 'text'} />
           <Text variant="detail" color="quiet" align="center">
-            Started {dayOfWeek(timer.date)}
+            Started {timer.date === today ? 'today' : dayOfWeek(timer.date)}
           </Text>
         </Column>
         <Grid minWidth={120}>

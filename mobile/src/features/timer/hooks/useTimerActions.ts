@@ -1,6 +1,5 @@
 import { pauseTimer, resumeTimer, type RunningTimer, startTimer } from '@feenote/domain/timer';
 
-import type { Question } from '@/device/device';
 import { useDevice } from '@/device/useDevice';
 import { newId } from '@/services/ids';
 import { useAccount } from '@/services/session/useAccount';
@@ -11,17 +10,8 @@ interface TimerActions {
   pause: () => void;
   resume: () => void;
   edit: (details: Partial<Pick<RunningTimer, 'caseId' | 'description'>>) => void;
-  /** Asks first, and tells whether the timer was discarded. */
-  discard: () => Promise<boolean>;
+  clear: () => void;
 }
-
-const DISCARD_QUESTION: Question = {
-  title: 'Discard this timer?',
-  message: 'Its time has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep timer',
-  isDestructive: true,
-};
 
 export function useTimerActions(): TimerActions {
   const device = useDevice();
@@ -36,17 +26,11 @@ export function useTimerActions(): TimerActions {
     if (timer) slot.set(change(timer, new Date()));
   }
 
-  async function discard(): Promise<boolean> {
-    const isConfirmed = await device.confirm(DISCARD_QUESTION);
-    if (isConfirmed) slot.set(null);
-    return isConfirmed;
-  }
-
   return {
     start,
     pause: () => update(pauseTimer),
     resume: () => update(resumeTimer),
     edit: (details) => update((timer) => ({ ...timer, ...details })),
-    discard,
+    clear: () => slot.set(null),
   };
 }

@@ -4,13 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TimeForm } from '@/features/time/components/TimeForm';
 import { BLANK_TIME } from '@/features/time/time-form';
-import { useAccount } from '@/services/session/useAccount';
 import { useNow } from '@/services/useNow';
 import { blankRecord } from '@/storage/local-record';
 
+import { DiscardTimerButton } from '../components/DiscardTimerButton';
 import { NoTimer } from '../components/NoTimer';
 import { OverlongNotice } from '../components/OverlongNotice';
 import { useTimer } from '../hooks/useTimer';
+import { useTimerActions } from '../hooks/useTimerActions';
 import { useTimerCase } from '../hooks/useTimerCase';
 
 /** The time form, filled in from the timer, which stays until the entry is saved. */
@@ -23,7 +24,7 @@ export function TimerFormScreen(): ReactNode {
 }
 
 function TimerForm({ timer }: { timer: RunningTimer }): ReactNode {
-  const { records } = useAccount();
+  const { clear } = useTimerActions();
   const caseId = useTimerCase(timer)?.id ?? '';
   const minutes = useNow((now) => (isOverlong(timer, now) ? 0 : minutesToLog(timer, now)));
   const { entryId, date, description } = timer;
@@ -32,7 +33,8 @@ function TimerForm({ timer }: { timer: RunningTimer }): ReactNode {
       opened={blankRecord('timeEntry', entryId)}
       initial={{ ...BLANK_TIME, caseId, date, minutes, description }}
       notice={<OverlongNotice timer={timer} />}
-      onSaved={() => records.timer.set(null)}
+      renderDiscard={(close) => <DiscardTimerButton onDiscarded={close} />}
+      onSaved={clear}
     />
   );
 }

@@ -5,17 +5,16 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { usePageStyles } from '@/components/layout/page-styles';
 import { useTheme } from '@/theme/theme';
 
+import { DiscardTimerButton } from '../components/DiscardTimerButton';
 import { NoTimer } from '../components/NoTimer';
 import { OverlongNotice } from '../components/OverlongNotice';
 import { TimerDetails } from '../components/TimerDetails';
 import { TimerDial } from '../components/TimerDial';
 import { useTimer } from '../hooks/useTimer';
-import { useTimerActions } from '../hooks/useTimerActions';
 
 export function TimerScreen(): ReactNode {
   const timer = useTimer();
@@ -26,11 +25,6 @@ function TimerPage({ timer }: { timer: RunningTimer }): ReactNode {
   const page = usePageStyles();
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
-  const { discard } = useTimerActions();
-
-  async function discardAndClose(): Promise<void> {
-    if (await discard()) router.back();
-  }
 
   return (
     <KeyboardAwareScrollView bottomOffset={space.huge} keyboardShouldPersistTaps="handled">
@@ -38,7 +32,7 @@ function TimerPage({ timer }: { timer: RunningTimer }): ReactNode {
         <OverlongNotice timer={timer} />
         <TimerDial timer={timer} />
         <TimerDetails timer={timer} />
-        <Button label="Discard timer" variant="danger" onPress={discardAndClose} />
+        <DiscardTimerButton onDiscarded={() => router.back()} />
       </View>
     </KeyboardAwareScrollView>
   );
