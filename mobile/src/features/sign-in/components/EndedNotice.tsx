@@ -1,13 +1,11 @@
 import { formatCount } from '@feenote/domain/formats';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { Notice } from '@/components/feedback/Notice';
-import { useAppServices } from '@/services/app-services';
+import type { EndedSession } from '@/services/session/session-state';
 
-export function EndedNotice({ unsentCount }: { unsentCount: number }): ReactNode {
-  const state = useStore(useAppServices().session.state);
-  if (state.status === 'signedOut' && state.ended?.wasErased) {
+export function EndedNotice({ unsentCount, wasErased }: EndedSession): ReactNode {
+  if (wasErased) {
     return (
       <Notice
         tone="accent"

@@ -2,6 +2,7 @@ import { credentialsSchema } from '@feenote/domain/api/accounts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -24,6 +25,7 @@ const ROOM_BELOW_FIELD = 180;
 
 export function SignInScreen(): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { session } = useAppServices();
   const ended = useStore(session.state, (state) => ('ended' in state ? state.ended : undefined));
   const form = useSchemaForm(credentialsSchema, { email: ended?.email ?? '', password: '' });
@@ -44,14 +46,15 @@ export function SignInScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
       >
         <Brand />
-        <View style={styles.form}>
-          {ended && <EndedNotice unsentCount={ended.unsentCount} />}
+        <View style={[styles.form, { paddingBottom: insets.bottom }]}>
+          {ended && <EndedNotice {...ended} />}
           <EmailField
             control={form.control}
             name="email"
             label="E-mail"
             autoComplete="username"
             enterKeyHint="next"
+            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('password')}
           />
           <PasswordField
