@@ -1,9 +1,11 @@
 import { addCase, addClient, finalInvoice, logTime } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
 
 import { openAs } from '../support/app';
-import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { fill, goOffline, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, timekeeper;
@@ -13,8 +15,7 @@ beforeEach(async () => {
 
 test('the client list shows what each one owes', async () => {
   await finalInvoice(admin, { total: 19_800 });
-  await openAs(admin);
-  await tap('Clients');
+  await openAt(admin, '/clients');
 
   await see('$198.00');
 });
@@ -22,8 +23,7 @@ test('the client list shows what each one owes', async () => {
 test('searching clients ignores case and accents', async () => {
   await addClient(admin, { name: 'Müller GmbH' });
   await addClient(admin, { name: 'Norvik Marine' });
-  await openAs(admin);
-  await tap('Clients');
+  await openAt(admin, '/clients');
   await fill('Search name or code', 'MULLER ');
 
   await seeNo('Norvik Marine');
@@ -63,18 +63,43 @@ test('deleting a client returns to the list without it', async () => {
   await see('No clients yet');
 });
 
+test('a client’s many cases open as a list of that client’s alone', async () => {
+  const { id: clientId } = await addClient(admin);
+  await Promise.all(range(6).map((index) => addCase(admin, { clientId, title: `Claim ${index}` })));
+  await addCase(admin, { title: 'Another client’s case' });
+  await openAt(admin, `/clients/${clientId}`);
+
+  await tap('See all');
+
+  await see('Claim 5');
+  await seeNo('Another client’s case');
+});
+
+test('a client’s cases show without a signal', async () => {
+  await addCase(admin);
+  const phone = await openAt(admin, '/clients');
+  await see('Norvik Marine');
+  await goOffline(phone);
+
+  await tap('Norvik Marine');
+
+  await see('Lease dispute');
+});
+
 test('a case with entries says that it can only be closed', async () => {
   await logTime(timekeeper, { caseId: (await addCase(admin)).id });
-  await openAs(admin);
-  await tapThrough('More', 'Cases', 'Lease dispute', 'Edit', 'Delete case');
+  await openAt(admin, '/(more)/cases');
+
+  await tapThrough('Lease dispute', 'Edit', 'Delete case');
 
   await see('Lease dispute has time or expenses, so it can only be closed.');
 });
 
 test('giving one person a rate offers to reprice their unbilled time', async () => {
   await logTime(timekeeper, { caseId: (await addCase(admin)).id, minutes: 60 });
-  await openAs(admin);
-  await tapThrough('More', 'Cases', 'Lease dispute', 'Edit');
+  await openAt(admin, '/(more)/cases');
+
+  await tapThrough('Lease dispute', 'Edit');
   await tapThrough('Add a rate for one person', timekeeper.name);
   await fill(`Rate for ${timekeeper.name}`, '150');
   await tap('Save');

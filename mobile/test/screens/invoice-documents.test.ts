@@ -1,8 +1,8 @@
 import { addCase, finalInvoice, logTime } from '@feenote/dev/testing/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openAs } from '../support/app';
 import { fill, goOffline, see, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 const UNPRINTABLE = 'شركة النور';
@@ -15,8 +15,7 @@ beforeEach(async () => {
 async function openInvoice(fields) {
   const { id } = await finalInvoice(admin, fields);
   const { warning } = (await admin.get(`/invoices/${id}/preview`)).data;
-  const phone = await openAs(admin);
-  await tapThrough('Invoices', 'Norvik Marine');
+  const phone = await openAt(admin, `/invoices/${id}`);
   return { ...phone, warning };
 }
 
@@ -83,9 +82,9 @@ describe('characters that the PDF cannot print', () => {
 describe('the builder’s preview', () => {
   let device;
   beforeEach(async () => {
-    await logTime(admin, { caseId: (await addCase(admin)).id });
-    ({ device } = await openAs(admin));
-    await tapThrough('Invoices', 'New', 'Lease dispute');
+    const { id: caseId } = await addCase(admin);
+    await logTime(admin, { caseId });
+    ({ device } = await openAt(admin, `/invoice-builder?caseId=${caseId}`));
     await fill('Notes', 'With our thanks');
     await tap('Preview');
   });

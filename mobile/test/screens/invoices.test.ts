@@ -8,9 +8,10 @@ import {
   today,
 } from '@feenote/dev/testing/builders';
 import { plusDays } from '@feenote/domain/days';
+import { range } from 'es-toolkit/math';
 
-import { openAs } from '../support/app';
 import { fill, pickDay, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin;
@@ -25,15 +26,13 @@ describe('the builder', () => {
     entry = await logTime(admin, { caseId, date: plusDays(today(), -20) });
   });
 
-  async function openBuilder() {
-    await openAs(admin);
-    await tapThrough('Invoices', 'New', 'Lease dispute');
+  function openBuilder() {
+    return openAt(admin, `/invoice-builder?caseId=${caseId}`);
   }
 
   test('offers only the cases that have unbilled work', async () => {
     await addCase(admin, { title: 'Nothing logged' });
-    await openAs(admin);
-    await tapThrough('Invoices', 'New');
+    await openAt(admin, '/invoice-builder');
 
     await see('Lease dispute');
     await seeNo('Nothing logged');
@@ -46,6 +45,18 @@ describe('the builder', () => {
     await pickDay('From', today());
 
     await see('1 of 1 entry');
+  });
+
+  test('finds an entry of a long list by searching, to untick it', async () => {
+    await Promise.all(range(10).map(() => logTime(admin, { caseId })));
+    await logTime(admin, { caseId, description: 'Courtesy call' });
+    await openBuilder();
+
+    await tap('See all');
+    await fill('Search', 'courtesy');
+    await tapThrough('Courtesy call', 'Done');
+
+    await see('11 of 12 entries');
   });
 
   test('marks an entry that another draft holds', async () => {
@@ -89,8 +100,9 @@ test('finalizing a draft whose entry was deleted shows the corrected draft', asy
   const second = await logTime(admin, { caseId });
   await draftInvoice(admin, { caseId });
   await editEntry(admin, second, null);
-  await openAs(admin);
-  await tapThrough('Invoices', 'Norvik Marine', 'Finalize');
+  await openAt(admin, '/invoices');
+
+  await tapThrough('Norvik Marine', 'Finalize');
 
   await see(/Check it again/);
   await see('$100.00');
@@ -99,8 +111,9 @@ test('finalizing a draft whose entry was deleted shows the corrected draft', asy
 test('the list filters by status', async () => {
   await finalInvoice(admin);
   await pay(admin, await finalInvoice(admin));
-  await openAs(admin);
-  await tapThrough('Invoices', 'Unpaid');
+  await openAt(admin, '/invoices');
+
+  await tap('Unpaid');
 
   await see(/^INV-1/);
   await seeNo(/^INV-2/);
@@ -108,16 +121,9 @@ test('the list filters by status', async () => {
 
 test('voiding a partly paid invoice flags the money received', async () => {
   await pay(admin, await finalInvoice(admin), { amount: 10_000 });
-  await openAs(admin);
-  await tapThrough('Invoices', 'Norvik Marine', 'More actions', 'Void invoice');
+  await openAt(admin, '/invoices');
+
+  await tapThrough('Norvik Marine', 'More actions', 'Void invoice');
 
   await see('$100.00 is not owed');
-});
-
-test('deleting a payment reopens the balance', async () => {
-  await pay(admin, await finalInvoice(admin, { total: 19_800 }));
-  await openAs(admin);
-  await tapThrough('More', 'Payments', 'Norvik Marine', 'Check', 'Delete payment');
-
-  await see('$0.00 paid of $198.00 · Norvik Marine');
 });

@@ -5,6 +5,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { openAs } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, caseId;
@@ -14,9 +15,9 @@ beforeEach(async () => {
 });
 
 async function tryToExport() {
-  await finalInvoice(admin, { caseId });
-  const phone = await openAs(admin);
-  await tapThrough('Invoices', /INV-1/, 'Export', 'LEDES');
+  const { id } = await finalInvoice(admin, { caseId });
+  const phone = await openAt(admin, `/invoices/${id}`);
+  await tapThrough('Export', 'LEDES');
   await see('Not ready for LEDES');
   return phone;
 }

@@ -2,8 +2,9 @@ import { addClient } from '@feenote/dev/testing/builders';
 import { invite } from '@feenote/dev/testing/portal';
 import { screen } from '@testing-library/react-native';
 
-import { launch, openAs, phoneOf, seeHome } from '../support/app';
+import { launch, phoneOf, seeHome } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newPhone } from '../support/phone';
 import { newFirm, server } from '../support/server';
 
@@ -18,10 +19,8 @@ describe('a client’s access', () => {
     client = await addClient(admin, { email: 'billing@norvik.example' });
   });
 
-  async function openClient() {
-    const phone = await openAs(admin);
-    await tapThrough('Clients', 'Norvik Marine');
-    return phone;
+  function openClient() {
+    return openAt(admin, `/clients/${client.id}`);
   }
 
   test('an invitation offers its link to the share sheet', async () => {

@@ -7,6 +7,7 @@ import { FormBody } from '@/components/form/FormBody';
 import { MoneyField } from '@/components/form/MoneyField';
 import { SegmentField } from '@/components/form/SegmentField';
 import { TextField } from '@/components/form/TextField';
+import { TitleField } from '@/components/form/TitleField';
 import { ClientField } from '@/features/clients/components/ClientField';
 import { IdField } from '@/features/ledes/components/IdField';
 import { useHasLedes } from '@/features/ledes/hooks/useHasLedes';
@@ -27,7 +28,7 @@ export function CaseForm({ matter, clientId }: { matter?: Case; clientId: string
   return (
     <FormBody control={control} footer={<Button label="Save" onPress={save} />}>
       <ClientField control={control} name="clientId" label="Client" />
-      <TextField control={control} name="title" label="Title" />
+      <TitleField control={control} name="title" label="Title" />
       <TextField
         control={control}
         name="matterNo"

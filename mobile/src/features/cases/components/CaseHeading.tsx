@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { joinDetails } from '@/components/join-details';
 import { Column } from '@/components/layout/Column';
+import { RecordName } from '@/components/layout/RecordName';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/Text';
 import { type ScreenFormats, useFormats } from '@/services/useFormats';
@@ -19,8 +20,8 @@ export function CaseHeading({ matter }: { matter: Case | CaseBasics }): ReactNod
   const formats = useFormats();
   return (
     <Column gap="tiny">
-      <Row spread>
-        <Text variant="headline">{matter.title}</Text>
+      <Row spread align="baseline">
+        <RecordName>{matter.title}</RecordName>
         <Badge {...BADGES[matter.status]} />
       </Row>
       <Text variant="detail" color="quiet">

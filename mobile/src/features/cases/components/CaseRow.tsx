@@ -1,4 +1,5 @@
 import type { Case, CaseBasics } from '@feenote/domain/api/cases';
+import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -19,14 +20,14 @@ export function CaseRow({ matter, hidesClient, onPress }: Props): ReactNode {
   const unbilled = hasBilling(matter) ? matter.unbilled.total : 0;
   const balance = hasBilling(matter) ? matter.balance : 0;
   const details = joinDetails(
-    !hidesClient && matter.clientName,
     matter.matterNo,
     matter.status === 'closed' && 'Closed',
+    !hidesClient && matter.clientName,
   );
   return (
     <ListRow
       title={matter.title}
-      subtitle={balance > 0 ? `${details}\n${money(balance)} outstanding` : details}
+      subtitle={compact([details, balance > 0 && `${money(balance)} outstanding`])}
       {...(unbilled > 0 ? { amount: money(unbilled), value: 'unbilled' } : { chevron: true })}
       onPress={onPress ?? (() => router.navigate(`/cases/${matter.id}`))}
     />

@@ -6,10 +6,12 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/layout/Card';
 import { Figure } from '@/components/layout/Figure';
+import { figureWidth } from '@/components/layout/figure-width';
 import { Grid } from '@/components/layout/Grid';
 import { totalOfEntries } from '@/features/entries/entry-summary';
 import { useIsAdmin } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
+import { useTheme } from '@/theme/theme';
 
 import type { UnbilledEntries } from '../hooks/useUnbilledEntries';
 
@@ -21,6 +23,7 @@ interface Props {
 const NOT_YET_KNOWN = { value: '–', note: 'Loading' };
 
 export function UnbilledFigures({ matter, unbilled: { entries, status } }: Props): ReactNode {
+  const { space } = useTheme();
   const { hours, money } = useFormats();
   const isAdmin = useIsAdmin();
   const [time, expenses] = partition(entries, (entry) => entry.local.kind === 'timeEntry');
@@ -37,7 +40,7 @@ export function UnbilledFigures({ matter, unbilled: { entries, status } }: Props
   };
 
   return (
-    <Grid minWidth={150}>
+    <Grid minWidth={figureWidth(timeFigure.value, expenseFigure.value) + 2 * space.edge}>
       <Card fill>
         <Figure label={`${whose} time`} {...(isWaiting ? NOT_YET_KNOWN : timeFigure)} />
       </Card>

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Option, OptionSearch } from '@/components/form/options';
 import { joinDetails } from '@/components/join-details';
+import { useHasPulled } from '@/features/sync/hooks/useHasPulled';
 import { useAccount } from '@/services/session/useAccount';
 
 import { offerCases } from '../case-search';
@@ -18,13 +19,16 @@ interface CaseOptions {
 export function useCaseOptions(): CaseOptions {
   const cases = useStore(useAccount().records.cases.store);
   const recent = useRecentCases();
+  const hasPulled = useHasPulled();
   return {
     optionOf: (id) => {
       const matter = cases.get(id);
       return matter && toOption(matter);
     },
     search: (text) => offerCases(cases, recent, text).map(toOption),
-    emptyMessage: 'There are no open cases. An admin can add one to a client.',
+    emptyMessage: hasPulled
+      ? 'There are no open cases. An admin can add one to a client.'
+      : 'Your firm’s cases are still loading.',
   };
 }
 

@@ -6,7 +6,6 @@ import { ErrorState } from '@/components/feedback/ErrorState';
 import { Loading } from '@/components/feedback/Loading';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { ScrollPage } from '@/components/layout/ScrollPage';
 import { TextButton } from '@/components/TextButton';
 import { useAccount, useIsAdmin } from '@/services/session/useAccount';
 
@@ -24,10 +23,9 @@ export function CaseScreen(): ReactNode {
   return (
     <Screen>
       <Header title="Case" action={isAdmin && <TextButton label="Edit" onPress={edit} />} />
-      <ScrollPage>
-        {matter && <CaseDetail matter={matter} />}
-        {!matter && (error ? <ErrorState error={error} onRetry={() => refetch()} /> : <Loading />)}
-      </ScrollPage>
+
+      {matter && <CaseDetail matter={matter} />}
+      {!matter && (error ? <ErrorState error={error} onRetry={() => refetch()} /> : <Loading />)}
     </Screen>
   );
 }

@@ -1,13 +1,14 @@
 import type { CaseStatus } from '@feenote/domain/api/cases';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { NoMatches } from '@/components/feedback/NoMatches';
 import { SearchInput } from '@/components/form/SearchInput';
 import { Header } from '@/components/layout/Header';
 import { NewButton } from '@/components/layout/NewButton';
 import { OnlineListPage } from '@/components/layout/OnlineListPage';
+import { RecordName } from '@/components/layout/RecordName';
 import { Screen } from '@/components/layout/Screen';
 import { Segments } from '@/components/layout/Segments';
 import { withOfflineCopy } from '@/services/queries/useOnlineList';
@@ -16,35 +17,31 @@ import { useAccount, useIsAdmin } from '@/services/session/useAccount';
 import { CASE_STATUSES } from '../case-form';
 import { caseSearch } from '../case-search';
 import { CaseRow } from '../components/CaseRow';
+import { NoCases } from '../components/NoCases';
 import { useCases } from '../queries';
 
-const EMPTY_MESSAGES: Record<CaseStatus, string> = {
-  open: 'An admin opens a case for each matter that the firm takes on.',
-  closed: 'A closed case keeps its history, and takes no new time or expenses.',
-};
-
+/** The firm's cases, or with an id and its `owner`'s name, those of one client. */
 export function CasesScreen(): ReactNode {
+  const { owner, clientId } = useLocalSearchParams<{ owner?: string; clientId?: string }>();
   const isAdmin = useIsAdmin();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<CaseStatus>('open');
   const copy = useStore(useAccount().records.cases.store);
-  const cases = withOfflineCopy(useCases({ search, status }), () =>
-    caseSearch.find(copy, search).filter((matter) => matter.status === status),
+  const cases = withOfflineCopy(useCases({ search, status, clientId }), () =>
+    caseSearch
+      .find(copy, search)
+      .filter((matter) => matter.status === status)
+      .filter((matter) => !clientId || matter.clientId === clientId),
   );
 
-  const noCases = (
-    <EmptyState
-      icon="briefcase-outline"
-      title={`No ${status} cases`}
-      message={EMPTY_MESSAGES[status]}
-    />
-  );
+  const form = { pathname: '/case-form', params: { clientId } } as const;
   return (
     <Screen>
-      <Header title="Cases" action={isAdmin && <NewButton href="/case-form" />} />
+      <Header title="Cases" action={isAdmin && <NewButton href={form} />} />
       <OnlineListPage
         header={
           <>
+            {owner !== undefined && <RecordName>{owner}</RecordName>}
             <SearchInput
               label="Search case, client or number"
               value={search}
@@ -54,8 +51,8 @@ export function CasesScreen(): ReactNode {
           </>
         }
         list={cases}
-        renderRow={(matter) => <CaseRow matter={matter} />}
-        empty={search === '' ? noCases : <NoMatches />}
+        renderRow={(matter) => <CaseRow matter={matter} hidesClient={Boolean(owner)} />}
+        empty={search === '' ? <NoCases status={status} form={form} /> : <NoMatches />}
       />
     </Screen>
   );

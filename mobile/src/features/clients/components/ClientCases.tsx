@@ -1,22 +1,35 @@
+import type { ClientBasics } from '@feenote/domain/api/clients';
+import { sortBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { EmptyNote } from '@/components/feedback/EmptyNote';
-import { OnlineGroup } from '@/components/layout/OnlineGroup';
+import { ListExcerpt } from '@/components/layout/ListExcerpt';
 import { Section } from '@/components/layout/Section';
 import { TextButton } from '@/components/TextButton';
+import { caseSearch } from '@/features/cases/case-search';
 import { CaseRow } from '@/features/cases/components/CaseRow';
 import { useCases } from '@/features/cases/queries';
+import { withOfflineCopy } from '@/services/queries/useOnlineList';
+import { useAccount } from '@/services/session/useAccount';
 
-export function ClientCases({ clientId }: { clientId: string }): ReactNode {
-  const cases = useCases({ clientId });
+export function ClientCases({ client }: { client: ClientBasics }): ReactNode {
+  const clientId = client.id;
+  const copy = useStore(useAccount().records.cases.store);
+  const cases = withOfflineCopy(useCases({ clientId }), () =>
+    caseSearch.find(copy, '').filter((matter) => matter.clientId === clientId),
+  );
+  const openFirst = cases.items && sortBy(cases.items, [({ status }) => status === 'closed']);
   const addCase = (): void => router.navigate({ pathname: '/case-form', params: { clientId } });
+
   return (
     <Section title="Cases" aside={<TextButton label="Add case" onPress={addCase} />}>
-      <OnlineGroup
-        list={cases}
+      <ListExcerpt
+        list={{ ...cases, items: openFirst }}
         renderRow={(matter) => <CaseRow matter={matter} hidesClient />}
         empty={<EmptyNote>Add a case to log time for this client.</EmptyNote>}
+        wholeList={{ pathname: '/cases', params: { clientId, owner: client.name } }}
       />
     </Section>
   );

@@ -1,43 +1,23 @@
 import type { Client } from '@feenote/domain/api/clients';
+import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 
-import { IconTile } from '@/components/IconTile';
-import { Group } from '@/components/layout/Group';
-import { ListRow } from '@/components/layout/ListRow';
-import { useOpenLink } from '@/components/useOpenLink';
+import { Card } from '@/components/layout/Card';
+import { Section } from '@/components/layout/Section';
+import { Text } from '@/components/Text';
 
-export function ClientContact({
-  client: { email, phone, address },
-}: {
-  client: Client;
-}): ReactNode {
-  const open = useOpenLink();
-  if (!email && !phone && !address) return null;
-
-  const [street = '', ...otherLines] = address?.split('\n') ?? [];
+export function ClientContact({ client }: { client: Client }): ReactNode {
+  const details = compact([client.email, client.phone, client.address]);
+  if (details.length === 0) return null;
   return (
-    <Group>
-      {email !== null && (
-        <ListRow
-          leading={<IconTile icon="mail-outline" />}
-          title={email}
-          onPress={() => open(`mailto:${email}`)}
-        />
-      )}
-      {phone !== null && (
-        <ListRow
-          leading={<IconTile icon="call-outline" />}
-          title={phone}
-          onPress={() => open(`tel:${encodeURIComponent(phone)}`)}
-        />
-      )}
-      {address !== null && (
-        <ListRow
-          leading={<IconTile icon="location-outline" tone="quiet" />}
-          title={street}
-          subtitle={otherLines.join(', ')}
-        />
-      )}
-    </Group>
+    <Section title="Contact">
+      <Card>
+        {details.map((detail) => (
+          <Text key={detail} selectable>
+            {detail}
+          </Text>
+        ))}
+      </Card>
+    </Section>
   );
 }

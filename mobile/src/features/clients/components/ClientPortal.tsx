@@ -1,16 +1,13 @@
 import type { Client } from '@feenote/domain/api/clients';
 import type { PortalInvite } from '@feenote/domain/api/portal';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/layout/Card';
 import { CardHeading } from '@/components/layout/CardHeading';
 import { Column } from '@/components/layout/Column';
-import { Grid } from '@/components/layout/Grid';
 import { Section } from '@/components/layout/Section';
 import { TextButton } from '@/components/TextButton';
-import { threadHref } from '@/features/messages/thread-href';
 
 import { InviteSheet } from './InviteSheet';
 import { usePortalAccess } from '../hooks/usePortalAccess';
@@ -25,7 +22,7 @@ export function ClientPortal({
   client: Client;
   onEdit: () => void;
 }): ReactNode {
-  const { id, email, portalEnabled } = client;
+  const { email, portalEnabled } = client;
   const { invite, turnOff } = usePortalAccess(client);
   const [sent, setSent] = useState<PortalInvite | null>(null);
   return (
@@ -41,22 +38,15 @@ export function ClientPortal({
             subtitle={email ? 'To see invoices, pay and write' : 'Needs an e-mail address'}
             badge={portalEnabled ? ON : OFF}
           />
-          <Grid minWidth={150}>
+          {email ? (
             <Button
-              label="Messages"
-              variant="secondary"
-              onPress={() => router.navigate(threadHref(id))}
+              label={portalEnabled ? 'Send a new link' : 'Invite to portal'}
+              variant={portalEnabled ? 'secondary' : 'primary'}
+              onPress={() => invite().then(setSent)}
             />
-            {email ? (
-              <Button
-                label={portalEnabled ? 'Send a new link' : 'Invite to portal'}
-                variant={portalEnabled ? 'secondary' : 'primary'}
-                onPress={() => invite().then(setSent)}
-              />
-            ) : (
-              <Button label="Add e-mail" variant="secondary" onPress={onEdit} />
-            )}
-          </Grid>
+          ) : (
+            <Button label="Add e-mail" variant="secondary" onPress={onEdit} />
+          )}
         </Column>
       </Card>
       {sent && <InviteSheet client={client} invite={sent} onClose={() => setSent(null)} />}

@@ -1,5 +1,7 @@
+import type { Client } from '@feenote/domain/api/clients';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { Loaded } from '@/components/feedback/Loaded';
 import { Group } from '@/components/layout/Group';
@@ -10,7 +12,9 @@ import { ScrollPage } from '@/components/layout/ScrollPage';
 import { Section } from '@/components/layout/Section';
 import { TextButton } from '@/components/TextButton';
 import { InvoiceGroup } from '@/features/invoices/components/InvoiceGroup';
+import { useAccount } from '@/services/session/useAccount';
 
+import { ClientActions } from '../components/ClientActions';
 import { ClientCases } from '../components/ClientCases';
 import { ClientContact } from '../components/ClientContact';
 import { ClientPortal } from '../components/ClientPortal';
@@ -20,33 +24,45 @@ import { useClient } from '../queries';
 export function ClientScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useClient(id);
+  const copy = useStore(useAccount().records.clients.store, (clients) => clients.get(id));
+  const known = query.data ?? copy;
   const edit = (): void => router.navigate({ pathname: '/client-form', params: { id } });
   return (
     <Screen>
       <Header title="Client" action={query.data && <TextButton label="Edit" onPress={edit} />} />
       <ScrollPage>
+        {known && (
+          <>
+            <ClientSummary client={known} />
+            <ClientActions client={known} onEdit={edit} />
+            <ClientCases client={known} />
+          </>
+        )}
         <Loaded query={query}>
-          {(client) => (
-            <>
-              <ClientSummary client={client} />
-              <ClientContact client={client} />
-              <ClientPortal client={client} onEdit={edit} />
-              <ClientCases clientId={client.id} />
-              <Section title="Invoices">
-                <InvoiceGroup filter={{ clientId: client.id }} />
-              </Section>
-              <Group>
-                <LinkRow
-                  icon="shield-checkmark-outline"
-                  title="Data and deletion"
-                  subtitle="Download their data, or handle a request"
-                  href={{ pathname: '/client-deletion/[id]', params: { id, from: 'client' } }}
-                />
-              </Group>
-            </>
-          )}
+          {(client) => <OnlineSections client={client} onEdit={edit} />}
         </Loaded>
       </ScrollPage>
     </Screen>
+  );
+}
+
+function OnlineSections({ client, onEdit }: { client: Client; onEdit: () => void }): ReactNode {
+  const { id, name } = client;
+  return (
+    <>
+      <Section title="Invoices">
+        <InvoiceGroup owner={name} filter={{ clientId: id }} />
+      </Section>
+      <ClientPortal client={client} onEdit={onEdit} />
+      <ClientContact client={client} />
+      <Group>
+        <LinkRow
+          icon="shield-checkmark-outline"
+          title="Data and deletion"
+          subtitle="Download their data, or handle a request"
+          href={{ pathname: '/client-deletion/[id]', params: { id, from: 'client' } }}
+        />
+      </Group>
+    </>
   );
 }

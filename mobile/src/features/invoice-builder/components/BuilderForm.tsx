@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/form/DateField';
 import { FormBody } from '@/components/form/FormBody';
 import { FormScreen } from '@/components/form/FormScreen';
-import { MoneyField } from '@/components/form/MoneyField';
-import { NumberField } from '@/components/form/NumberField';
-import { TextField } from '@/components/form/TextField';
+import { Fact } from '@/components/layout/Fact';
 import { Grid } from '@/components/layout/Grid';
 import { TextButton } from '@/components/TextButton';
-import { Totals } from '@/features/invoices/components/Totals';
+import { type Sums, Totals } from '@/features/invoices/components/Totals';
 import { useFormats } from '@/services/useFormats';
 
 import { useBuilder } from '../hooks/useBuilder';
@@ -17,6 +16,7 @@ import type { Materials } from '../queries';
 import { BilledCase } from './BilledCase';
 import { EntryChecklist } from './EntryChecklist';
 import { FlatFeeGroup } from './FlatFeeGroup';
+import { TermsFields } from './TermsFields';
 import { UnpricedNotice } from './UnpricedNotice';
 
 interface Props {
@@ -26,20 +26,18 @@ interface Props {
 }
 
 export function BuilderForm({ title, materials, onChangeCase }: Props): ReactNode {
-  const { typed } = useFormats();
   const { control, selection, preview, saveDraft, saveAndFinalize } = useBuilder(materials);
   const { matter, draft } = materials;
 
   const footer = (
     <>
-      <Totals sums={selection.sums} />
+      <RunningTotals sums={selection.sums} />
       <Grid minWidth={90}>
         <Button label="Save draft" variant="secondary" onPress={saveDraft} />
         <Button label="Finalize" onPress={saveAndFinalize} disabled={!selection.hasLines} />
       </Grid>
     </>
   );
-
   return (
     <FormScreen title={title} action={<TextButton label="Preview" onPress={preview} />}>
       <FormBody control={control} footer={footer}>
@@ -51,26 +49,19 @@ export function BuilderForm({ title, materials, onChangeCase }: Props): ReactNod
         {matter.billingType === 'flat' && <FlatFeeGroup control={control} matter={matter} />}
         <UnpricedNotice ticked={selection.ticked} />
         <EntryChecklist control={control} selection={selection} materials={materials} />
-        <Grid>
-          <MoneyField control={control} name="discount" label="Discount" placeholder="0" />
-          <NumberField
-            control={control}
-            name="taxPct"
-            label="Tax"
-            placeholder="0"
-            typed={typed.percent}
-            unit="%"
-          />
-        </Grid>
-        <DateField control={control} name="dueDate" label="Due" />
-        <TextField
-          control={control}
-          name="notes"
-          label="Notes"
-          placeholder="Printed on the invoice"
-          multiline
-        />
+        <TermsFields control={control} />
       </FormBody>
     </FormScreen>
+  );
+}
+
+/** Above the keyboard of a small phone, the whole working would hide the field being typed in. */
+function RunningTotals({ sums }: { sums: Sums }): ReactNode {
+  const { money } = useFormats();
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  return isTyping ? (
+    <Fact label="Total" value={money(sums.total)} strong />
+  ) : (
+    <Totals sums={sums} />
   );
 }

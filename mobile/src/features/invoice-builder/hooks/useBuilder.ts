@@ -36,11 +36,10 @@ export function useBuilder(materials: Materials): Builder {
   const { subtotal, total } = selection.sums;
 
   function submit(proceed: (terms: Terms) => unknown): Promise<void> {
-    return form.submit(async (terms) => {
+    return form.submit((terms) => {
       const problem = draftProblem(terms, subtotal);
-      if (problem)
-        form.setError(problem.field, { message: problem.message }, { shouldFocus: true });
-      else await proceed(terms);
+      if (!problem) return proceed(terms);
+      return form.setError(problem.field, { message: problem.message }, { shouldFocus: true });
     });
   }
 

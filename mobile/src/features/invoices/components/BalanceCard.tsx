@@ -1,5 +1,6 @@
 import type { Invoice } from '@feenote/domain/api/invoices';
 import { isUnpaid } from '@feenote/domain/billing/invoice-state';
+import { invoiceBadge } from '@feenote/domain/billing/invoice-words';
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
@@ -10,8 +11,6 @@ import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/services/useFormats';
-
-import { invoiceBadge } from '../invoice-words';
 
 export function BalanceCard({ invoice }: { invoice: Invoice }): ReactNode {
   const { money, shortDay } = useFormats();

@@ -1,62 +1,53 @@
-import type { InvoiceQuery } from '@feenote/domain/api/invoices';
-import { router } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { NoMatches } from '@/components/feedback/NoMatches';
 import { SearchInput } from '@/components/form/SearchInput';
 import { Header } from '@/components/layout/Header';
 import { NewButton } from '@/components/layout/NewButton';
 import { OnlineListPage } from '@/components/layout/OnlineListPage';
+import { RecordName } from '@/components/layout/RecordName';
 import { Screen } from '@/components/layout/Screen';
-import { type Segment, Segments } from '@/components/layout/Segments';
 
+import { InvoiceFilter, type StatusFilter } from '../components/InvoiceFilter';
 import { InvoiceRow } from '../components/InvoiceRow';
 import { NextNumberNotice } from '../components/NextNumberNotice';
+import { NoInvoices } from '../components/NoInvoices';
 import { ReceivablesCard } from '../components/ReceivablesCard';
 import { useInvoices } from '../queries';
 
-const FILTERS: Segment<InvoiceQuery['status']>[] = [
-  { value: undefined, label: 'All' },
-  { value: 'draft', label: 'Draft' },
-  { value: 'unpaid', label: 'Unpaid' },
-  { value: 'paid', label: 'Paid' },
-  { value: 'void', label: 'Void' },
-];
-
+/** The firm's invoices, or with an id and its `owner`'s name, those of one client or case. */
 export function InvoicesScreen(): ReactNode {
+  const { owner, clientId, caseId } = useLocalSearchParams<{
+    owner?: string;
+    clientId?: string;
+    caseId?: string;
+  }>();
   const [search, setSearch] = useState('');
-  const [status, setStatus] = useState<InvoiceQuery['status']>();
-  const invoices = useInvoices({ search, status });
+  const [status, setStatus] = useState<StatusFilter>();
+  const invoices = useInvoices({ search, status, clientId, caseId });
+
+  const header = (
+    <>
+      <NextNumberNotice />
+      {owner ? (
+        <RecordName>{owner}</RecordName>
+      ) : (
+        <ReceivablesCard onShowExcess={() => setStatus('excess')} />
+      )}
+      <SearchInput label="Search number or client" value={search} onChange={setSearch} />
+      <InvoiceFilter status={status} onChange={setStatus} />
+    </>
+  );
   return (
     <Screen>
-      <Header title="Invoices" action={<NewButton href="/invoice-builder" />} />
+      <Header title="Invoices" action={!owner && <NewButton href="/invoice-builder" />} />
       <OnlineListPage
-        header={
-          <>
-            <NextNumberNotice />
-            <ReceivablesCard onShowExcess={() => setStatus('excess')} />
-            <SearchInput label="Search number or client" value={search} onChange={setSearch} />
-            <Segments segments={FILTERS} value={status} onChange={setStatus} />
-          </>
-        }
+        header={header}
         list={invoices}
-        renderRow={(invoice) => <InvoiceRow invoice={invoice} />}
-        empty={search === '' && !status ? <NoInvoices /> : <NoMatches />}
+        renderRow={(invoice) => <InvoiceRow invoice={invoice} hidesClient={Boolean(owner)} />}
+        empty={search === '' ? <NoInvoices status={status} /> : <NoMatches />}
       />
     </Screen>
-  );
-}
-
-function NoInvoices(): ReactNode {
-  return (
-    <EmptyState
-      icon="document-text-outline"
-      title="No invoices yet"
-      message="Log time or expenses on a case, then bill them here."
-    >
-      <Button label="New invoice" icon="add" onPress={() => router.navigate('/invoice-builder')} />
-    </EmptyState>
   );
 }

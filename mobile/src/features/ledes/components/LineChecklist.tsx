@@ -1,13 +1,11 @@
 import type { InvoiceLine } from '@feenote/domain/api/invoices';
-import { xor } from 'es-toolkit/array';
 import { type ReactNode, useState } from 'react';
 
-import { LongGroup } from '@/components/layout/LongGroup';
-import { Section } from '@/components/layout/Section';
-import { TextButton } from '@/components/TextButton';
+import { Checklist } from '@/components/form/Checklist';
+import { joinDetails } from '@/components/join-details';
+import { useFormats } from '@/services/useFormats';
 
 import { CodeButtons } from './CodeButtons';
-import { LineRow } from './LineRow';
 
 interface Props {
   title: string;
@@ -19,37 +17,32 @@ interface Props {
 
 /** Lines to tick, and give one code together. */
 export function LineChecklist({ title, invoiceId, lines, lacksCode = false }: Props): ReactNode {
+  const { money, shortDay } = useFormats();
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
   if (lines.length === 0) return null;
 
-  const allIds = lines.map((line) => line.id);
-  const tickedIds = new Set(chosenIds ?? (lacksCode ? allIds : []));
-  const ticked = lines.filter((line) => tickedIds.has(line.id));
-  const tickAllOrNone =
-    ticked.length === lines.length ? (
-      <TextButton label="Clear" onPress={() => setChosenIds([])} />
-    ) : (
-      <TextButton label="Select all" onPress={() => setChosenIds(allIds)} />
-    );
-
+  const firstTickedIds = lacksCode ? lines.map((line) => line.id) : [];
+  const tickedIds = chosenIds ?? firstTickedIds;
+  const ticked = new Set(tickedIds);
   return (
-    <Section title={title} aside={tickAllOrNone}>
-      <LongGroup
-        items={lines}
-        renderItem={(line) => (
-          <LineRow
-            line={line}
-            isTicked={tickedIds.has(line.id)}
-            onPress={() => setChosenIds(xor([...tickedIds], [line.id]))}
-          />
-        )}
-      />
+    <Checklist
+      title={title}
+      items={lines}
+      describe={(line) => ({
+        title: line.description,
+        subtitle: joinDetails(shortDay(line.date), line.category ?? line.timekeeper),
+        amount: money(line.amount),
+        value: joinDetails(line.taskCode, line.activityCode, line.expenseCode),
+      })}
+      tickedIds={tickedIds}
+      onChange={setChosenIds}
+    >
       <CodeButtons
         invoiceId={invoiceId}
-        lines={ticked}
+        lines={lines.filter((line) => ticked.has(line.id))}
         lacksCode={lacksCode}
         onSaved={() => setChosenIds(null)}
       />
-    </Section>
+    </Checklist>
   );
 }

@@ -1,1 +1,0 @@
-export { invoiceBadge, invoiceTiming } from '@feenote/domain/billing/invoice-words';
