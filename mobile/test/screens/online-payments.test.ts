@@ -1,9 +1,9 @@
 import { finalInvoice } from '@feenote/dev/testing/builders';
 import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
 
-import { openAs } from '../support/app';
 import { controlIntervals, passSeconds } from '../support/clock';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm, setDispute } from '../support/server';
 
 let admin, invoice;
@@ -14,8 +14,8 @@ beforeEach(async () => {
 });
 
 async function openInvoice() {
-  const phone = await openAs(admin);
-  await tapThrough('Invoices', 'Norvik Marine');
+  const phone = await openAt(admin, '/invoices');
+  await tap('Norvik Marine');
   await see('Export');
   return phone;
 }
@@ -77,17 +77,29 @@ describe('an online payment', () => {
     await see('At most $198.00 can be refunded.');
   });
 
-  test('is refunded in part only once when the first answer is lost', async () => {
-    const { signal } = await openRefund();
-    await fill('Amount', '50');
-    signal.fate = (call) => (call.endsWith('/refund') ? 'loseReply' : 'pass');
-    await tap('Send refund');
-    await see('Online only. Connect and try again.');
-    signal.fate = () => 'pass';
-    await tap('Send refund');
+  describe('whose refund in part lost its answer', () => {
+    beforeEach(async () => {
+      const { signal } = await openRefund();
+      await fill('Amount', '50');
+      signal.fate = (call) => (call.endsWith('/refund') ? 'loseReply' : 'pass');
+      await tap('Send refund');
+      await see('Online only. Connect and try again.');
+      signal.fate = () => 'pass';
+    });
 
-    await see('$50.00 of $198.00 refunded');
-    expect((await admin.get(`/invoices/${invoice.id}`)).data.paid).toBe(14_800);
+    test('is refunded only once when that is sent again', async () => {
+      await tap('Send refund');
+
+      await see('$50.00 refunded');
+      expect((await admin.get(`/invoices/${invoice.id}`)).data.paid).toBe(14_800);
+    });
+
+    test('says that the first amount stands when another is sent', async () => {
+      await fill('Amount', '70');
+      await tap('Send refund');
+
+      await see('$50.00 was already refunded');
+    });
   });
 
   test('that is left on a void invoice leads from its notice to the refund', async () => {

@@ -14,6 +14,7 @@ import { Figure } from '@/components/layout/Figure';
 import type { Segment } from '@/components/layout/Segments';
 import { useFormats } from '@/services/useFormats';
 
+import { FirstTryStands } from './FirstTryStands';
 import { usePaymentForm } from '../hooks/usePaymentForm';
 
 const METHODS: Segment<PaymentMethod>[] = [
@@ -26,7 +27,17 @@ const METHODS: Segment<PaymentMethod>[] = [
 
 export function PaymentForm({ invoice }: { invoice: Invoice }): ReactNode {
   const { money } = useFormats();
-  const { control, save } = usePaymentForm(invoice);
+  const { control, save, earlierTry, close } = usePaymentForm(invoice);
+  if (earlierTry) {
+    return (
+      <FirstTryStands
+        title={`${money(earlierTry.amount)} was already recorded`}
+        advice={`What you changed since was not saved. To correct the payment, delete it on ${invoice.number} and record it again.`}
+        onClose={close}
+      />
+    );
+  }
+
   return (
     <FormBody control={control} footer={<Button label="Save" onPress={save} />}>
       <Card>

@@ -1,5 +1,3 @@
-import type { Invoice } from '@feenote/domain/api/invoices';
-import type { Payment } from '@feenote/domain/api/payments';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -10,17 +8,22 @@ import { Card } from '@/components/layout/Card';
 import { Figure } from '@/components/layout/Figure';
 import { useFormats } from '@/services/useFormats';
 
-import { useRefundForm } from '../hooks/useRefundForm';
+import { FirstTryStands } from './FirstTryStands';
+import { type Refundable, useRefundForm } from '../hooks/useRefundForm';
 
-export function RefundForm({
-  invoice,
-  payment,
-}: {
-  invoice: Invoice;
-  payment: Payment;
-}): ReactNode {
+export function RefundForm({ invoice, payment }: Refundable): ReactNode {
   const { money } = useFormats();
-  const { control, refund } = useRefundForm(invoice, payment);
+  const { control, refund, earlierTry, close } = useRefundForm({ invoice, payment });
+  if (earlierTry) {
+    return (
+      <FirstTryStands
+        title={`${money(-earlierTry.amount)} was already refunded`}
+        advice="The amount that you typed since was not refunded. To return more, make another refund."
+        onClose={close}
+      />
+    );
+  }
+
   return (
     <FormBody control={control} footer={<Button label="Send refund" onPress={refund} />}>
       <Card>

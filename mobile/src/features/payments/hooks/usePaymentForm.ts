@@ -1,5 +1,12 @@
 import type { Invoice } from '@feenote/domain/api/invoices';
-import { type NewPayment, newPaymentSchema, paymentSchema } from '@feenote/domain/api/payments';
+import {
+  type NewPayment,
+  newPaymentSchema,
+  type Payment,
+  paymentSchema,
+} from '@feenote/domain/api/payments';
+import { isEqual } from 'es-toolkit/predicate';
+import { useState } from 'react';
 
 import type { FormControl } from '@/components/form/field-props';
 import { useModalForm } from '@/components/form/useModalForm';
@@ -16,6 +23,9 @@ interface PaymentValues extends Omit<NewPayment, 'id' | 'amount'> {
 interface PaymentForm {
   control: FormControl<PaymentValues>;
   save: () => Promise<void>;
+  /** The payment that an earlier try recorded, where the last one was typed differently. */
+  earlierTry: Payment | undefined;
+  close: () => void;
 }
 
 export function usePaymentForm(invoice: Invoice): PaymentForm {
@@ -23,6 +33,7 @@ export function usePaymentForm(invoice: Invoice): PaymentForm {
   const change = useOnlineChange();
   const id = useNewId();
   const date = useToday();
+  const [earlierTry, setEarlierTry] = useState<Payment>();
   const likely: PaymentValues = {
     amount: typed.money.encode(invoice.balance),
     date,
@@ -36,9 +47,18 @@ export function usePaymentForm(invoice: Invoice): PaymentForm {
 
   async function save(fields: NewPayment): Promise<void> {
     const url = `${invoiceUrl(invoice.id)}/payments`;
-    const payment = await change((api) => api.post(url, paymentSchema, { ...fields, id }));
-    form.finish(`Payment of ${money(payment.amount)} recorded`);
+    const asked = { ...fields, id };
+    const payment = await change((api) => api.post(url, paymentSchema, asked));
+
+    const isAsAsked = isEqual(payment, { ...payment, ...asked });
+    if (isAsAsked) form.finish(`Payment of ${money(payment.amount)} recorded`);
+    else setEarlierTry(payment);
   }
 
-  return { control: form.control, save: () => form.submit(save) };
+  return {
+    control: form.control,
+    save: () => form.submit(save),
+    earlierTry,
+    close: () => form.finish(),
+  };
 }

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { joinDetails } from '@/components/join-details';
 import { Header } from '@/components/layout/Header';
 import { ListRow } from '@/components/layout/ListRow';
+import { NewButton } from '@/components/layout/NewButton';
 import { OnlineListPage } from '@/components/layout/OnlineListPage';
 import { Screen } from '@/components/layout/Screen';
 import { useOnlineList } from '@/services/queries/useOnlineList';
@@ -18,7 +19,7 @@ export function PaymentsScreen(): ReactNode {
   const payments = useOnlineList('/payments', paymentSchema);
   return (
     <Screen>
-      <Header title="Payments" />
+      <Header title="Payments" action={<NewButton href="/payment-form" />} />
       <OnlineListPage
         list={payments}
         renderRow={(payment) => <PaymentRow payment={payment} />}
@@ -26,7 +27,7 @@ export function PaymentsScreen(): ReactNode {
           <EmptyState
             icon="cash-outline"
             title="No payments yet"
-            message="Open a final invoice to record its payment. Those made in the portal appear by themselves."
+            message="Tap New when a client pays an invoice. Payments made in the portal appear by themselves."
           />
         }
       />
