@@ -1,7 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
-import { addCase, addClient, today } from '@feenote/dev/testing/builders';
-import { accepted } from '@feenote/dev/testing/people';
+import { addClient, today } from '@feenote/dev/testing/builders';
 import { keyBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import fc from 'fast-check';
@@ -9,134 +6,107 @@ import fc from 'fast-check';
 import { serverRecord } from '@/storage/local-record';
 import { listUnsent } from '@/storage/records';
 
-import { Actor, choose } from '../support/histories/actor';
-import { Witness } from '../support/histories/witness';
+import { History } from '../support/histories/history';
+import { anySteps } from '../support/histories/steps';
+import { wordingOf } from '../support/histories/witness';
 import { newPhone } from '../support/phone';
-import { newFirm, server } from '../support/server';
-import { entriesOnServer, signInOn } from '../support/services';
+import { newFirm, server, withRestorableServer } from '../support/server';
+import { signInOn } from '../support/services';
 import { stopTimers } from '../support/timers';
 
 const HISTORIES = Number(process.env.SYNC_HISTORIES ?? 60);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
-const ROUNDS_TO_SETTLE = 6;
-const CLOCK_ERRORS_IN_DAYS = [400, -400, 1];
+
+const CASTS = [
+  {
+    name: 'one person’s entries',
+    roles: ['timekeeper', 'timekeeper'],
+    kinds: ['timeEntry', 'expense'],
+    seed: SEED,
+  },
+  {
+    name: 'two colleagues’ tasks and events',
+    roles: ['timekeeper', 'admin'],
+    kinds: ['task', 'event'],
+    seed: -SEED,
+  },
+];
+const RUNS_BY_CAST = Math.ceil(HISTORIES / CASTS.length);
+const RUNS_WITH_RESTORE = Math.ceil(RUNS_BY_CAST / 10);
 
 jest.setTimeout(60_000 + HISTORIES * 2_000);
 
-const ACTIONS = {
-  add: (actor, choice) => actor.add(choose(['timeEntry', 'expense'], choice)),
-  openForm: (actor, choice) => actor.open(choice),
-  syncBehindForm: (actor, choice) => {
-    actor.open(choice);
-    return actor.sync();
-  },
-  edit: (actor, choice) => submitForm(actor, choice, { isDelete: false }),
-  delete: (actor, choice) => submitForm(actor, choice, { isDelete: true }),
-  decide: (actor, choice) => actor.decide({ keepsMine: choose([true, false], choice) }),
-  sync: (actor) => actor.sync(),
-  carry: (actor) => actor.wire.carry(),
-  lose: (actor) => actor.wire.lose(),
-  carryThenLose: (actor) => actor.wire.carry().then(actor.wire.lose),
-  deliverLate: (actor) => actor.wire.deliverLate(),
-  restart: (actor) => actor.restart(),
-  setClock: (actor, choice) => actor.setClock(choose(CLOCK_ERRORS_IN_DAYS, choice)),
-  restartAtWrongTime: (actor, choice) => {
-    actor.setClock(choose(CLOCK_ERRORS_IN_DAYS, choice));
-    return actor.restart();
-  },
-  setCaseStatus: ({ caseId }, choice) => setStatus(caseId, choose(['open', 'closed'], choice)),
-};
-const WEIGHTS = { edit: 6, carry: 4, syncBehindForm: 4, decide: 3, sync: 2 };
+describe('whatever befalls two phones, no edit is lost or doubled, and all end in step', () => {
+  test.each(CASTS)('for $name', async (cast) => {
+    await expectEveryHistorySound(cast, {
+      numRuns: RUNS_BY_CAST - RUNS_WITH_RESTORE,
+      anyPlot: anySteps(50),
+      play: (history, steps) => history.play(steps),
+    });
+  });
 
-const anyAction = fc.oneof(
-  ...Object.keys(ACTIONS).map((name) => ({
-    arbitrary: fc.constant(name),
-    weight: WEIGHTS[name] ?? 1,
-  })),
-);
-const anyHistory = fc.record({
-  steps: fc.array(fc.tuple(fc.nat(1), anyAction, fc.nat(11)), { maxLength: 50, size: 'max' }),
-  keepsMine: fc.tuple(fc.boolean(), fc.boolean()),
+  describe('through a restore', () => {
+    const backups = withRestorableServer();
+
+    test.each(CASTS)('for $name', async (cast) => {
+      await expectEveryHistorySound(cast, {
+        numRuns: RUNS_WITH_RESTORE,
+        anyPlot: fc.record({ kept: anySteps(10), lost: anySteps(30), later: anySteps(30) }),
+        play: async (history, { kept, lost, later }) => {
+          await history.play(kept);
+          await history.playAndLose(lost, backups);
+          await history.play(later);
+        },
+      });
+    });
+  });
 });
 
-let admin, timekeeper, clientId, date;
-beforeEach(async () => {
-  ({ admin, timekeeper } = await newFirm());
-  clientId = (await addClient(admin)).id;
-  date = today();
-});
-
-test('whatever befalls two phones, no edit is lost or doubled, and all end in step', async () => {
-  const phones = [await signedInPhone(), await signedInPhone()];
+async function expectEveryHistorySound({ roles, kinds, seed }, { numRuns, anyPlot, play }) {
+  const stage = await setStage(roles, kinds);
   stopTimers();
-
-  const property = fc.asyncProperty(anyHistory, async ({ steps, keepsMine }) => {
-    const world = { witness: new Witness(), caseId: (await addCase(admin, { clientId })).id, date };
-    const actors = phones.map((phone, index) => new Actor(`phone ${index}`, phone, world));
+  const anyHistory = fc.record({
+    firstKind: fc.nat(1),
+    plot: anyPlot,
+    keepsMine: fc.tuple(fc.boolean(), fc.boolean()),
+  });
+  const property = fc.asyncProperty(anyHistory, async ({ firstKind, plot, keepsMine }) => {
+    const history = new History(stage);
     try {
-      await beginWithSharedEntry(actors);
-      for (const [index, action, choice] of steps) await act(actors[index], action, choice);
-      await setStatus(world.caseId, 'open');
-      await settle(actors, keepsMine);
-      await expectNothingAmiss(actors, world);
+      await history.begin(firstKind);
+      await play(history, plot);
+      await history.settle(keepsMine);
+      await expectNothingAmiss(history);
     } finally {
-      for (const actor of actors) actor.session?.close();
+      history.end();
     }
   });
-  await fc.assert(property, { numRuns: HISTORIES, seed: SEED, includeErrorInReport: true });
-});
+  await fc.assert(property, { numRuns, seed, includeErrorInReport: true });
+}
 
-async function expectNothingAmiss(actors, { witness, caseId }) {
-  const onServer = keyBy(await entriesOnServer(admin, caseId), (entry) => entry.id);
+async function expectNothingAmiss(history) {
+  const { actors, witness } = history;
+  const byId = (records) => keyBy(records, (record) => record.id);
+  const onServer = byId(await history.recordsOnServer());
 
   expect(witness.faults).toEqual([]);
-  expect(witness.lostEdits(mapValues(onServer, (entry) => entry.description))).toEqual([]);
-  for (const { account, entries } of actors) {
+  expect(witness.lostEdits(mapValues(onServer, wordingOf))).toEqual([]);
+  for (const { account, records } of actors) {
     expect(listUnsent(account.records)).toEqual([]);
-    expect(keyBy(entries.map(serverRecord), (entry) => entry.id)).toEqual(onServer);
+    expect(byId(records.map(serverRecord))).toEqual(onServer);
   }
 }
 
-async function signedInPhone() {
+async function setStage(roles, kinds) {
+  const firm = await newFirm();
+  const holders = await Promise.all(roles.map((role) => withSignedInPhone(firm[role])));
+  const clientId = (await addClient(firm.admin)).id;
+  return { admin: firm.admin, holders, kinds, clientId, date: today() };
+}
+
+async function withSignedInPhone(person) {
   const phone = await newPhone({ apiUrl: server.url });
-  const { session } = await signInOn(phone, timekeeper);
+  const { session } = await signInOn(phone, person);
   session.close();
-  return phone;
-}
-
-/** Signing in is slow by design, so each history empties the same phones instead. */
-async function beginWithSharedEntry(actors) {
-  for (const actor of actors) {
-    await act(actor, 'restart');
-    const { cases, editable } = actor.account.records;
-    for (const table of [cases, ...Object.values(editable)]) table.clear();
-  }
-  await act(actors[0], 'add', 0);
-  for (const actor of actors) await actor.wire.carryAll();
-}
-
-async function act(actor, action, choice) {
-  actor.takeTurn();
-  await ACTIONS[action](actor, choice);
-  await nextTurn();
-}
-
-async function settle(actors, keepsMine) {
-  const hasUnsent = ({ account }) => listUnsent(account.records).length > 0;
-  for (const [index, actor] of actors.entries()) {
-    for (let round = 0; round < ROUNDS_TO_SETTLE && hasUnsent(actor); round++) {
-      actor.decide({ keepsMine: keepsMine[index] });
-      await act(actor, 'sync');
-    }
-  }
-  for (const actor of actors) await act(actor, 'sync');
-}
-
-function submitForm(actor, choice, { isDelete }) {
-  actor.open(choice);
-  actor.submit({ isDelete });
-}
-
-function setStatus(caseId, status) {
-  return accepted(admin.patch(`/cases/${caseId}`, { status }));
+  return { person, phone };
 }

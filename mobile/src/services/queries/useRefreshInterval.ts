@@ -31,7 +31,7 @@ export function useRefreshInterval(url: string): (query: Answered) => number | f
 }
 
 /** A refresh takes a request for each page loaded, so a long list waits that many times as long. */
-export function refreshPeriodOf({ state: { data } }: Answered): number {
+function refreshPeriodOf({ state: { data } }: Answered): number {
   const pageCount = isPlainObject(data) && Array.isArray(data.pages) ? data.pages.length : 1;
   return pageCount * REFRESH_EVERY_MS;
 }

@@ -14,7 +14,8 @@ export function createWire(onPush) {
 
   async function reachServer(request) {
     const reply = await sendOverHttp({ ...request, signal: undefined, maxRedirects: 0 });
-    if (request.method === 'post') onPush(JSON.parse(request.data), JSON.parse(reply.data));
+    const { results } = JSON.parse(reply.data || '{}');
+    if (results) onPush(JSON.parse(request.data).changes, results);
     return reply;
   }
 
