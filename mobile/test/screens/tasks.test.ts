@@ -4,8 +4,17 @@ import { accepted } from '@feenote/dev/testing/people';
 import { editMember } from '@feenote/dev/testing/team';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launch, phoneOf } from '../support/app';
-import { fill, goOffline, goOnline, pickDay, see, tap, tapThrough } from '../support/gestures';
+import {
+  fill,
+  goOffline,
+  goOnline,
+  pickDay,
+  see,
+  seeNo,
+  tap,
+  tapThrough,
+} from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, timekeeper, matter;
@@ -16,8 +25,7 @@ beforeEach(async () => {
 });
 
 async function open(location = '/tasks') {
-  const phone = await phoneOf(admin);
-  launch(phone, location);
+  const phone = await openAt(admin, location);
   await see('Tasks');
   return phone;
 }
@@ -89,7 +97,17 @@ test('a colleague’s task shows only among everyone’s', async () => {
   await see('No tasks for you');
 
   await tap('Everyone’s');
-  await see(`${matter.title} · Omar Haddad`);
+  await see('Omar Haddad');
+});
+
+test('a long list is searched by title and case', async () => {
+  await Promise.all(Array.from({ length: 12 }, () => addTask(admin)));
+  await addTask(admin, { title: 'Call Müller', caseId: matter.id });
+  await open();
+  await fill('Search tasks', 'muller lease');
+
+  await seeNo('File reply brief');
+  await see('Call Müller');
 });
 
 test('a conflict shows both versions, and "Keep mine" settles it', async () => {

@@ -1,4 +1,5 @@
 import type { Day } from '@feenote/domain/days';
+import { formatCount } from '@feenote/domain/formats';
 import { groupBy, orderBy, sortBy } from 'es-toolkit/array';
 
 import type { ListSection } from '@/components/layout/sectioned-rows';
@@ -20,7 +21,10 @@ export function taskSections(tasks: TaskSummary[], today: Day): ListSection<Task
   const groups: Partial<Record<string, TaskSummary[]>> = groupBy(tasks, (task) =>
     task.local.setback ? 'undecided' : standingOf(task, today),
   );
-  return SECTIONS.map(({ id, title, sort }) => ({ id, title, items: sort(groups[id] ?? []) }));
+  return SECTIONS.map(({ id, title, sort }) => {
+    const items = sort(groups[id] ?? []);
+    return { id, title, items, total: formatCount(items.length, 'task') };
+  });
 }
 
 /** A task with no due date counts as upcoming. */

@@ -8,9 +8,9 @@ import { LongGroup } from '@/components/layout/LongGroup';
 import { Section } from '@/components/layout/Section';
 import { useToday } from '@/services/useNow';
 
+import { useTasks } from '../hooks/useTasks';
 import { taskSections } from '../task-sections';
 import { TaskRow } from './TaskRow';
-import { useTasks } from '../hooks/useTasks';
 
 export function CaseTasks({ matter }: { matter: CaseBasics }): ReactNode {
   const today = useToday();
@@ -25,7 +25,7 @@ export function CaseTasks({ matter }: { matter: CaseBasics }): ReactNode {
         <Section key={id} title={title}>
           <LongGroup
             items={items}
-            renderItem={(task) => <TaskRow task={task} hidesCase hidesDueDate={id === 'today'} />}
+            renderItem={(task) => <TaskRow task={task} today={today} hidesCase />}
           />
         </Section>
       ))}

@@ -9,9 +9,9 @@ import { TextButton } from '@/components/TextButton';
 import { useAccount } from '@/services/session/useAccount';
 import { useToday } from '@/services/useNow';
 
+import { useTasks } from '../hooks/useTasks';
 import { mostPressingFirst, standingOf } from '../task-sections';
 import { TaskRow } from './TaskRow';
-import { useTasks } from '../hooks/useTasks';
 
 /** This person's tasks for today, under a count of those that they have missed. */
 export function DueToday(): ReactNode {
@@ -34,7 +34,7 @@ export function DueToday(): ReactNode {
       {due.length > 0 && (
         <LongGroup
           items={mostPressingFirst(due)}
-          renderItem={(task) => <TaskRow task={task} hidesDueDate />}
+          renderItem={(task) => <TaskRow task={task} today={today} />}
         />
       )}
     </Section>

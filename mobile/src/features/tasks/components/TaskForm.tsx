@@ -5,14 +5,14 @@ import { Button } from '@/components/Button';
 import { FormBody } from '@/components/form/FormBody';
 import { SegmentField } from '@/components/form/SegmentField';
 import { SwitchField } from '@/components/form/SwitchField';
-import { TextField } from '@/components/form/TextField';
+import { TitleField } from '@/components/form/TitleField';
 import { Group } from '@/components/layout/Group';
 import { CaseField } from '@/features/cases/components/CaseField';
 
+import { useTaskForm } from '../hooks/useTaskForm';
 import { type LocalTask, PRIORITY_LABELS } from '../task-summary';
 import { AssigneeField } from './AssigneeField';
 import { DueDateField } from './DueDateField';
-import { useTaskForm } from '../hooks/useTaskForm';
 
 const PRIORITIES = (['low', 'normal', 'high'] as const).map((value) => ({
   value,
@@ -24,7 +24,13 @@ export function TaskForm({ opened, caseId }: { opened: LocalTask; caseId: string
   const hasCase = useWatch({ control, name: 'caseId' }) !== '';
   return (
     <FormBody control={control} footer={<Button label="Save" onPress={save} />}>
-      <TextField control={control} name="title" label="Title" placeholder="What needs doing?" />
+      <TitleField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What needs doing?"
+        autoFocus={!remove}
+      />
       <CaseField
         control={control}
         name="caseId"

@@ -1,3 +1,5 @@
+import { type Day, plusDays } from '@feenote/domain/days';
+import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -10,17 +12,17 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Touchable } from '@/components/Touchable';
 import { syncBadge } from '@/features/sync/sync-badge';
 import { useAccount } from '@/services/session/useAccount';
-import { useFormats } from '@/services/useFormats';
+import { type ScreenFormats, useFormats } from '@/services/useFormats';
 import { themedStyles } from '@/theme/theme';
 
+import { useToggleTask } from '../hooks/useToggleTask';
 import { PRIORITY_LABELS, type TaskSummary } from '../task-summary';
 import { TaskSetbackSheet } from './TaskSetbackSheet';
-import { useToggleTask } from '../hooks/useToggleTask';
 
 interface Props {
   task: TaskSummary;
+  today: Day;
   hidesCase?: boolean;
-  hidesDueDate?: boolean;
 }
 
 export function TaskRow(props: Props): ReactNode {
@@ -62,17 +64,24 @@ export function TaskRow(props: Props): ReactNode {
   );
 }
 
-function useDetails({ task, hidesCase, hidesDueDate }: Props): string {
+function useDetails({ task, today, hidesCase }: Props): string[] {
   const { caseId, assigneeId, dueDate, done } = task;
   const { records, userId } = useAccount();
-  const { shortDay } = useFormats();
+  const formats = useFormats();
   const caseTitle = useStore(records.cases.store, (cases) => caseId && cases.get(caseId)?.title);
   const assignee = useStore(records.team.store, (team) => team.get(assigneeId)?.name);
-  return joinDetails(
-    !hidesDueDate && !done && dueDate && `Due ${shortDay(dueDate)}`,
+  const dueAndCase = joinDetails(
+    !done && dueInWords(dueDate, today, formats),
     !hidesCase && caseTitle,
-    assigneeId !== userId && assignee,
   );
+  return compact([dueAndCase, assigneeId !== userId && assignee]);
+}
+
+/** Null for today too, which the heading above the row already says. */
+function dueInWords(dueDate: Day | null, today: Day, { shortDay }: ScreenFormats): string | null {
+  if (dueDate === null || dueDate === today) return null;
+  const names = { [plusDays(today, -1)]: 'yesterday', [plusDays(today, 1)]: 'tomorrow' };
+  return `Due ${names[dueDate] ?? shortDay(dueDate)}`;
 }
 
 function priorityBadge({ priority, done }: TaskSummary): BadgeProps | null {
