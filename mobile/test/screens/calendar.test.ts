@@ -18,6 +18,7 @@ import {
   tapThrough,
   toggle,
 } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 import { entriesOnServer } from '../support/services';
 
@@ -31,8 +32,8 @@ const inDays = (days, time = '14:00') =>
   new Date(`${plusDays(today(), days)}T${time}`).toISOString();
 
 async function openCalendar(...taps) {
-  const phone = await openAs(timekeeper);
-  await tapThrough('Calendar', ...taps);
+  const phone = await openAt(timekeeper, '/(calendar)/calendar');
+  await tapThrough(...taps);
   return phone;
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Section } from '@/components/layout/Section';
+import { FirstPull } from '@/features/sync/components/FirstPull';
 import { comingReminders } from '@/services/calendar/reminders';
 import { useAccount } from '@/services/session/useAccount';
 
@@ -18,6 +19,7 @@ export function CalendarNotices(): ReactNode {
   const undecided = useEvents((_event, local) => local.setback !== null);
   return (
     <>
+      <FirstPull />
       {hasReminders && <AccessNotice to="reminders" />}
       {undecided.length > 0 && (
         <Section title="Needs your decision">

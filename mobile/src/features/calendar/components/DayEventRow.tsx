@@ -3,8 +3,10 @@ import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
+import { useRoom } from '@/components/layout/useRoom';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useFormats } from '@/services/useFormats';
@@ -18,6 +20,7 @@ import { EventRow } from './EventRow';
 
 const HOURS_WIDTH = 60;
 const LARGEST_SCALE = 1.3;
+const ROOM_FOR_WORDS = 360;
 
 interface Props {
   event: ShownEvent;
@@ -27,8 +30,7 @@ interface Props {
 
 /** An event under the heading of one of its days. */
 export function DayEventRow({ event, day, today }: Props): ReactNode {
-  const styles = useStyles();
-  const subtitle = compact([useCaseOf(event)?.title, event.location]).join('\n');
+  const subtitle = compact([useCaseOf(event)?.title, event.location]);
   const logTime = useLogTime(event.local);
   const isWorkToLog = !event.allDay && day === event.firstDay && day <= today;
   // An unsent event needs the room for its badge.
@@ -44,12 +46,23 @@ export function DayEventRow({ event, day, today }: Props): ReactNode {
           chevron={!offersLogTime}
         />
       </Column>
-      {offersLogTime && (
-        <View style={styles.action}>
-          <TextButton label="Log time" onPress={logTime} />
-        </View>
-      )}
+      {offersLogTime && <LogTimeButton onPress={logTime} />}
     </Row>
+  );
+}
+
+function LogTimeButton({ onPress }: { onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  const hasRoom = useRoom() >= ROOM_FOR_WORDS;
+
+  return (
+    <View style={styles.action}>
+      {hasRoom ? (
+        <TextButton label="Log time" onPress={onPress} />
+      ) : (
+        <IconButton icon="time-outline" label="Log time" onPress={onPress} />
+      )}
+    </View>
   );
 }
 

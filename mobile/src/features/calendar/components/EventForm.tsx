@@ -7,6 +7,7 @@ import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormBody } from '@/components/form/FormBody';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
+import { TitleField } from '@/components/form/TitleField';
 import { useModalForm } from '@/components/form/useModalForm';
 import { Group } from '@/components/layout/Group';
 import { CaseField } from '@/features/cases/components/CaseField';
@@ -41,11 +42,12 @@ export function EventForm({ opened, initial }: Props): ReactNode {
 
   return (
     <FormBody control={control} footer={<Button label="Save" onPress={save} />}>
-      <TextField
+      <TitleField
         control={control}
         name="title"
         label="Title"
         placeholder="Hearing, meeting or deadline"
+        autoFocus={!isSaved}
       />
       <CaseField
         control={control}

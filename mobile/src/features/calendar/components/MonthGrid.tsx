@@ -14,6 +14,7 @@ import { themedStyles } from '@/theme/theme';
 
 import { monthOf, weeksOf } from '../month';
 import { DayCell } from './DayCell';
+import { PageSwipe } from './PageSwipe';
 
 interface Props {
   chosenDay: Day;
@@ -26,6 +27,13 @@ export function MonthGrid({ chosenDay, today, events, onChoose }: Props): ReactN
   const styles = useStyles();
   const month = monthOf(chosenDay);
   const weeks = weeksOf(month, useDevice().region.firstWeekday);
+
+  function turnTo(day: Day): void {
+    const next = monthOf(day);
+    onChoose(covers(next, today) ? today : next.firstDay);
+  }
+  const turnBack = (): void => turnTo(plusDays(month.firstDay, -1));
+  const turnForward = (): void => turnTo(plusDays(month.lastDay, 1));
 
   const cell = (day: Day): ReactNode => (
     <Column key={day} flex={1}>
@@ -43,47 +51,38 @@ export function MonthGrid({ chosenDay, today, events, onChoose }: Props): ReactN
 
   return (
     <Card flush>
-      <MonthTitle month={month} today={today} onChoose={onChoose} />
-      <View style={styles.weeks}>
-        <Initials week={weeks[0] ?? []} />
-        {weeks.map((week) => (
-          <Row key={week[0]} gap="none">
-            {week.map(cell)}
-          </Row>
-        ))}
-      </View>
+      <MonthTitle month={month} onPrevious={turnBack} onNext={turnForward} />
+      <PageSwipe onPrevious={turnBack} onNext={turnForward}>
+        <View style={styles.weeks}>
+          <Initials week={weeks[0] ?? []} />
+          {weeks.map((week) => (
+            <Row key={week[0]} gap="none">
+              {week.map(cell)}
+            </Row>
+          ))}
+        </View>
+      </PageSwipe>
     </Card>
   );
 }
 
-interface TitleProps extends Pick<Props, 'today' | 'onChoose'> {
+interface TitleProps {
   month: DaySpan;
+  onPrevious: () => void;
+  onNext: () => void;
 }
 
-function MonthTitle({ month, today, onChoose }: TitleProps): ReactNode {
+function MonthTitle({ month, onPrevious, onNext }: TitleProps): ReactNode {
   const styles = useStyles();
   const { locale } = useDevice().region;
 
-  function turnTo(day: Day): void {
-    const next = monthOf(day);
-    onChoose(covers(next, today) ? today : next.firstDay);
-  }
-
   return (
     <View style={styles.title}>
-      <IconButton
-        icon="chevron-back"
-        label="Previous month"
-        onPress={() => turnTo(plusDays(month.firstDay, -1))}
-      />
+      <IconButton icon="chevron-back" label="Previous month" onPress={onPrevious} />
       <Text variant="action" role="heading" aria-live="polite">
         {localNoon(month.firstDay).toLocaleDateString(locale, { month: 'long', year: 'numeric' })}
       </Text>
-      <IconButton
-        icon="chevron-forward"
-        label="Next month"
-        onPress={() => turnTo(plusDays(month.lastDay, 1))}
-      />
+      <IconButton icon="chevron-forward" label="Next month" onPress={onNext} />
     </View>
   );
 }
@@ -95,7 +94,7 @@ function Initials({ week }: { week: Day[] }): ReactNode {
     <View style={styles.initials} aria-hidden>
       {week.map((day) => (
         <Column key={day} flex={1} align="center">
-          <Text variant="label" color="quiet">
+          <Text variant="label" color="quiet" maxFontSizeMultiplier={1.3}>
             {dayInitial(day)}
           </Text>
         </Column>
