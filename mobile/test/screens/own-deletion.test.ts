@@ -7,6 +7,7 @@ import { waitFor } from '@testing-library/react-native';
 import { launch, openAs } from '../support/app';
 import { requestErasure } from '../support/deletion';
 import { fill, see, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newPhone } from '../support/phone';
 import { newFirm } from '../support/server';
 import { capture, signInOn } from '../support/services';
@@ -22,8 +23,8 @@ beforeEach(async () => {
 const outlookOf = (person) => accepted(person.get('/me/deletion'));
 
 async function open(person, row) {
-  phone = await openAs(person);
-  await tapThrough('Settings', row);
+  phone = await openAt(person, '/settings');
+  await tap(row);
 }
 
 async function requestWith(password) {
@@ -43,10 +44,15 @@ test('a person sees that their tasks and events with no case are erased', async 
   await see('2 tasks and events');
 });
 
-test('a person sees what the firm keeps of their work, and downloads it', async () => {
+test('a person sees what the firm keeps of their work', async () => {
   await Promise.all([logTime(timekeeper, { caseId }), addExpense(timekeeper, { caseId })]);
   await open(timekeeper, 'Delete my data');
+
   await see('1 time entry, 1 expense');
+});
+
+test('a person’s data goes to the share sheet', async () => {
+  await open(timekeeper, 'Delete my data');
   await tap('Download my data first');
 
   const zip = expect.objectContaining({ name: 'my-feenote-data.zip', type: 'application/zip' });

@@ -2,7 +2,6 @@ import type { DeletionRequest } from '@feenote/domain/api/deletion';
 import { localDay } from '@feenote/domain/days';
 
 import type { BadgeProps } from '@/components/Badge';
-import { joinDetails } from '@/components/join-details';
 import type { ScreenFormats } from '@/services/useFormats';
 
 const KINDS = { user: 'Team member', client: 'Client', firm: 'Firm' };
@@ -24,15 +23,14 @@ export function requestBadge(request: DeletionRequest): BadgeProps {
   return awaitsAnswer(request) ? { label: 'To decide', tone: 'caution' } : BADGES[request.status];
 }
 
-/** `Client · answer by Feb 5` */
-export function describeRequest(request: DeletionRequest, formats: ScreenFormats): string {
-  return joinDetails(KINDS[request.kind], describeDate(request, formats));
+export function describeRequest(request: DeletionRequest, formats: ScreenFormats): string[] {
+  return [KINDS[request.kind], describeDate(request, formats)];
 }
 
 function describeDate(request: DeletionRequest, { shortDay }: ScreenFormats): string {
   const { status, requestedAt, eraseOn, dueOn } = request;
-  if (request.isOverdue) return `was due ${shortDay(dueOn)}`;
-  if (status === 'erased') return `last traces go by ${shortDay(dueOn)}`;
-  if (status !== 'received') return `asked ${shortDay(localDay(new Date(requestedAt)))}`;
-  return eraseOn ? `to be erased ${shortDay(eraseOn)}` : `answer by ${shortDay(dueOn)}`;
+  if (request.isOverdue) return `Was due ${shortDay(dueOn)}`;
+  if (status === 'erased') return `Last traces go by ${shortDay(dueOn)}`;
+  if (status !== 'received') return `Asked ${shortDay(localDay(new Date(requestedAt)))}`;
+  return eraseOn ? `To be erased ${shortDay(eraseOn)}` : `Answer by ${shortDay(dueOn)}`;
 }

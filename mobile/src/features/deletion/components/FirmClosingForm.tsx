@@ -10,8 +10,8 @@ import { Section } from '@/components/layout/Section';
 import { useFirmBasics } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
 
-import { useErasureForm } from '../hooks/useErasureForm';
 import { Lead } from './Lead';
+import { useErasureForm } from '../hooks/useErasureForm';
 
 interface Props {
   outlook: DeletionOutlook;

@@ -4,11 +4,15 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollPage } from '@/components/layout/ScrollPage';
+import { useCloseModal } from '@/components/useCloseModal';
 
 import { Lead } from './Lead';
 
 /** Stands in for the deletion form while the firm would be left without an admin. */
 export function LastAdmin({ children }: { children: ReactNode }): ReactNode {
+  const closeModal = useCloseModal();
+  const leaveFor = (href: Href): void => closeModal(() => router.navigate(href));
+
   return (
     <>
       <ScrollPage>
@@ -28,9 +32,4 @@ export function LastAdmin({ children }: { children: ReactNode }): ReactNode {
       </BottomBar>
     </>
   );
-}
-
-function leaveFor(href: Href): void {
-  router.back();
-  router.navigate(href);
 }

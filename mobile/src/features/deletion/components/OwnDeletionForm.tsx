@@ -1,5 +1,4 @@
 import type { OwnOutlook } from '@feenote/domain/api/deletion';
-import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -7,6 +6,7 @@ import { showToast } from '@/components/feedback/show-toast';
 import { FormBody } from '@/components/form/FormBody';
 import { PasswordField } from '@/components/form/PasswordField';
 import { Grid } from '@/components/layout/Grid';
+import { useCloseModal } from '@/components/useCloseModal';
 import { useMe } from '@/services/session/useAccount';
 import { useFormats } from '@/services/useFormats';
 
@@ -25,13 +25,13 @@ const ERASE_QUESTION = {
 
 export function OwnDeletionForm({ outlook, children }: Props): ReactNode {
   const { email } = useMe();
-  const navigation = useNavigation();
+  const closeModal = useCloseModal();
   const day = useFormats().dayOfWeek(outlook.request?.eraseOn ?? outlook.eraseOn);
   const { control, request, cancel, eraseNow } = useErasureForm({
     subjectUrl: '/me',
     eraseQuestion: ERASE_QUESTION,
     onCancelled: () => {
-      if (navigation.isFocused()) router.back();
+      closeModal();
       showToast('Deletion canceled');
     },
   });

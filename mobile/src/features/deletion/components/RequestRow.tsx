@@ -16,7 +16,7 @@ export function RequestRow({ request }: { request: DeletionRequest }): ReactNode
       titleColor={request.subjectName === null ? 'quiet' : 'text'}
       subtitle={describeRequest(request, formats)}
       badge={requestBadge(request)}
-      chevron={href !== null}
+
       onPress={href === null ? undefined : () => router.navigate(href)}
     />
   );
