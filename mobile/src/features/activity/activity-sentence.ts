@@ -1,6 +1,8 @@
 import type { Activity } from '@feenote/domain/api/activity';
 import { upperFirst } from 'es-toolkit/string';
 
+import { shorten } from '@/components/join-details';
+
 type Action = Activity['action'];
 
 interface Wording {
@@ -13,6 +15,8 @@ interface Wording {
   verbs?: Partial<Record<Action, string>>;
   endings?: Partial<Record<Action, string>>;
 }
+
+const LONGEST_TITLE = 48;
 
 const WORDINGS: Record<Activity['entityType'], Wording> = {
   firm: { unnamed: 'the firm’s account', verbs: { created: 'set up' } },
@@ -42,12 +46,16 @@ const WORDINGS: Record<Activity['entityType'], Wording> = {
   deletionRequest: {
     unnamed: 'a deletion request',
     preposition: 'for',
-    verbs: { created: 'made', cancelled: 'canceled' },
+    verbs: { created: 'filed', cancelled: 'canceled' },
   },
-  task: { unnamed: 'a task', named: (name) => `the task “${name}”`, verbs: { created: 'added' } },
+  task: {
+    unnamed: 'a task',
+    named: (name) => `the task ${quoted(name)}`,
+    verbs: { created: 'added' },
+  },
   event: {
     unnamed: 'an event',
-    named: (name) => `the event “${name}”`,
+    named: (name) => `the event ${quoted(name)}`,
     verbs: { created: 'added' },
   },
 };
@@ -91,4 +99,8 @@ function nameOf({ entityType, entity }: Activity): string {
   if (named && entity?.name) return named(entity.name);
   if (preposition && entity?.parentName) return `${unnamed} ${preposition} ${entity.parentName}`;
   return unnamed;
+}
+
+function quoted(title: string): string {
+  return `“${shorten(title, LONGEST_TITLE)}”`;
 }

@@ -14,10 +14,10 @@ import { useSyncNow } from '@/features/integrations/hooks/useSyncNow';
 import { STATUS_BADGES } from '@/features/integrations/status-badges';
 
 import { describeUnsynced } from '../describe-unsynced';
-import { useConsent } from '../hooks/useConsent';
 import { CompanyChoice } from './CompanyChoice';
 import { FirstProblems } from './FirstProblems';
 import { SyncFacts } from './SyncFacts';
+import { useConsent } from '../hooks/useConsent';
 
 interface Props {
   provider: BooksProviderId;

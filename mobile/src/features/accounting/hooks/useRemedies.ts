@@ -30,7 +30,7 @@ const WORDS: Record<Remedy, RemedyWords> = {
   different: {
     label: 'It’s different',
     outcome: 'Keeping both',
-    question: { title: 'Keep both?', message: 'Feenote’s is sent as a record of its own.' },
+    question: { title: 'Keep both?', message: 'Each counts as a record of its own.' },
   },
   done: {
     label: 'Mark as done',

@@ -37,7 +37,7 @@ export function ActivityRow({ activity, when }: { activity: Activity; when: stri
       leading={<IconTile icon={ICONS[activity.entityType]} tone={open ? 'accent' : 'quiet'} />}
       title={activitySentence(activity, userId)}
       isSentence
-      subtitle={joinDetails(when, activityPlace(activity))}
+      subtitle={[joinDetails(when, activityPlace(activity))]}
       trailing={isOpening && <ActivityIndicator color={colors.accent} />}
       chevron={Boolean(open) && !isOpening}
       onPress={open}

@@ -17,7 +17,7 @@ export function AccountSection(): ReactNode {
       <ListRow
         leading={<Avatar name={me.name} />}
         title={me.name}
-        subtitle={me.email}
+        subtitle={[me.email]}
         chevron
         onPress={() => router.navigate('/profile-form')}
       />

@@ -16,13 +16,14 @@ const ME: BadgeProps = { label: 'You', tone: 'accent' };
 export function MemberRow({ member }: { member: Member }): ReactNode {
   const { rate } = useFormats();
   const isMe = useMe().id === member.id;
+  const standing = badgeOf(member);
   return (
     <ListRow
       leading={<Avatar name={member.name} />}
       title={member.name}
       titleColor={member.active ? 'text' : 'quiet'}
-      subtitle={joinDetails(ROLES[member.role].label, member.active && rate(member.defaultRate))}
-      badge={isMe ? ME : badgeOf(member)}
+      subtitle={joinDetails(ROLES[member.role].label, !standing && rate(member.defaultRate))}
+      badge={isMe ? ME : standing}
       onPress={() => router.navigate(`/settings/team/${member.id}`)}
     />
   );
