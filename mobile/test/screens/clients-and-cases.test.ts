@@ -86,6 +86,16 @@ test('a client’s cases show without a signal', async () => {
   await see('Lease dispute');
 });
 
+test('a new case in a firm with no clients leads to the client form', async () => {
+  await openAt(admin, '/(more)/cases');
+  await tap('Add case');
+  await see('Add a client first');
+
+  await tap('Add client');
+
+  await see('New client');
+});
+
 test('a case with entries says that it can only be closed', async () => {
   await logTime(timekeeper, { caseId: (await addCase(admin)).id });
   await openAt(admin, '/(more)/cases');

@@ -24,6 +24,11 @@ export function useClient(id: string): UseQueryResult<Client> {
   return useOnlineRecord(clientUrl(id), clientSchema);
 }
 
+/** The phone's own copy, which is there without a signal. */
+export function useClientCopy(id: string): ClientBasics | undefined {
+  return useStore(useAccount().records.clients.store, (clients) => clients.get(id));
+}
+
 export function clientUrl(id: string): string {
   return `/clients/${encodeURIComponent(id)}`;
 }

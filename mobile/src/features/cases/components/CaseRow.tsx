@@ -20,9 +20,9 @@ export function CaseRow({ matter, hidesClient, onPress }: Props): ReactNode {
   const unbilled = hasBilling(matter) ? matter.unbilled.total : 0;
   const balance = hasBilling(matter) ? matter.balance : 0;
   const details = joinDetails(
+    !hidesClient && matter.clientName,
     matter.matterNo,
     matter.status === 'closed' && 'Closed',
-    !hidesClient && matter.clientName,
   );
   return (
     <ListRow

@@ -1,9 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { Loaded } from '@/components/feedback/Loaded';
 import { FormScreen } from '@/components/form/FormScreen';
+import { useCloseModal } from '@/components/useCloseModal';
+import { useHasPulled } from '@/features/sync/hooks/useHasPulled';
 import { useAccount } from '@/services/session/useAccount';
 
 import { CaseForm } from '../components/CaseForm';
@@ -20,9 +24,26 @@ export function CaseFormScreen(): ReactNode {
 
 function NewCase({ clientId }: { clientId?: string }): ReactNode {
   const clients = useStore(useAccount().records.clients.store);
+  const hasPulled = useHasPulled();
+  if (!clientId && hasPulled && clients.size === 0) return <NeedsClient />;
+
   const [firstId, secondId] = [...clients.keys()];
   const onlyClientId = secondId ? undefined : firstId;
   return <CaseForm clientId={clientId ?? onlyClientId ?? ''} />;
+}
+
+function NeedsClient(): ReactNode {
+  const close = useCloseModal();
+  const addClient = (): void => close(() => router.navigate('/client-form'));
+  return (
+    <EmptyState
+      icon="people-outline"
+      title="Add a client first"
+      message="Every case belongs to a client."
+    >
+      <Button label="Add client" icon="add" onPress={addClient} />
+    </EmptyState>
+  );
 }
 
 function EditCase({ id }: { id: string }): ReactNode {

@@ -1,7 +1,6 @@
 import type { Client } from '@feenote/domain/api/clients';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { Loaded } from '@/components/feedback/Loaded';
 import { Group } from '@/components/layout/Group';
@@ -12,19 +11,18 @@ import { ScrollPage } from '@/components/layout/ScrollPage';
 import { Section } from '@/components/layout/Section';
 import { TextButton } from '@/components/TextButton';
 import { InvoiceGroup } from '@/features/invoices/components/InvoiceGroup';
-import { useAccount } from '@/services/session/useAccount';
 
 import { ClientActions } from '../components/ClientActions';
 import { ClientCases } from '../components/ClientCases';
 import { ClientContact } from '../components/ClientContact';
 import { ClientPortal } from '../components/ClientPortal';
 import { ClientSummary } from '../components/ClientSummary';
-import { useClient } from '../queries';
+import { useClient, useClientCopy } from '../queries';
 
 export function ClientScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useClient(id);
-  const copy = useStore(useAccount().records.clients.store, (clients) => clients.get(id));
+  const copy = useClientCopy(id);
   const known = query.data ?? copy;
   const edit = (): void => router.navigate({ pathname: '/client-form', params: { id } });
   return (

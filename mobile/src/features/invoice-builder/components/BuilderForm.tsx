@@ -7,8 +7,9 @@ import { FormBody } from '@/components/form/FormBody';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Fact } from '@/components/layout/Fact';
 import { Grid } from '@/components/layout/Grid';
+import { useRoom } from '@/components/layout/useRoom';
 import { TextButton } from '@/components/TextButton';
-import { type Sums, Totals } from '@/features/invoices/components/Totals';
+import { Totals } from '@/features/invoices/components/Totals';
 import { useFormats } from '@/services/useFormats';
 
 import { useBuilder } from '../hooks/useBuilder';
@@ -25,13 +26,24 @@ interface Props {
   onChangeCase: () => void;
 }
 
+const ROOM_FOR_WORKING = 280;
+
 export function BuilderForm({ title, materials, onChangeCase }: Props): ReactNode {
   const { control, selection, preview, saveDraft, saveAndFinalize } = useBuilder(materials);
+  const { money } = useFormats();
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasLargeText = useRoom() < ROOM_FOR_WORKING;
   const { matter, draft } = materials;
+  const { sums } = selection;
 
+  // Where room is short, the whole working in the footer would hide the fields.
   const footer = (
     <>
-      <RunningTotals sums={selection.sums} />
+      {isTyping || hasLargeText ? (
+        <Fact label="Total" value={money(sums.total)} strong />
+      ) : (
+        <Totals sums={sums} />
+      )}
       <Grid minWidth={90}>
         <Button label="Save draft" variant="secondary" onPress={saveDraft} />
         <Button label="Finalize" onPress={saveAndFinalize} disabled={!selection.hasLines} />
@@ -50,18 +62,8 @@ export function BuilderForm({ title, materials, onChangeCase }: Props): ReactNod
         <UnpricedNotice ticked={selection.ticked} />
         <EntryChecklist control={control} selection={selection} materials={materials} />
         <TermsFields control={control} />
+        {hasLargeText && <Totals sums={sums} />}
       </FormBody>
     </FormScreen>
-  );
-}
-
-/** Above the keyboard of a small phone, the whole working would hide the field being typed in. */
-function RunningTotals({ sums }: { sums: Sums }): ReactNode {
-  const { money } = useFormats();
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-  return isTyping ? (
-    <Fact label="Total" value={money(sums.total)} strong />
-  ) : (
-    <Totals sums={sums} />
   );
 }

@@ -9,7 +9,7 @@ import { AboveKeyboard } from '@/components/layout/AboveKeyboard';
 import { Header } from '@/components/layout/Header';
 import { usePageStyles } from '@/components/layout/page-styles';
 import { Screen } from '@/components/layout/Screen';
-import { useClient } from '@/features/clients/queries';
+import { useClient, useClientCopy } from '@/features/clients/queries';
 
 import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
@@ -18,10 +18,11 @@ export function ThreadScreen(): ReactNode {
   const { clientId } = useLocalSearchParams<{ clientId: string }>();
   const styles = usePageStyles();
   const client = useClient(clientId).data;
+  const copy = useClientCopy(clientId);
   const list = useRef<FlatList<Message>>(null);
   return (
     <Screen>
-      <Header title={client?.name ?? 'Messages'} />
+      <Header title={(client ?? copy)?.name ?? 'Messages'} />
       <View style={[styles.margins, styles.gaps, { paddingBottom: 0 }]}>
         <OfflineBanner />
         {client?.portalEnabled === false && (
