@@ -1,7 +1,6 @@
 import { type PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
-import contentDisposition from 'content-disposition';
 import { parseISO } from 'date-fns/parseISO';
 import type { FastifyReply } from 'fastify';
 import { ZipFile } from 'yazl';
@@ -9,6 +8,7 @@ import { ZipFile } from 'yazl';
 import type { Archive } from './archive.ts';
 import type { FirmContext } from '../context.ts';
 import { firmToday } from '../firm/today.ts';
+import { sendDownload } from '../http/send-download.ts';
 
 /** Streams a zip, no faster than it is received. */
 export function sendArchive(
@@ -21,11 +21,11 @@ export function sendArchive(
   const output = zip.outputStream as PassThrough;
   // A failure breaks the download off, so that part of an export is never taken for all of it.
   fill(zip, files, parseISO(today)).catch((error: Error) => output.destroy(error));
-  return reply
-    .type('application/zip')
-    .header('content-disposition', contentDisposition(`${name}-${today}.zip`))
-    .header('cache-control', 'no-store')
-    .send(output);
+  return sendDownload(reply, {
+    name: `${name}-${today}.zip`,
+    type: 'application/zip',
+    bytes: output,
+  });
 }
 
 async function fill(zip: ZipFile, files: Archive['files'], mtime: Date): Promise<void> {

@@ -1,13 +1,18 @@
+import type { Readable } from 'node:stream';
+
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 
-export interface Download {
+export interface Download<Bytes = Buffer> {
   name: string;
   type: string;
-  bytes: Buffer;
+  bytes: Bytes;
 }
 
-export function sendDownload(reply: FastifyReply, { name, type, bytes }: Download): FastifyReply {
+export function sendDownload(
+  reply: FastifyReply,
+  { name, type, bytes }: Download<Buffer | Readable>,
+): FastifyReply {
   return reply
     .type(type)
     .header('content-disposition', contentDisposition(name))
