@@ -20,11 +20,12 @@ import { documentRoutes } from './documents/routes.ts';
 import { exportLinkRoutes } from './exports/link-routes.ts';
 import { exportRoutes } from './exports/routes.ts';
 import { firmRoutes } from './firm/routes.ts';
-import { answerError, answerUnknownRoute } from './http/error-answers.ts';
+import { answerError } from './http/error-answers.ts';
 import { limitJsonBodies } from './http/json-bodies.ts';
 import { type LogOptions, privateLogger } from './http/logging.ts';
 import { limitRates } from './http/rate-limits.ts';
 import type { Routes } from './http/routes.ts';
+import { refuseChangesDuringScrub, refusePagesDuringScrub } from './http/scrub-guards.ts';
 import { refusePlainHttp } from './http/transport.ts';
 import { integrationRoutes } from './integrations/routes.ts';
 import { invoiceRoutes } from './invoices/routes.ts';
@@ -33,6 +34,7 @@ import { messageRoutes } from './messages/routes.ts';
 import { webhookRoutes } from './online-payments/webhook-routes.ts';
 import { guardPages } from './pages/guard-pages.ts';
 import { hostPages } from './pages/host-pages.tsx';
+import { answerUnknownAddress } from './pages/unknown-address.tsx';
 import { paymentRoutes } from './payments/routes.ts';
 import { portalPageRoutes } from './portal/page-routes.tsx';
 import { portalInviteRoutes, portalOriginRoutes } from './portal/routes.ts';
@@ -56,7 +58,7 @@ export function buildApp(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler(answerUnknownRoute);
+  app.setNotFoundHandler(answerUnknownAddress);
 
   app.register(helmet, {
     // Pages load only from this server, by relative address, so there is nothing to upgrade.
@@ -65,6 +67,7 @@ export function buildApp(
   if (transport) app.addHook('onRequest', refusePlainHttp);
   limitRates(app);
   limitJsonBodies(app);
+  app.addHook('preValidation', refuseChangesDuringScrub(parts));
 
   app.register(openApi, parts);
   app.register(signedInApi, parts);
@@ -106,6 +109,11 @@ function signedInApi(routes: Routes, parts: Parts): void {
 function pages(routes: Routes, parts: Parts): void {
   hostPages(routes);
   guardPages(routes, parts);
+  routes.register(pageRoutes, parts);
+}
+
+function pageRoutes(routes: Routes, parts: Parts): void {
+  routes.addHook('preValidation', refusePagesDuringScrub(parts));
   passwordPageRoutes(routes, parts);
   consentCallbackRoutes(routes, parts);
   exportLinkRoutes(routes, parts);

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { buildApp } from './app.ts';
 import { shareDataFolder } from './backups/locks.ts';
+import { keepTemporaryFilesIn } from './database/data-folder.ts';
 import { transportFor } from './http/transport.ts';
 import { JOBS } from './jobs/jobs.ts';
 import { createJobRunner } from './jobs/runner.ts';
@@ -15,6 +16,7 @@ const IDLE_CHECK_MS = 100;
 process.stdout.on('error', noop);
 
 const settings = readServerSettings();
+keepTemporaryFilesIn(settings.DATA_DIR);
 const transport = await orExit(() => transportFor(settings));
 const lock = await orExit(() => shareDataFolder(settings.DATA_DIR));
 const parts = openRealParts(settings);

@@ -2,12 +2,14 @@ import path from 'node:path';
 
 import { restore } from './backups/restore.ts';
 import { listBackups, type Shelved } from './backups/shelf.ts';
+import { keepTemporaryFilesIn } from './database/data-folder.ts';
 import { OperatorError, orExit } from './operator-error.ts';
 import { openRealParts } from './real-parts.ts';
 import { readSettings } from './settings.ts';
 
 const settings = readSettings();
 const folders = { data: settings.DATA_DIR, backups: settings.BACKUP_DIR };
+keepTemporaryFilesIn(folders.data);
 
 function backupNamed(nameOrPath = ''): Shelved {
   const backups = listBackups(folders);
@@ -19,7 +21,7 @@ function backupNamed(nameOrPath = ''): Shelved {
 }
 
 const backup = await orExit(() => backupNamed(process.argv[2]));
-const keptIn = await orExit(() =>
+const { keptIn, firmsWithoutAdmin } = await orExit(() =>
   restore({
     folders,
     backup,
@@ -28,3 +30,7 @@ const keptIn = await orExit(() =>
 );
 console.log(`Restored ${backup.name}. You can start the server.`);
 if (keptIn) console.log(`The data that it replaced is in ${keptIn}`);
+for (const { id, name } of firmsWithoutAdmin) {
+  console.log(`${name} has no admin who can sign in. Give it one:`);
+  console.log(`  npm run make-admin -- --firm ${id} --email ADDRESS --name NAME`);
+}

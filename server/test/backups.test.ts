@@ -51,6 +51,13 @@ test('names a receipt that the data folder has lost', async ({ server, admin, ca
   expect(missing).toEqual([expect.stringContaining(expense.id)]);
 });
 
+test('takes the database of a server that is not upgraded yet', async ({ server }) => {
+  server.parts.database.run('ALTER TABLE loose_receipts DROP COLUMN waitsUntil');
+  const backup = await server.backUp();
+
+  expect(foldersOf(server)).toEqual([backup]);
+});
+
 test('removes the backups over 21 days old', async ({ server }) => {
   await server.backUp();
   server.clock.advanceDays(2);

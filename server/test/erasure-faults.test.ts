@@ -83,7 +83,6 @@ test('is not done while a reader keeps the log from emptying', async ({
   serverOptions,
   timekeeper,
 }) => {
-  server.parts.database.get('PRAGMA busy_timeout = 0');
   const request = await eraseNow(timekeeper);
   const reader = new Sqlite(path.join(serverOptions.dataFolder, 'feenote.sqlite'));
   reader.exec('BEGIN; SELECT * FROM users');
@@ -111,7 +110,7 @@ test('a file that will not go holds up no other scrub', async ({
 }) => {
   const requests = [await eraseNow(timekeeper), await eraseNow(otherFirm.timekeeper)];
   const { database, receiptsFolder } = server.parts;
-  database.run(`INSERT INTO loose_receipts VALUES (:firmId, 'a', 'folder')`, timekeeper);
+  database.run(`INSERT INTO loose_receipts VALUES (:firmId, 'a', 'folder', NULL)`, timekeeper);
   mkdirSync(path.join(receiptsFolder, timekeeper.firmId, 'a.folder.jpg'), { recursive: true });
   await waitDays(server, 2);
 

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 
-import { finalInvoice } from '@feenote/dev/testing/builders';
+import { finalInvoice, logTime } from '@feenote/dev/testing/builders';
 import { connectStripe } from '@feenote/dev/testing/online-payments';
 import { accepted, newFirm } from '@feenote/dev/testing/people';
 import { openPortal, startPayment } from '@feenote/dev/testing/portal';
@@ -28,6 +28,13 @@ test('the team is told at each step', async ({ server, admin, timekeeper, subjec
     'Ashby & Tate LLP stays open in Feenote',
     'Ashby & Tate LLP has been erased from Feenote',
   ]);
+});
+
+test('the outlook counts everyone’s work', async ({ admin, timekeeper, caseId }) => {
+  await logTime(admin, { caseId });
+  await logTime(timekeeper, { caseId });
+
+  expect((await accepted(admin.get('/firm/deletion'))).counts.timeEntries).toBe(2);
 });
 
 test('a timekeeper sees when the firm closes', async ({ admin, timekeeper }) => {
@@ -79,7 +86,7 @@ test('an outage at Stripe delays the closing, but not for ever', async ({ server
   await waitDays(server, 8);
   expect(statusOf(server, request)).toBe('received');
   await waitDays(server, 3);
-  expect(statusOf(server, request)).toBe('done');
+  expect(statusOf(server, request)).toBe('erased');
 });
 
 test('a closing that is cancelled while Stripe answers erases nothing', async ({

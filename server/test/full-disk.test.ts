@@ -55,7 +55,8 @@ test('a task that fails is tried again after a rest, not every second', async ()
   vi.useFakeTimers();
   onTestFinished(() => vi.useRealTimers());
   const run = vi.fn().mockRejectedValue(new Error('database or disk is full'));
-  createJobRunner([() => [{ name: 'sync', run }]], {}, { error: vi.fn() }).start();
+  const parts = { database: { isScrubbing: () => false } };
+  createJobRunner([() => [{ name: 'sync', run }]], parts, { error: vi.fn() }).start();
   await vi.advanceTimersByTimeAsync(45_000);
 
   expect(run).toHaveBeenCalledTimes(2);

@@ -1,3 +1,6 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { changeOf } from '@feenote/dev/testing/builders';
 import { signIn } from '@feenote/dev/testing/people';
 import { startRestorableServer } from '@feenote/dev/testing/restorable-server';
@@ -22,4 +25,12 @@ export function signInAgain(server, { email, password }) {
 
 export function recoveryOf(entry, lostEpoch = 'first') {
   return { ...changeOf(entry, {}), lostEpoch, ownerId: entry.userId };
+}
+
+export function loseDisk(server) {
+  return () => rmSync(server.folders.data, { recursive: true });
+}
+
+export function damageDatabase(server) {
+  return () => writeFileSync(path.join(server.folders.data, 'feenote.sqlite'), 'Noise');
 }

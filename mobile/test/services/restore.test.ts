@@ -1,7 +1,7 @@
 import { addCase, addReceipt, editEntry, logTime } from '@feenote/dev/testing/builders';
 import { signIn } from '@feenote/dev/testing/people';
 
-import { fromServer } from '@/storage/local-record';
+import { fromServer, serverRecord } from '@/storage/local-record';
 import { listUnsent } from '@/storage/records';
 
 import { newPhone } from '../support/phone';
@@ -118,11 +118,26 @@ describe('after a restore has ended the session, and the person signs in again',
     expect(account.records.cases.all()).toMatchObject([{ id: caseId }]);
   });
 
-  test('a lost receipt is asked for again', async () => {
-    const expense = capture(account, { caseId }, 'expense');
+  async function captureWithReceipt() {
+    const captured = capture(account, { caseId }, 'expense');
     await account.sync.now();
-    await addReceipt(timekeeper, expense);
+    const expense = await addReceipt(timekeeper, captured);
     await account.sync.now();
+    return expense;
+  }
+
+  test('a receipt comes back with its expense', async () => {
+    const { id, receiptUrl } = await captureWithReceipt();
+    await restoreAndComeBack();
+
+    expect(listUnsent(account.records)).toEqual([]);
+    expect(serverRecord(account.records.editable.expense.get(id)).receiptUrl).toBe(receiptUrl);
+  });
+
+  test('a receipt that the server no longer has is asked for again', async () => {
+    const expense = await captureWithReceipt();
+    phone.setConnected(false);
+    await timekeeper.delete(expense.receiptUrl);
     await restoreAndComeBack();
 
     expect(account.records.receipts.get(expense.id).refusal).toContain('Attach it again');

@@ -30,7 +30,7 @@ function queueResetMail(parts: Parts, { id, firmId, email }: User): void {
     to: email,
     subject: 'Set a new Feenote password',
     paragraphs: [
-      `Someone asked for a new password for ${email}. If it was not you, ignore this mail, and nothing changes.`,
+      `Someone asked for a new password for ${email}. If it was not you, ignore this e-mail, and nothing changes.`,
     ],
     action: { label: 'Set a new password', url },
     footnote: `This link works once, within ${RESET_MINUTES} minutes. Please do not forward it.`,

@@ -71,17 +71,14 @@ export function updateUser({ database }: Parts, user: User): void {
 export function setPasswordHash({ database }: Parts, user: User, passwordHash: string): void {
   database.run(
     'UPDATE users SET passwordHash = :passwordHash WHERE firmId = :firmId AND id = :id',
-    {
-      ...user,
-      passwordHash,
-    },
+    { ...user, passwordHash },
   );
-}
-
-function toUser(row: UserRow): User {
-  return { ...row, active: row.active === 1 };
 }
 
 export function isUserErased({ database }: FirmContext, id: string): boolean {
   return database.exists('SELECT 1 FROM users WHERE id = :id AND erasedAt IS NOT NULL', { id });
+}
+
+function toUser(row: UserRow): User {
+  return { ...row, active: row.active === 1 };
 }

@@ -2,20 +2,28 @@ import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import Sqlite from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
 import { difference } from 'es-toolkit';
 
 import { writeChecksums } from './checksums.ts';
-import { copyIfThere, DATABASE, flush, listFiles, RECEIPTS } from './files.ts';
+import { copyIfThere, flush, listFiles, readDatabaseIn } from './files.ts';
 import { gatherLedger } from './gather-ledger.ts';
 import { claimBackupsFolder, shareDataFolder, whileHolding } from './locks.ts';
 import { type Folders, removeOld, shelve } from './shelf.ts';
+import { DATABASE, RECEIPTS } from '../database/data-folder.ts';
 import { OperatorError } from '../operator-error.ts';
+import type { Receipt } from '../receipts/queries.ts';
+import { receiptPath } from '../receipts/receipt-files.ts';
 
 interface MadeBackup {
   folder: string;
   /** Receipts that the database names, but that the data folder itself no longer has. */
   missing: string[];
+}
+
+interface ReceiptRow extends Receipt {
+  firmId: string;
+  waitsUntil?: string | null;
 }
 
 /** Safe while the server runs. */
@@ -45,23 +53,28 @@ export async function writeBackup(folders: Folders, madeAt: Date): Promise<MadeB
  * copy of the database no longer names it. One that is missing twice is truly gone.
  */
 async function copyInStep(from: string, to: string, missedBefore: string[]): Promise<string[]> {
-  await copyDatabase(path.join(from, DATABASE), path.join(to, DATABASE));
-  const names = listReceipts(path.join(to, DATABASE));
+  await copyDatabase(from, to);
+  const names = readDatabaseIn(to, listReceipts);
   const missing = await copyExactly(names, path.join(from, RECEIPTS), path.join(to, RECEIPTS));
   return difference(missing, missedBefore).length > 0 ? copyInStep(from, to, missing) : missing;
 }
 
 /** SQLite's backup API would copy the freed pages too, which can hold what was erased. */
-async function copyDatabase(file: string, copy: string): Promise<void> {
+async function copyDatabase(from: string, to: string): Promise<void> {
+  const copy = path.join(to, DATABASE);
   await rm(copy, { force: true });
-  reading(file, (connection) => connection.prepare('VACUUM INTO ?').run(copy));
+  readDatabaseIn(from, (connection) => connection.prepare('VACUUM INTO ?').run(copy));
   await flush(copy);
 }
 
-function listReceipts(file: string): string[] {
-  const sql = `SELECT firmId || '/' || id || '.' || receiptId || '.jpg' FROM expenses
-               WHERE receiptId IS NOT NULL`;
-  return reading(file, (connection) => connection.prepare<[], string>(sql).pluck().all());
+function listReceipts(connection: Sqlite.Database): string[] {
+  const select = (sql: string): ReceiptRow[] => connection.prepare<[], ReceiptRow>(sql).all();
+  const linked = select(
+    'SELECT firmId, id AS expenseId, receiptId FROM expenses WHERE receiptId IS NOT NULL',
+  );
+  // Not filtered in SQL, since an older server's database lacks the column.
+  const waiting = select('SELECT * FROM loose_receipts').filter((row) => row.waitsUntil);
+  return [...linked, ...waiting].map((row) => receiptPath(row.firmId, row));
 }
 
 /** Leaves just these files in the copy, and returns those that were not there. */
@@ -74,14 +87,4 @@ async function copyExactly(names: string[], from: string, to: string): Promise<s
     if (!(await copyIfThere(name, from, to))) missing.push(name);
   }
   return missing;
-}
-
-/** Applies no migration, since the server that is running may be an older one. */
-function reading<Result>(file: string, read: (connection: Sqlite.Database) => Result): Result {
-  const connection = new Sqlite(file, { readonly: true });
-  try {
-    return read(connection);
-  } finally {
-    connection.close();
-  }
 }

@@ -6,7 +6,8 @@ import { pipeline } from 'node:stream/promises';
 
 import { z } from 'zod';
 
-import { copyIfThere, DATABASE, listFiles } from './files.ts';
+import { copyIfThere, listFiles } from './files.ts';
+import { DATABASE } from '../database/data-folder.ts';
 import { OperatorError } from '../operator-error.ts';
 
 const CHECKSUMS = 'checksums.json';

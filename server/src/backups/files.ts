@@ -1,15 +1,10 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { copyFile, open, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-export const DATABASE = 'feenote.sqlite';
-export const RECEIPTS = 'receipts';
+import Sqlite from 'better-sqlite3';
 
-const OWNER_ONLY = 0o700;
-
-export function makeFolder(folder: string): void {
-  mkdirSync(folder, { recursive: true, mode: OWNER_ONLY });
-}
+import { DATABASE, makeFolder } from '../database/data-folder.ts';
 
 /** Every file under the folder, by its path from there. */
 export async function listFiles(folder: string): Promise<string[]> {
@@ -38,4 +33,17 @@ export async function copyIfThere(name: string, from: string, to: string): Promi
 export async function flush(fileOrFolder: string): Promise<void> {
   const handle = await open(fileOrFolder);
   await handle.sync().finally(() => handle.close());
+}
+
+/** Applies no migration, since the server that is running may be an older one. */
+export function readDatabaseIn<Result>(
+  folder: string,
+  read: (connection: Sqlite.Database) => Result,
+): Result {
+  const connection = new Sqlite(path.join(folder, DATABASE), { readonly: true });
+  try {
+    return read(connection);
+  } finally {
+    connection.close();
+  }
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
-import { makeFolder } from './files.ts';
+import { makeFolder } from '../database/data-folder.ts';
 import { OperatorError } from '../operator-error.ts';
 
 // SQLite's locks on an empty file. The system lifts them when a process dies, so none goes stale.

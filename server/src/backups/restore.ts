@@ -4,14 +4,15 @@ import path from 'node:path';
 import { difference } from 'es-toolkit';
 
 import { copyChecked } from './checksums.ts';
-import { DATABASE, flush, listFiles, makeFolder } from './files.ts';
+import { flush, listFiles } from './files.ts';
 import { gatherLedger } from './gather-ledger.ts';
 import { claimDataFolder, whileHolding } from './locks.ts';
 import { revive } from './revive.ts';
 import { inspectData, setAside } from './set-aside.ts';
-import type { Folders, Shelved } from './shelf.ts';
+import { type Folders, listBackups, type Shelved } from './shelf.ts';
 import type { Parts } from '../context.ts';
-import { ledgerFileIn, receiptsFolderIn } from '../database/data-folder.ts';
+import { DATABASE, ledgerFileIn, makeFolder, receiptsFolderIn } from '../database/data-folder.ts';
+import type { NamedFirm } from '../firm/list-firms.ts';
 
 const GONE = { recursive: true, force: true };
 
@@ -22,11 +23,14 @@ interface Restore {
   openParts: (dataFolder: string) => Parts;
 }
 
-/**
- * Readies the backup beside the data, and then replaces the database in one rename. Returns where
- * the replaced data was kept, if there was any.
- */
-export async function restore(request: Restore): Promise<string | null> {
+interface Restored {
+  /** Where the replaced data is now, if there was any. */
+  keptIn: string | null;
+  firmsWithoutAdmin: NamedFirm[];
+}
+
+/** Readies the backup beside the data, and then replaces the database in one rename. */
+export async function restore(request: Restore): Promise<Restored> {
   const stage = path.join(request.folders.data, 'restoring');
   return whileHolding(claimDataFolder(request.folders.data), async () => {
     await rm(stage, GONE);
@@ -37,18 +41,23 @@ export async function restore(request: Restore): Promise<string | null> {
 async function restoreThrough(
   stage: string,
   { folders, backup, openParts }: Restore,
-): Promise<string | null> {
+): Promise<Restored> {
   const present = inspectData(folders);
   await copyChecked(backup.folder, stage);
   await gatherLedger(folders, stage);
 
   const parts = openParts(stage);
-  const lost = { backedUpAt: backup.madeAt, lastStamp: present.lastStamp };
-  await revive(parts, lost).finally(parts.database.close);
+  const laterBackups = listBackups(folders).filter(({ madeAt }) => madeAt > backup.madeAt);
+  const firmsWithoutAdmin = await revive(parts, {
+    backedUpAt: backup.madeAt,
+    lastStamp: present.lastStamp,
+    laterBackups: laterBackups.map(({ folder }) => folder),
+    replacedFolder: folders.data,
+  }).finally(parts.database.close);
 
   const keptIn = await setAside(folders, present, parts.clock());
   await replaceData(folders.data, stage);
-  return keptIn;
+  return { keptIn, firmsWithoutAdmin };
 }
 
 /** The receipts of both databases are in place at the moment when one replaces the other. */

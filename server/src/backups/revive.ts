@@ -1,11 +1,12 @@
-import { TZDate } from '@date-fns/tz';
 import { addHours } from 'date-fns/addHours';
-import { format } from 'date-fns/format';
 
-import type { FirmContext, Parts } from '../context.ts';
+import { endDoubtfulPasswords, keepAccess } from './keep-access.ts';
+import { keepReceipts } from './keep-receipts.ts';
+import { tellAdmins } from './tell-admins.ts';
+import { listActiveAdmins } from '../accounts/queries.ts';
+import type { Parts } from '../context.ts';
 import { eraseAgainFromLedger } from '../deletion/ledger.ts';
-import { getFirm } from '../firm/queries.ts';
-import { queueMailToAdmins } from '../mail/queue.ts';
+import { listFirms, type NamedFirm } from '../firm/list-firms.ts';
 
 // The machine that was lost may have had a faster clock than this one.
 const HOURS_CLOCKS_MAY_DIFFER = 1;
@@ -14,24 +15,37 @@ interface LostHistory {
   backedUpAt: Date;
   /** The highest stamp that it is known to have given. */
   lastStamp: number;
+  /** The folders of the backups that were made during it, oldest first. */
+  laterBackups: string[];
+  replacedFolder: string;
 }
 
-/** Makes a copy of a backup fit to serve in the present. */
-export async function revive(parts: Parts, lost: LostHistory): Promise<void> {
-  const { database } = parts;
-  database.transaction(() => {
+/** Makes a copy of a backup fit to serve in the present. Returns the firms that have no admin. */
+export async function revive(parts: Parts, lost: LostHistory): Promise<NamedFirm[]> {
+  const { backedUpAt, laterBackups, replacedFolder } = lost;
+  parts.database.transaction(() => {
+    // First, so that the stamps given below do not fall among the lost ones.
     startEpoch(parts, lost);
-    // It has gone out since, or its links are about to end.
-    database.run('DELETE FROM mail_queue');
+    endSessionsAndLinks(parts);
+    // It has gone out since, or its links have just ended.
+    parts.database.run('DELETE FROM mail_queue');
+    // An erasure finds these by an address, which may be gone by the time that it is repeated.
+    parts.database.run('DELETE FROM password_attempts');
   });
-  // After the new epoch has begun, so that its stamps do not fall among the lost ones.
+
+  const firmIds = listFirms(parts).map(({ id }) => id);
+  const laterFolders = [...laterBackups, replacedFolder];
+  for (const folder of laterFolders) keepAccess(parts, firmIds, folder);
+  const doubtfulIds = await endDoubtfulPasswords(parts, firmIds, replacedFolder);
+  for (const firmId of firmIds) await keepReceipts({ ...parts, firmId }, laterFolders);
+  // Last, since a later backup can hold someone who was erased later still.
   await eraseAgainFromLedger(parts);
-  database.transaction(() => {
-    endAllAccess(parts);
-    for (const { id } of database.all<{ id: string }>('SELECT id FROM firms')) {
-      tellAdmins({ ...parts, firmId: id }, lost.backedUpAt);
-    }
-  });
+
+  const openFirms = listFirms(parts);
+  for (const { id: firmId } of openFirms) {
+    tellAdmins({ ...parts, firmId }, { backedUpAt, isAccessLost: doubtfulIds.includes(firmId) });
+  }
+  return openFirms.filter(({ id }) => listActiveAdmins({ ...parts, firmId: id }).length === 0);
 }
 
 function startEpoch({ database, clock }: Parts, { backedUpAt, lastStamp }: LostHistory): void {
@@ -49,7 +63,7 @@ function startEpoch({ database, clock }: Parts, { backedUpAt, lastStamp }: LostH
 }
 
 /** Any session or link in the backup may have been ended or spent since. */
-function endAllAccess({ database, clock }: Parts): void {
+function endSessionsAndLinks({ database, clock }: Parts): void {
   database.run('UPDATE sessions SET ended = 1');
   for (const table of ['password_links', 'portal_sessions', 'books_consents']) {
     database.run(`DELETE FROM ${table}`);
@@ -58,17 +72,4 @@ function endAllAccess({ database, clock }: Parts): void {
   database.run('UPDATE portal_links SET spentAt = :now WHERE spentAt IS NULL', {
     now: clock().toISOString(),
   });
-}
-
-function tellAdmins(context: FirmContext, backedUpAt: Date): void {
-  const time = format(new TZDate(backedUpAt, getFirm(context).timeZone), `PP 'at' p`);
-  const paragraphs = [
-    `Your firm’s data is as it was on ${time}.`,
-    'Ask everyone to sign in again on their phone, which then sends back the time, expenses, ' +
-      'tasks and events that they saved since. Card payments are fetched from Stripe.',
-    'Enter again any later clients, cases, invoices and other payments. Check Settings > Team, ' +
-      'since later deactivations and changes of role or password were undone.',
-    'Before the next invoice is finalized, Feenote asks you to confirm its number.',
-  ];
-  queueMailToAdmins(context, {}, { subject: 'Feenote was restored from a backup', paragraphs });
 }

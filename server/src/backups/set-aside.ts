@@ -4,9 +4,10 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import { writeBackup } from './back-up.ts';
-import { copyIfThere, DATABASE, listFiles, RECEIPTS } from './files.ts';
+import { copyIfThere, listFiles } from './files.ts';
 import { DATA_IN_USE, isBusy } from './locks.ts';
 import { type Folders, shelve } from './shelf.ts';
+import { DATABASE, RECEIPTS } from '../database/data-folder.ts';
 import { OperatorError } from '../operator-error.ts';
 
 /** The data that a restore is about to replace. */

@@ -6,7 +6,8 @@ import { DAYS_BACKUPS_KEPT } from '@feenote/domain/api/sync';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 
-import { flush, makeFolder } from './files.ts';
+import { flush } from './files.ts';
+import { makeFolder } from '../database/data-folder.ts';
 
 // The backups folder holds a folder for each backup, named for when it was made.
 

@@ -1,9 +1,13 @@
 import Sqlite from 'better-sqlite3';
 
 import { migrate } from './migrate.ts';
+import { createScrubber, type Scrubber } from './scrub.ts';
+
+// Outlasts a scrub, so that work which was under way when it began is held up rather than lost.
+const WAIT_FOR_LOCK_MS = 10 * 60_000;
 
 /** Plain SQL with `:named` parameters. Each statement is prepared once. */
-export interface Database {
+export interface Database extends Scrubber {
   get: <Row>(sql: string, parameters?: object) => Row | undefined;
   all: <Row>(sql: string, parameters?: object) => Row[];
   /** The row of a query that always has one, such as a count. */
@@ -12,13 +16,15 @@ export interface Database {
   run: (sql: string, parameters?: object) => void;
   /** Commits all of the work or, if it throws, none. Calls can nest. */
   transaction: <Result>(work: () => Result) => Result;
-  /** Rewrites the file and empties its log, which leaves no byte of what was deleted. */
-  scrub: () => void;
+  /** A transaction that only reads, and so waits for no writer. */
+  reading: <Result>(work: () => Result) => Result;
+  /** Has no effect inside a transaction. */
+  runWithoutForeignKeys: (sql: string, parameters: object) => void;
   close: () => void;
 }
 
 export function openDatabase(file: string): Database {
-  const connection = new Sqlite(file);
+  const connection = new Sqlite(file, { timeout: WAIT_FOR_LOCK_MS });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
@@ -45,16 +51,20 @@ export function openDatabase(file: string): Database {
     },
     // Immediate, so that an operator's command waits for the server instead of failing midway.
     transaction: (work) => connection.transaction(work).immediate(),
-    scrub: () => scrub(connection),
+    reading: (work) => connection.transaction(work).deferred(),
+    runWithoutForeignKeys: (sql, parameters) => runWithoutForeignKeys(connection, sql, parameters),
+    ...createScrubber(connection),
     close: () => {
       connection.close();
     },
   };
 }
 
-/** `secure_delete` would not do: it misses the copies that rows leave as they move between pages. */
-function scrub(connection: Sqlite.Database): void {
-  connection.exec('VACUUM');
-  const isBusy = connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
-  if (isBusy) throw new Error('Another connection is reading, so the log could not be emptied.');
+function runWithoutForeignKeys(connection: Sqlite.Database, sql: string, parameters: object): void {
+  connection.pragma('foreign_keys = OFF');
+  try {
+    connection.prepare(sql).run(parameters);
+  } finally {
+    connection.pragma('foreign_keys = ON');
+  }
 }

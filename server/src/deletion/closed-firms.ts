@@ -1,12 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { omit } from 'es-toolkit';
+
 import { BLANK_CLIENT, BLANK_USER, FATES } from './fates.ts';
 import type { FirmContext, Parts } from '../context.ts';
 
 // Deleting a large firm at once would hold up every other firm for minutes. So it is shut first,
 // which leaves no way in, and then emptied in short steps. Its own row goes last.
 
-const ROWS_IN_STEP = 500;
+const ROWS_IN_STEP = 100;
 const REST_BETWEEN_STEPS_MS = 10;
 
 /** The tables through which a person, a provider or a job could still act on the firm. */
@@ -22,11 +24,10 @@ const WAYS_IN = [
   'checkouts',
 ];
 
-const DELETIONS = Object.entries(FATES).flatMap(([table, { firm }]) =>
+const DELETIONS = Object.entries(omit(FATES, ['firms'])).flatMap(([table, { firm }]) =>
   firm.is === 'erased' ? [{ table, sql: `DELETE FROM ${table} WHERE ${firm.where}` }] : [],
 );
 
-/** Takes the first step too, which is the only one that a small firm needs. */
 export function shutFirm(context: FirmContext, subject: object): void {
   const { database } = context;
   for (const { table, sql } of DELETIONS) {
@@ -34,7 +35,6 @@ export function shutFirm(context: FirmContext, subject: object): void {
   }
   database.run(`UPDATE users SET ${BLANK_USER} WHERE firmId = :id`, subject);
   database.run(`UPDATE clients SET ${BLANK_CLIENT} WHERE firmId = :id`, subject);
-  deleteRows(context, ROWS_IN_STEP);
 }
 
 /** The firms that are shut and still have rows. */
@@ -46,9 +46,13 @@ export function listShutFirmIds({ database }: Parts): string[] {
   return firms.map((firm) => firm.id);
 }
 
+export function isShut(context: FirmContext): boolean {
+  return listShutFirmIds(context).includes(context.firmId);
+}
+
 export async function emptyInSteps(context: FirmContext, stopping: AbortSignal): Promise<void> {
-  while (!stopping.aborted && listShutFirmIds(context).includes(context.firmId)) {
-    deleteRows(context, ROWS_IN_STEP);
+  while (!stopping.aborted && isShut(context)) {
+    if (!context.database.isScrubbing()) takeStep(context, ROWS_IN_STEP);
     await sleep(REST_BETWEEN_STEPS_MS);
   }
 }
@@ -56,24 +60,31 @@ export async function emptyInSteps(context: FirmContext, stopping: AbortSignal):
 /** For a restore, during which nobody is being served. */
 export function emptyShutFirmsAtOnce(parts: Parts): void {
   for (const firmId of listShutFirmIds(parts)) {
-    deleteRows({ ...parts, firmId }, Number.MAX_SAFE_INTEGER);
+    takeStep({ ...parts, firmId }, Number.MAX_SAFE_INTEGER);
   }
 }
 
+function takeStep(context: FirmContext, mostRows: number): void {
+  const { database, firmId } = context;
+  const deleted = database.transaction(() => deleteRows(context, mostRows));
+  if (deleted === mostRows) return;
+  // Nothing refers to it any more. To check that, SQLite would read every other firm's entries.
+  database.runWithoutForeignKeys('DELETE FROM firms WHERE id = :firmId', { firmId });
+}
+
 /** Starts from the first table each time, so a restart needs no record of how far it had come. */
-function deleteRows({ database, firmId: id }: FirmContext, mostRows: number): void {
-  database.transaction(() => {
-    // Or a step could end between a payment and the refund that refers to it.
-    database.run(
-      `DELETE FROM payments INDEXED BY payments_reversed
-       WHERE reversesId IS NOT NULL AND firmId = :id`,
-      { id },
-    );
-    let rowsLeft = mostRows;
-    for (const { sql } of DELETIONS) {
-      database.run(`${sql} LIMIT :rowsLeft`, { id, emailHashes: '[]', rowsLeft });
-      rowsLeft -= database.one<{ count: number }>('SELECT changes() AS count').count;
-      if (rowsLeft === 0) return;
-    }
-  });
+function deleteRows({ database, firmId: id }: FirmContext, mostRows: number): number {
+  // Or a step could end between a payment and the refund that refers to it.
+  database.run(
+    `DELETE FROM payments INDEXED BY payments_reversed
+     WHERE reversesId IS NOT NULL AND firmId = :id`,
+    { id },
+  );
+  let deleted = 0;
+  for (const { sql } of DELETIONS) {
+    database.run(`${sql} LIMIT :rowsLeft`, { id, emailHashes: '[]', rowsLeft: mostRows - deleted });
+    deleted += database.one<{ count: number }>('SELECT changes() AS count').count;
+    if (deleted === mostRows) break;
+  }
+  return deleted;
 }

@@ -1,3 +1,5 @@
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+
 import type { DeletionOutlook } from '@feenote/domain/api/deletion';
 
 import { AGENDA } from '../agenda/queries.ts';
@@ -36,18 +38,30 @@ export function countClientRecords({ database, firmId }: FirmContext, clientId: 
   );
 }
 
-export function countFirmRecords({ database, firmId }: FirmContext): Counts {
-  const isTeams = 'userId IN (SELECT id FROM users WHERE firmId = :firmId)';
-  return database.one(
-    `SELECT
-       (SELECT count(*) FROM time_entries WHERE ${isTeams}) AS timeEntries,
-       (SELECT count(*) FROM expenses WHERE ${isTeams}) AS expenses,
+/** Counts the work of one person at a time, so that other requests run in between. */
+export async function countFirmRecords({ database, firmId }: FirmContext): Promise<Counts> {
+  const counts = database.one<Counts>(
+    `SELECT 0 AS timeEntries, 0 AS expenses, 0 AS tasksAndEvents,
        (SELECT count(*) FROM invoices WHERE firmId = :firmId) AS invoices,
        (SELECT count(*) FROM messages
-        WHERE clientId IN (SELECT id FROM clients WHERE firmId = :firmId)) AS messages,
-       (SELECT count(caseId) FROM ${AGENDA} WHERE ${isTeams}) AS tasksAndEvents`,
+        WHERE clientId IN (SELECT id FROM clients WHERE firmId = :firmId)) AS messages`,
     { firmId },
   );
+  const team = database.all<object>('SELECT id FROM users WHERE firmId = :firmId', { firmId });
+  for (const user of team) {
+    const work = database.one<Pick<Counts, 'timeEntries' | 'expenses' | 'tasksAndEvents'>>(
+      `SELECT
+         (SELECT count(*) FROM time_entries WHERE userId = :id) AS timeEntries,
+         (SELECT count(*) FROM expenses WHERE userId = :id) AS expenses,
+         (SELECT count(caseId) FROM ${AGENDA} WHERE userId = :id) AS tasksAndEvents`,
+      user,
+    );
+    counts.timeEntries += work.timeEntries;
+    counts.expenses += work.expenses;
+    counts.tasksAndEvents += work.tasksAndEvents;
+    await yieldToOthers();
+  }
+  return counts;
 }
 
 export function hasBilling({ timeEntries, expenses, invoices }: Counts): boolean {

@@ -25,7 +25,7 @@ export function carryOut(context: FirmContext, id: string): Promise<void> {
     if (isErased(request)) return;
     checkIsOpen(request);
     if (request.kind === 'firm') await disconnectIntegrations(context, request);
-    eraseBeyondDatabase(context, commitErasure(context, id));
+    await eraseBeyondDatabase(context, commitErasure(context, id));
   });
 }
 

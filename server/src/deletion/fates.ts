@@ -88,6 +88,7 @@ export const FATES: Record<string, Record<SubjectKind, Fate>> = {
   payments: FIRM_RECORD,
   // A line that names nobody goes with its invoice.
   invoice_lines: TEAMS_WORK,
+  invoice_days: FIRM_RECORD,
   invoices: FIRM_RECORD,
   case_rates: TEAMS_WORK,
   cases: FIRM_RECORD,

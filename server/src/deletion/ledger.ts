@@ -3,8 +3,8 @@ import { eraseRows } from './erase-rows.ts';
 import { type LedgerEntry, readLedger } from './ledger-file.ts';
 import { findOpenRow, findRequest, listDue, saveRequest } from './queries.ts';
 import { clearRemains, scrub } from './scrub.ts';
-import { findSuccessorId } from './successors.ts';
 import { isErased } from './views.ts';
+import { listActiveAdmins } from '../accounts/queries.ts';
 import { markTokensErased } from '../accounts/sessions.ts';
 import type { FirmContext, Parts } from '../context.ts';
 import { stampRefresh } from '../sync/versions.ts';
@@ -13,15 +13,15 @@ import { stampRefresh } from '../sync/versions.ts';
  * Brings a restored database up to date with every request made, cancelled or carried out since
  * its backup. It mails nobody and calls no provider, since that was done the first time.
  */
-export function eraseAgainFromLedger(parts: Parts): Promise<void> {
+export async function eraseAgainFromLedger(parts: Parts): Promise<void> {
   emptyShutFirmsAtOnce(parts);
   for (const entry of readLedger(parts)) {
     parts.database.transaction(() => replay({ ...parts, firmId: entry.firmId }, entry));
+    emptyShutFirmsAtOnce(parts);
   }
   const erased = listDue(parts, 'erased');
-  for (const request of erased) clearRemains(parts, request);
-  scrub(parts, erased);
-  return Promise.resolve();
+  for (const request of erased) await clearRemains(parts, request);
+  await scrub(parts, erased);
 }
 
 function replay(context: FirmContext, entry: LedgerEntry): void {
@@ -40,7 +40,6 @@ function eraseAgain(context: FirmContext, entry: LedgerEntry): void {
   // First, so that there is an admin to take their tasks.
   if (entry.kind === 'user') handOverAgain(context, entry);
   eraseRows(context, request);
-  emptyShutFirmsAtOnce(context);
 }
 
 /** One who joined after the backup is not in it. */
@@ -49,7 +48,8 @@ function hasSubject({ database }: FirmContext, { kind, subjectId }: LedgerEntry)
 }
 
 function handOverAgain(context: FirmContext, { subjectId, successorId }: LedgerEntry): void {
-  if (!successorId || findSuccessorId(context, subjectId)) return;
+  const hasOtherAdmin = listActiveAdmins(context).some(({ id }) => id !== subjectId);
+  if (!successorId || hasOtherAdmin) return;
   context.database.run(
     `UPDATE users SET role = 'admin', active = 1 WHERE id = :successorId AND erasedAt IS NULL`,
     { successorId },

@@ -24,10 +24,10 @@ export function ownOutlook(context: UserContext): OwnOutlook {
   };
 }
 
-export function firmOutlook(context: FirmContext): DeletionOutlook {
+export async function firmOutlook(context: FirmContext): Promise<DeletionOutlook> {
   return {
     ...timing(context, 'firm', context.firmId),
-    counts: countFirmRecords(context),
+    counts: await countFirmRecords(context),
     alsoHeldBy: listFirmHolders(context),
   };
 }

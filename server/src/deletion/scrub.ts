@@ -22,24 +22,24 @@ export function listReadyToScrub(parts: Parts): StoredRequest[] {
 }
 
 /** Drops a last mail that never went out, and repeats what a crash may have cut short. */
-export function clearRemains(parts: Parts, request: StoredRequest): void {
+export async function clearRemains(parts: Parts, request: StoredRequest): Promise<void> {
   removeMailOfRequest(parts, request.id);
-  eraseBeyondDatabase(parts, request);
+  await eraseBeyondDatabase(parts, request);
 }
 
 /** Finishes requests whose remains are cleared, all with one rewrite of the database. */
-export function scrub(parts: Parts, requests: StoredRequest[]): void {
+export async function scrub(parts: Parts, requests: StoredRequest[]): Promise<void> {
   if (requests.length === 0) return;
-  parts.database.scrub();
+  await parts.database.scrub();
   for (const request of requests) {
     saveRequest(parts, { ...request, status: 'done', nextStepAt: null });
   }
 }
 
 /** The steps of an erasure that its transaction cannot hold. */
-export function eraseBeyondDatabase(parts: Parts, request: StoredRequest): void {
+export async function eraseBeyondDatabase(parts: Parts, request: StoredRequest): Promise<void> {
   const context = { ...parts, firmId: request.firmId };
   noteInLedger(context, request);
-  if (request.kind === 'firm') eraseFirmReceipts(context);
+  if (request.kind === 'firm') await eraseFirmReceipts(context);
   else eraseLooseReceipts(context);
 }

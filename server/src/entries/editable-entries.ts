@@ -8,6 +8,7 @@ import type { UserContext } from '../context.ts';
 import { deleteExpense, findExpense, upsertExpense } from './expense-queries.ts';
 import { deleteTimeEntry, findTimeEntry, upsertTimeEntry } from './time-queries.ts';
 import { notAllowed, wrongState } from '../http/refusal.ts';
+import { linkWaitingReceipts } from '../receipts/queries.ts';
 import { type Editable, parseFields } from '../sync/editable.ts';
 
 export const editableTime: Editable<'timeEntry'> = {
@@ -37,8 +38,9 @@ export const editableExpenses: Editable<'expense'> = {
 
   readFields: (_context, pushed) => parseFields(expenseFieldsSchema, pushed),
 
-  save(context, expense) {
+  save(context, expense, saved) {
     upsertExpense(context, { ...expense, amount: expenseAmount(expense) });
+    if (!saved) linkWaitingReceipts(context, expense.id);
   },
 };
 

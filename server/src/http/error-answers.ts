@@ -14,10 +14,6 @@ export function answerError(
   reply.code(refusal.status).send(refusal.toBody());
 }
 
-export function answerUnknownRoute(): never {
-  throw new Refusal(404, 'not_found', 'There is nothing at this address.');
-}
-
 /** Puts any error in words for the caller, and logs the ones that are the server's own fault. */
 export function explainError(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;

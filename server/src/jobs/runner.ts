@@ -45,6 +45,7 @@ export function createJobRunner(jobs: Job[], parts: Parts, log: FastifyBaseLogge
   }
 
   function startJob(job: Job): void {
+    if (parts.database.isScrubbing()) return;
     try {
       job(parts, log).forEach(startTask);
     } catch (error) {

@@ -25,9 +25,32 @@ export function unlinkReceipt({ database, firmId }: FirmContext, expenseId: stri
   database.run(`UPDATE expenses SET receiptId = NULL WHERE ${where}`, { firmId, expenseId });
 }
 
-export function listLooseReceipts({ database, firmId }: FirmContext): Receipt[] {
-  const sql = 'SELECT expenseId, receiptId FROM loose_receipts WHERE firmId = :firmId';
-  return database.all(sql, { firmId });
+/** Holds a receipt whose expense a restore lost, until a phone sends that again. */
+export function insertWaitingReceipt(context: FirmContext, receipt: Receipt, until: Date): void {
+  context.database.run(
+    `INSERT OR REPLACE INTO loose_receipts (firmId, expenseId, receiptId, waitsUntil)
+     VALUES (:firmId, :expenseId, :receiptId, :waitsUntil)`,
+    { ...receipt, firmId: context.firmId, waitsUntil: until.toISOString() },
+  );
+}
+
+export function linkWaitingReceipts(context: FirmContext, expenseId: string): void {
+  const oldestFirst = context.database.all<Receipt>(
+    `SELECT expenseId, receiptId FROM loose_receipts
+     WHERE firmId = :firmId AND expenseId = :expenseId AND waitsUntil IS NOT NULL
+     ORDER BY receiptId`,
+    { firmId: context.firmId, expenseId },
+  );
+  for (const receipt of oldestFirst) linkReceipt(context, receipt);
+}
+
+/** Leaves out those that still wait for their expense. */
+export function listLooseReceipts({ database, clock, firmId }: FirmContext): Receipt[] {
+  return database.all(
+    `SELECT expenseId, receiptId FROM loose_receipts
+     WHERE firmId = :firmId AND (waitsUntil IS NULL OR waitsUntil < :now)`,
+    { firmId, now: clock().toISOString() },
+  );
 }
 
 export function insertLooseReceipt({ database, firmId }: FirmContext, receipt: Receipt): void {

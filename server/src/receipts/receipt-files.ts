@@ -1,4 +1,5 @@
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { FirmContext } from '../context.ts';
@@ -10,6 +11,9 @@ import {
 } from './queries.ts';
 
 // Synchronous, like the database, so that no other request comes between a file and its row.
+
+const FILE_NAME = /^(?<expenseId>[\da-f-]{36})\.(?<receiptId>[\da-f-]{36})\.jpg$/;
+const GONE = { recursive: true, force: true };
 
 /** The file starts out loose, so that it is erased if it never comes to be linked. */
 export function writeReceiptFile(context: FirmContext, receipt: Receipt, jpeg: Buffer): void {
@@ -31,10 +35,27 @@ export function eraseLooseReceipts(context: FirmContext): void {
   }
 }
 
-export function eraseFirmReceipts({ receiptsFolder, firmId }: FirmContext): void {
-  rmSync(path.join(receiptsFolder, firmId), { recursive: true, force: true });
+/** A file at a time, so that a large firm's many receipts hold up no other firm. */
+export async function eraseFirmReceipts({ receiptsFolder, firmId }: FirmContext): Promise<void> {
+  const folder = path.join(receiptsFolder, firmId);
+  if (!existsSync(folder)) return;
+  for (const name of await readdir(folder)) await rm(path.join(folder, name), GONE);
+  await rm(folder, GONE);
+}
+
+/** From the receipts folder. */
+export function receiptPath(firmId: string, { expenseId, receiptId }: Receipt): string {
+  return path.join(firmId, `${expenseId}.${receiptId}.jpg`);
+}
+
+/** The receipts among the files of a firm's folder. */
+export function receiptsNamed(fileNames: string[]): Receipt[] {
+  return fileNames.flatMap((name) => {
+    const { expenseId, receiptId } = FILE_NAME.exec(name)?.groups ?? {};
+    return expenseId && receiptId ? { expenseId, receiptId } : [];
+  });
 }
 
 function fileOf({ receiptsFolder, firmId }: FirmContext, receipt: Receipt): string {
-  return path.join(receiptsFolder, firmId, `${receipt.expenseId}.${receipt.receiptId}.jpg`);
+  return path.join(receiptsFolder, receiptPath(firmId, receipt));
 }
