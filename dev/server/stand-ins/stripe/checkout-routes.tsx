@@ -20,8 +20,9 @@ export function checkoutRoutes(routes: Routes, world: World): void {
     schema: { params, body: z.object({ outcome: z.enum(['pay', 'decline']) }) },
     handler: async (request, reply) => {
       const session = getSession(world, request.params.id);
-      if (session.status !== 'open')
+      if (session.status !== 'open') {
         return sendPage(reply.code(410), <CheckoutPage session={session} />);
+      }
       if (request.body.outcome === 'decline') {
         declineCard(world, session);
         return sendPage(reply, <CheckoutPage session={session} />);

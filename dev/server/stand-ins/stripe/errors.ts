@@ -37,8 +37,9 @@ export function readParameters<Value>(schema: z.ZodType<Value>, given: unknown =
       ...issue.keys.slice(0, 1),
     ]);
   }
-  if (get(given, path) === undefined)
+  if (get(given, path) === undefined) {
     throw badParameter('parameter_missing', 'Missing required param', path);
+  }
   if (issue?.code === 'invalid_type' && ['int', 'number'].includes(issue.expected)) {
     throw badParameter('parameter_invalid_integer', 'Invalid integer', path);
   }

@@ -1,3 +1,5 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+
 import type { InvoiceLine, InvoiceSummary } from '@feenote/domain/api/invoices';
 import type { Formats } from '@feenote/domain/formats';
 import { pick } from 'es-toolkit';
@@ -7,7 +9,20 @@ import { getCustomerId } from './links.ts';
 import { listLines } from '../../invoices/line-queries.ts';
 import type { OurInvoice, OurLine } from '../providers/records.ts';
 
-export function toOurInvoice(context: SyncContext, invoice: InvoiceSummary): OurInvoice {
+/** A batch can have thousands of lines, so it is read in steps. */
+export async function toOurInvoices(
+  context: SyncContext,
+  invoices: InvoiceSummary[],
+): Promise<OurInvoice[]> {
+  const translated = [];
+  for (const invoice of invoices) {
+    translated.push(toOurInvoice(context, invoice));
+    await letRequestsIn();
+  }
+  return translated;
+}
+
+function toOurInvoice(context: SyncContext, invoice: InvoiceSummary): OurInvoice {
   const { id, number, issueDate } = invoice;
   if (number === null || issueDate === null) throw new Error('A draft was queued for the books.');
   const printed = listLines(context, id).filter((line) => !line.hidden);

@@ -7,7 +7,7 @@ import { concludeInvoice } from './conclude-invoice.ts';
 import { type BatchContext, type Pair, requestIdFor } from './context.ts';
 import { isCustomerGone } from './follow-customer.ts';
 import { findCustomerLink, saveAccountingRef } from './links.ts';
-import { toOurInvoice } from './our-invoice.ts';
+import { toOurInvoices } from './our-invoice.ts';
 import { readSuspects, recognizeInvoice } from './recognize-invoice.ts';
 import { bringClientAlong } from './sync-clients.ts';
 import type { Finding } from '../problems/causes.ts';
@@ -58,7 +58,7 @@ async function withClientsInBooks(
 
 async function create(context: BatchContext, invoices: InvoiceSummary[]): Promise<Pair[]> {
   if (invoices.length === 0) return [];
-  const request = invoices.map((invoice) => toOurInvoice(context, invoice));
+  const request = await toOurInvoices(context, invoices);
   const requestId = requestIdFor(context, request);
   const outcomes = await context.company.createInvoices(request, context.mapping, requestId);
   const made = context.database.transaction(() =>

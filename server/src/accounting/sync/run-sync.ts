@@ -1,3 +1,5 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+
 import type { SyncContext } from './context.ts';
 import { searchAfterRestore } from './lost-invoices.ts';
 import { pullIfDue } from './pull-changes.ts';
@@ -41,6 +43,7 @@ export async function syncBooksNow(firm: FirmContext): Promise<void> {
 /** A firm takes one step at a time, however many runs are under way. */
 function takeStep(firm: FirmContext, stopping: AbortSignal, step: Step): Promise<boolean> {
   return inTurn(`books of ${firm.firmId}`, async () => {
+    await letRequestsIn();
     if (stopping.aborted) return false;
     const connection = findBooksConnection(firm);
     if (!connection || isHeldBack(firm, connection)) return false;

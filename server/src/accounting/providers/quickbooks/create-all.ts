@@ -30,11 +30,12 @@ export async function createAll<Ours extends { marker: string }, Row, Made>(
     .filter(({ body }) => !(body instanceof BooksError))
     .map(({ bId, body }) => ({ bId, operation: 'create', [entity.name]: body }));
   const replies = await sendBatch(api, requests, requestId);
+  const rowSchema = wrapped(entity);
 
   return items.map(({ ours, bId, body }) => {
     if (body instanceof BooksError) return body;
     const reply = replies.find((item) => item.bId === bId);
-    const row = checkReply(wrapped(entity), reply);
+    const row = checkReply(rowSchema, reply);
     return row instanceof BooksError ? row : read(row, ours);
   });
 }
