@@ -6,7 +6,7 @@ import { plusDays } from '@feenote/domain/days';
 import { expect } from 'vitest';
 
 import { test } from './fixtures.ts';
-import { pulledCopy } from './pulls.ts';
+import { pull, pulledCopy } from './pulls.ts';
 import { signInAgain } from './restore-fixtures.ts';
 
 const close = (admin, caseId) => accepted(admin.patch(`/cases/${caseId}`, { status: 'closed' }));
@@ -102,4 +102,15 @@ test('a phone gets a long-closed case that has an open task', async ({ server, a
   expect(await pulledCopy(await afterDays(server, 92, admin), matter)).toMatchObject({
     status: 'closed',
   });
+});
+
+test('an old event that is moved ahead brings its case back', async ({ server, admin, caseId }) => {
+  const event = await addEvent(admin, { caseId, allDay: true });
+  await close(admin, caseId);
+  const later = await afterDays(server, 92, admin);
+  const { since } = await pull(later);
+
+  await editEntry(later, event, { end: plusDays(today(), 100) });
+
+  expect((await pull(later, since)).changes.at(-1).record).toMatchObject({ id: caseId });
 });

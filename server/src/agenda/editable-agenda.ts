@@ -5,14 +5,14 @@ import { type AgendaItem, audienceOf, isSeenByCaller } from './audience.ts';
 import { deleteEvent, findEvent, upsertEvent } from './event-queries.ts';
 import { deleteTask, findTask, upsertTask } from './task-queries.ts';
 import { findUser, isUserErased } from '../accounts/queries.ts';
-import { checkCaseIsOpen } from '../cases/queries.ts';
+import { checkCaseIsOpen, getCaseBasics } from '../cases/queries.ts';
 import type { UserContext } from '../context.ts';
 import { notAllowed, wrongState } from '../http/refusal.ts';
 import { type Editable, parseFields } from '../sync/editable.ts';
+import { stampRefresh } from '../sync/versions.ts';
 
 export const editableTasks: Editable<'task'> = {
   find: findTask,
-  save: upsertTask,
   delete: deleteTask,
   audienceOf,
 
@@ -27,17 +27,33 @@ export const editableTasks: Editable<'task'> = {
     checkPlacement(context, task, saved);
     if (task && task.assigneeId !== saved?.assigneeId) checkAssignee(context, task);
   },
+
+  save(context, task) {
+    upsertTask(context, task);
+    resendClosedCase(context, task);
+  },
 };
 
 export const editableEvents: Editable<'event'> = {
   find: findEvent,
   check: checkPlacement,
-  save: upsertEvent,
   delete: deleteEvent,
   audienceOf,
 
   readFields: (_context, pushed) => parseFields(eventFieldsSchema, pushed),
+
+  save(context, event) {
+    upsertEvent(context, event);
+    resendClosedCase(context, event);
+  },
 };
+
+/** An edit can bring an old record back to phones that have dropped its case since. */
+function resendClosedCase(context: UserContext, { caseId }: AgendaItem): void {
+  if (caseId && getCaseBasics(context, caseId).status === 'closed') {
+    stampRefresh(context, 'case', [caseId]);
+  }
+}
 
 /** One that stays where it is can always change, so a closed case's tasks can be ticked off. */
 function checkPlacement(
