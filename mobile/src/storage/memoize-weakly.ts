@@ -4,7 +4,9 @@ export function memoizeWeakly<Key extends object, Value>(
 ): (key: Key) => Value {
   const values = new WeakMap<Key, Value>();
   return (key) => {
-    const value = values.get(key) ?? derive(key);
+    const known = values.get(key);
+    if (known !== undefined) return known;
+    const value = derive(key);
     values.set(key, value);
     return value;
   };

@@ -8,9 +8,21 @@ import type { Rows } from './table';
 
 const ROWS_IN_STEP = 500;
 
+interface Entry<Row> {
+  row: Row;
+  text: string;
+}
+
+interface Narrowing<Row> {
+  isWanted?: (row: Row) => boolean;
+  most?: number;
+}
+
 interface RowSearch<Row> {
   /** The rows that hold every word of the search, sorted. */
-  find: (rows: Rows<Row>, search: string) => Row[];
+  find: (rows: Rows<Row>, search: string, narrowing?: Narrowing<Row>) => Row[];
+  /** The same among a few rows, which keep their order. */
+  among: (rows: Row[], search: string) => Row[];
   /** Does the slow part of the first `find` ahead of it, in short steps. Stops if the rows change. */
   prepare: (store: StoreApi<Rows<Row>>) => Promise<void>;
 }
@@ -19,18 +31,13 @@ export function createRowSearch<Row extends object>(
   textsOf: (row: Row) => string[],
 ): RowSearch<Row> {
   const withText = memoizeWeakly((row: Row) => ({ row, text: searchable(...textsOf(row)) }));
-  const indexOf = memoizeWeakly((rows: Rows<Row>) =>
+  const sorted = memoizeWeakly((rows: Rows<Row>) =>
     sortBy([...rows.values()].map(withText), ['text']),
   );
 
   return {
-    find(rows, search) {
-      let matches = indexOf(rows);
-      for (const word of searchWords(search)) {
-        matches = matches.filter(({ text }) => text.includes(word));
-      }
-      return matches.map(({ row }) => row);
-    },
+    among: (rows, search) => matching(rows.map(withText), search),
+    find: (rows, search, narrowing) => matching(sorted(rows), search, narrowing),
 
     async prepare(store) {
       const rows = store.getState();
@@ -39,7 +46,21 @@ export function createRowSearch<Row extends object>(
         await delay(0);
         if (store.getState() !== rows) return;
       }
-      indexOf(rows);
+      sorted(rows);
     },
   };
+}
+
+function matching<Row>(
+  entries: Entry<Row>[],
+  search: string,
+  { isWanted = () => true, most = Infinity }: Narrowing<Row> = {},
+): Row[] {
+  const words = searchWords(search);
+  const matches = [];
+  for (const { row, text } of entries) {
+    if (words.every((word) => text.includes(word)) && isWanted(row)) matches.push(row);
+    if (matches.length === most) break;
+  }
+  return matches;
 }

@@ -1,5 +1,5 @@
 import type { CaseBasics } from '@feenote/domain/api/cases';
-import { intersection, union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array';
 
 import { createRowSearch } from '@/storage/search-rows';
 import type { Rows } from '@/storage/table';
@@ -13,13 +13,13 @@ export const caseSearch = createRowSearch<CaseBasics>(({ title, matterNo, client
   clientName,
 ]);
 
-/** What a picker offers: the open cases that match, with the recent ones first. */
+/** What a picker offers: the recent cases that match, and then the other open ones. */
 export function offerCases(
   cases: Rows<CaseBasics>,
   recent: CaseBasics[],
   search: string,
 ): CaseBasics[] {
-  const matches = caseSearch.find(cases, search).filter(({ status }) => status === 'open');
-  const recentMatches = intersection(matches, recent);
-  return union(intersection(recent, recentMatches), matches.slice(0, MOST_OFFERED));
+  const isWanted = ({ status }: CaseBasics): boolean => status === 'open';
+  const matches = caseSearch.find(cases, search, { isWanted, most: MOST_OFFERED });
+  return union(caseSearch.among(recent, search), matches);
 }

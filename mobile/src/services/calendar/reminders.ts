@@ -60,9 +60,10 @@ export function creatorOf(local: LocalRecord<'event'>, myId: string): string {
 
 /** This person's reminders that are still ahead, the soonest first. */
 export function comingReminders(events: LocalRecord<'event'>[], userId: string): ComingReminder[] {
-  const coming = events.flatMap((local) => {
+  const mine = events.filter((local) => creatorOf(local, userId) === userId);
+  const coming = mine.flatMap((local) => {
     const event = shownFields(local);
-    if (!event || creatorOf(local, userId) !== userId) return [];
+    if (!event) return [];
     const at = reminderTime(event);
     return at !== null && at > Date.now() ? { eventId: local.id, at, event } : [];
   });
