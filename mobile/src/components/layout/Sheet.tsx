@@ -28,10 +28,15 @@ export function Sheet({ onClose, tall, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheet = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
 
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current?.present();
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
   }, []);
 
   useEffect(() => {
@@ -41,6 +46,11 @@ export function Sheet({ onClose, tall, children }: Props): ReactNode {
     });
     return () => subscription.remove();
   }, [onClose]);
+
+  // An unmounted sheet reports too, once it has slid away. By then the next one may be open.
+  function reportDismissal(): void {
+    if (isMounted.current) onClose();
+  }
 
   const fitted = (
     <BottomSheetScrollView
@@ -53,7 +63,7 @@ export function Sheet({ onClose, tall, children }: Props): ReactNode {
   return (
     <BottomSheetModal
       ref={sheet}
-      onDismiss={onClose}
+      onDismiss={reportDismissal}
       snapPoints={tall ? TALL : undefined}
       enableDynamicSizing={!tall}
       maxDynamicContentSize={height * TALLEST_SHARE}
