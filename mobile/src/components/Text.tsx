@@ -12,6 +12,8 @@ interface Props extends Omit<TextProps, 'style'> {
   /** Digits of equal width, for money and time. */
   tabular?: boolean;
   underlined?: boolean;
+  /** Inside larger text, which Android would clip to this one's line height. */
+  inline?: boolean;
 }
 
 // Large system text doubles the body, and adds no more points than that to a large figure.
@@ -23,11 +25,13 @@ export function Text({
   align,
   tabular,
   underlined,
+  inline,
   ...props
 }: Props): ReactNode {
   const { colors, typography } = useTheme();
   const style: TextStyle = {
     ...typography[variant],
+    lineHeight: inline ? undefined : typography[variant].lineHeight,
     flexShrink: 1,
     color: colors[color],
     textAlign: align,

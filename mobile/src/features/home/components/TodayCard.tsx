@@ -38,7 +38,7 @@ function TodaysHours({ total }: { total: DayTotal }): ReactNode {
       </Text>
       <Text variant="title">
         {hours(total.billableMinutes)}{' '}
-        <Text variant="detail" color="quiet">
+        <Text variant="detail" color="quiet" inline>
           billable
         </Text>
       </Text>
