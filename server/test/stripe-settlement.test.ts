@@ -32,6 +32,20 @@ test('the client gets a receipt', async ({ server, payment }) => {
   expect(text).toContain(`$198.00 for invoice ${payment.invoiceNumber}`);
 });
 
+test('a receipt writes its day as the firm’s region does', async ({
+  server,
+  stripe,
+  admin,
+  session,
+}) => {
+  await accepted(admin.patch('/firm', { timeZone: 'Europe/London' }));
+
+  paySession(stripe, session, new Date('2026-03-04T12:00Z'));
+  await stripe.webhooks.delivered();
+
+  expect((await receipts(server))[0].text).toContain('4 Mar 2026');
+});
+
 test('an online payment cannot be deleted', async ({ admin, payment }) => {
   expect((await admin.delete(`/payments/${payment.id}`)).status).toBe(409);
 });

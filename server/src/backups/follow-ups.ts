@@ -1,5 +1,8 @@
 import type { FirmContext } from '../context.ts';
 
+/** The machine that was lost may have kept another time than this one, or than a provider. */
+export const HOURS_CLOCKS_MAY_DIFFER = 1;
+
 /** What is left to do in each firm after a restore. */
 type FollowUp = 'numberConfirmed' | 'checkoutsAdopted';
 

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 
+import { HOURS_CLOCKS_MAY_DIFFER } from './follow-ups.ts';
 import { endDoubtfulPasswords, keepAccess } from './keep-access.ts';
 import { keepReceipts } from './keep-receipts.ts';
 import { tellAdmins } from './tell-admins.ts';
@@ -7,9 +8,6 @@ import { listActiveAdmins } from '../accounts/queries.ts';
 import type { Parts } from '../context.ts';
 import { eraseAgainFromLedger } from '../deletion/ledger.ts';
 import { listFirms, type NamedFirm } from '../firm/list-firms.ts';
-
-// The machine that was lost may have had a faster clock than this one.
-const HOURS_CLOCKS_MAY_DIFFER = 1;
 
 interface LostHistory {
   backedUpAt: Date;

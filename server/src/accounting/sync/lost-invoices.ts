@@ -4,11 +4,11 @@ import { pick } from 'es-toolkit';
 
 import type { SyncContext } from './context.ts';
 import { noteEveryCustomerAttempted } from './links.ts';
+import { HOURS_CLOCKS_MAY_DIFFER } from '../../backups/follow-ups.ts';
 import { firmToday } from '../../firm/today.ts';
 import { queueMailToAdmins } from '../../mail/queue.ts';
 import type { BooksInvoice } from '../providers/records.ts';
 
-const HOURS_CLOCKS_MAY_DIFFER = 1;
 const UNSEARCHED = 'firmId = :firmId AND booksSearchedOn IS NULL';
 
 /** Once after a restore, notes the invoices sent since the backup, which only the books still have. */

@@ -4,10 +4,10 @@ import type Stripe from 'stripe';
 import { z } from 'zod';
 
 import { ask } from './calls.ts';
+import { HOURS_CLOCKS_MAY_DIFFER } from '../../backups/follow-ups.ts';
 
 // Other software can use the same account. Feenote's sessions are those that return to an invoice.
 const RETURN_PATH = /\/portal\/[\da-f-]{36}\/invoices\/([\da-f-]{36})\/return$/;
-const HOURS_CLOCKS_MAY_DIFFER = 1;
 
 const listedSchema = z.object({ id: z.string(), success_url: z.string().nullish() });
 
