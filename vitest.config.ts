@@ -7,6 +7,9 @@ export default defineConfig({
     include: ['{domain,server}/test/**/*.test.ts'],
     // Each test starts a server of its own, so files can share their loaded modules.
     isolate: false,
+    maxWorkers: '100%',
+    // Room for a test's whole server among the young objects, which are the cheap ones to collect.
+    execArgv: ['--max-semi-space-size=64'],
     testTimeout: 60_000,
   },
 });

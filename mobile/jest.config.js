@@ -7,17 +7,26 @@ const [packagesLeftAlone, ...otherPatterns] = transformIgnorePatterns;
 // ES modules, and the bottom sheet's worklets.
 const ALSO_COMPILED = 'uuid|gifted-charts-core|@gorhom';
 
-const project = (platform, folders) => ({
+// The journeys through the whole app, and the parts that differ between the platforms.
+const ALSO_ON_ANDROID = 'acceptance,few-taps,date-picker,portal,toasts,web-view';
+
+const babel = (caller) => [
+  'babel-jest',
+  { caller: { name: 'metro', engine: 'hermes', ...caller } },
+];
+
+const project = (platform, files) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: folders.map((folder) => `<rootDir>/test/${folder}/*.test.{ts,tsx}`),
+  testMatch: [`<rootDir>/test/${files}.test.{ts,tsx}`],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  clearMocks: true,
+  // A global is slow to look up in Jest's sandbox, and React looks these up for every element.
+  sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Math'],
   transform: {
     // The app's own code goes through the React Compiler, as it does for the phone.
-    '/mobile/src/.+\\.tsx?$': [
-      'babel-jest',
-      { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
-    ],
+    '/mobile/src/.+\\.tsx?$': babel({ platform, bundler: 'metro', supportsReactCompiler: true }),
+    '\\.[jt]sx?$': babel({ platform, bundler: 'jest' }),
   },
   transformIgnorePatterns: [
     packagesLeftAlone.replace('(?!(', `(?!(${ALSO_COMPILED}|`),
@@ -31,7 +40,8 @@ const project = (platform, folders) => ({
 });
 
 module.exports = {
-  // The services draw nothing and are the same on both platforms, so they run once.
-  projects: [project('ios', ['screens', 'services']), project('android', ['screens'])],
+  projects: [project('ios', '**/*'), project('android', `screens/{${ALSO_ON_ANDROID}}`)],
+  maxWorkers: '100%',
+  globalSetup: '<rootDir>/test/support/start-server-host.js',
   testTimeout: 120_000,
 };

@@ -6,9 +6,7 @@ import { createFirm } from '@feenote/server/firm/create-firm';
 
 import { giveTestLogin, type TestLogin } from './test-logins.ts';
 
-export async function createEmptyFirm(
-  parts: Parts,
-): Promise<{ admin: TestLogin; timekeeper: TestLogin }> {
+export function createEmptyFirm(parts: Parts): { admin: TestLogin; timekeeper: TestLogin } {
   const domain = `firm-${randomBytes(4).toString('hex')}.example`;
   const admin = createFirm(
     parts,
@@ -20,8 +18,8 @@ export async function createEmptyFirm(
     { name: 'Toni Tate', email: `toni@${domain}`, role: 'timekeeper', defaultRate: 0 },
   );
   return {
-    admin: await giveTestLogin(parts, admin),
-    timekeeper: await giveTestLogin(parts, timekeeper),
+    admin: giveTestLogin(parts, admin),
+    timekeeper: giveTestLogin(parts, timekeeper),
   };
 }
 

@@ -1,11 +1,12 @@
-import path from 'node:path';
-
 import type { User } from '@feenote/domain/api/accounts';
-import { createPasswordLink } from '@feenote/server/accounts/password-links';
-import { setPasswordByLink } from '@feenote/server/accounts/passwords';
+import { setPasswordHash } from '@feenote/server/accounts/queries';
 import type { Parts } from '@feenote/server/context';
+import { hashSync } from '@node-rs/argon2';
 
 export const TEST_PASSWORD = 'feenote-demo';
+
+// The password is public and every test signs in with it, so its hash is the cheapest to check.
+const LEAST_COST = { memoryCost: 8, timeCost: 1 };
 
 export const DEMO_EMAILS = {
   admin: 'dana@whitlockhale.example',
@@ -18,8 +19,7 @@ export interface TestLogin {
   password: string;
 }
 
-export async function giveTestLogin(parts: Parts, { id, email }: User): Promise<TestLogin> {
-  const token = path.posix.basename(createPasswordLink(parts, id));
-  await setPasswordByLink(parts, token, TEST_PASSWORD);
-  return { id, email, password: TEST_PASSWORD };
+export function giveTestLogin(parts: Parts, user: User): TestLogin {
+  setPasswordHash(parts, user, hashSync(TEST_PASSWORD, LEAST_COST));
+  return { id: user.id, email: user.email, password: TEST_PASSWORD };
 }

@@ -28,9 +28,7 @@ export async function addDemoFirmOnce(server: DevServer): Promise<void> {
   await connectStripe(team.dana, 'rk_test_demo');
   await fillBooks(team, stripe);
   planWithNoCase(team);
-  for (const { user } of Object.values(team)) {
-    await giveTestLogin(backdated(parts, FOUNDED_DAYS_AGO), user);
-  }
+  for (const { user } of Object.values(team)) giveTestLogin(parts, user);
   await syncWithQuickBooks(team.dana, server, firmToday(backdated(team.dana, FOUNDED_DAYS_AGO)));
 }
 

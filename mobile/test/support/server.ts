@@ -1,42 +1,31 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
-
 import { accepted, newFirm as newFirmAt, visitor } from '@feenote/dev/testing/people';
 
-const ROOT = path.join(__dirname, '../../..');
+const host = visitor(process.env.SERVER_HOST_URL);
 
-/** The real server, which runs for as long as a test file that imports this does. */
+/** The real server. Each test file that imports this has one of its own. */
 export const server = { url: '' };
 
-let serverProcess;
-
-beforeAll(async () => {
-  serverProcess = fork('dev/testing/server-process.ts', {
-    cwd: ROOT,
-    execArgv: ['--import', 'tsx'],
-  });
-  [server.url] = await once(serverProcess, 'message');
-});
-
-afterAll(async () => {
-  serverProcess.disconnect();
-  await once(serverProcess, 'exit');
-});
+beforeAll(() => startServer('/start'));
+afterAll(() => tellHost('/stop'));
 
 /** Gives this file a server that keeps its data on disk. Call it inside a `describe`. */
 export function withRestorableServer() {
   beforeAll(async () => {
-    server.url = await tellServer('keepDataOnDisk');
+    await tellHost('/stop');
+    await startServer('/start-restorable');
   });
-  afterAll(() => tellServer('stop'));
-  return { backUp: () => tellServer('backUp'), restore: (backup) => tellServer('restore', backup) };
+  return {
+    backUp: () => tellHost('/back-up'),
+    restore: (backup) => tellHost('/restore', { backup }),
+  };
 }
 
-async function tellServer(command, argument) {
-  serverProcess.send({ command, argument });
-  const [answer] = await once(serverProcess, 'message');
-  return answer;
+async function startServer(command) {
+  server.url = await tellHost(command);
+}
+
+function tellHost(command, fields) {
+  return accepted(host.post(command, { url: server.url, ...fields }));
 }
 
 export function setSwitches(switches) {

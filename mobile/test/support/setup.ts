@@ -8,6 +8,9 @@ configure({ asyncUtilTimeout: 20_000 });
 // Each request under way listens for its account's end, and Node takes over ten for a leak.
 setMaxListeners(100);
 
+// React reads this clock for every component, and the preset's mock would record each call.
+performance.now = Date.now;
+
 // The server is real, so its replies arrive whenever they like, and not inside `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
