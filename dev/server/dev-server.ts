@@ -12,7 +12,6 @@ import {
   openDatabaseIn,
   receiptsFolderIn,
 } from '@feenote/server/database/data-folder';
-import { openDatabase } from '@feenote/server/database/database';
 import type { LogOptions } from '@feenote/server/http/logging';
 import { JOBS } from '@feenote/server/jobs/jobs';
 import { createJobRunner } from '@feenote/server/jobs/runner';
@@ -24,6 +23,7 @@ import { createDevClock } from './clock.ts';
 import type { DevControls } from './dev-controls.ts';
 import { addDevRoutes } from './dev-routes.ts';
 import { holdPort } from './hold-port.ts';
+import { openDatabaseInMemory } from './memory-database.ts';
 import { PRODUCTION_SETTINGS } from './production-settings.ts';
 import { startBooks } from './stand-ins/books/start-books.ts';
 import { startMailbox } from './stand-ins/mailbox.ts';
@@ -53,7 +53,7 @@ export async function startDevServer(options: Options = {}): Promise<DevServer> 
   const { port, release } = await holdPort(host, options.port);
   const url = options.publicUrl ?? `http://127.0.0.1:${port}`;
   const clock = createDevClock();
-  const database = dataFolder ? openDatabaseIn(dataFolder) : openDatabase(':memory:');
+  const database = dataFolder ? openDatabaseIn(dataFolder) : openDatabaseInMemory();
   const filesFolder = dataFolder ?? mkdtempSync(path.join(tmpdir(), 'feenote-files-'));
   const mailbox = await startMailbox();
   const stripe = await startStripe({ clock: clock.now, dataFolder, publicUrl: url, devPort: port });

@@ -23,8 +23,9 @@ export interface Database extends Scrubber {
   close: () => void;
 }
 
-export function openDatabase(file: string): Database {
-  const connection = new Sqlite(file, { timeout: WAIT_FOR_LOCK_MS });
+/** Given the bytes of a database, it opens a copy in memory. */
+export function openDatabase(fileOrBytes: string | Buffer): Database {
+  const connection = new Sqlite(fileOrBytes, { timeout: WAIT_FOR_LOCK_MS });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');

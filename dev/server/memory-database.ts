@@ -1,0 +1,17 @@
+import { type Database, openDatabase } from '@feenote/server/database/database';
+import { migrate } from '@feenote/server/database/migrate';
+import Sqlite from 'better-sqlite3';
+import { once } from 'es-toolkit';
+
+// Each test opens a database of its own, and copying an empty one is far quicker than migrating.
+const getEmptyDatabase = once(() => {
+  const connection = new Sqlite(':memory:');
+  migrate(connection);
+  const bytes = connection.serialize();
+  connection.close();
+  return bytes;
+});
+
+export function openDatabaseInMemory(): Database {
+  return openDatabase(getEmptyDatabase());
+}
