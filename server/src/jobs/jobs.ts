@@ -26,7 +26,9 @@ const accounting: Job = (parts) =>
     run: (stopping) => runSync({ ...parts, firmId }, stopping),
   }));
 
-const mail: Job = (parts, log) => [{ name: 'mail', run: () => deliverMail(parts, log) }];
+const mail: Job = (parts, log) => [
+  { name: 'mail', run: (stopping) => deliverMail(parts, log, stopping) },
+];
 
 // Each may queue work for those after it.
 export const JOBS: Job[] = [testPayments, onlinePayments, accounting, deletions, mail, scrubbing];

@@ -15,8 +15,13 @@ const failureSchema = z
   .partial()
   .catch({});
 
-export async function deliverMail(parts: Parts, log: FastifyBaseLogger): Promise<void> {
+export async function deliverMail(
+  parts: Parts,
+  log: FastifyBaseLogger,
+  stopping: AbortSignal,
+): Promise<void> {
   for (let mail = findDueMail(parts); mail; mail = findDueMail(parts)) {
+    if (stopping.aborted) return;
     // Noted first, or a disk too full to note a delivery would have the mail sent over and over.
     postponeMail(parts, mail);
     const setback = await deliver(parts, mail, log);
