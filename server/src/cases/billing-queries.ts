@@ -1,7 +1,6 @@
 import type { Case, CaseBasics, UnbilledTotals } from '@feenote/domain/api/cases';
 
 import type { FirmContext } from '../context.ts';
-import { listCaseRates } from './rate-queries.ts';
 import { HOLDS_FLAT_FEE, IS_UNPAID } from '../invoices/conditions.ts';
 
 const IS_UNBILLED = 'caseId = cases.id AND invoiceId IS NULL AND billable = 1';
@@ -15,36 +14,41 @@ export const HAS_UNBILLED_WORK = `(
   OR (billingType = 'hourly' AND EXISTS (SELECT 1 FROM time_entries WHERE ${IS_UNBILLED}))
   OR EXISTS (SELECT 1 FROM expenses WHERE ${IS_UNBILLED}))`;
 
-/** Adds what only an admin may see: fees, rates, the balance and the unbilled work. */
-export function withBilling(context: FirmContext, basics: CaseBasics): Case {
-  const terms = context.database.one<
-    Pick<Case, 'clientMatterId' | 'hourlyRate' | 'flatFee' | 'createdAt' | 'balance'>
-  >(
-    `SELECT clientMatterId, hourlyRate, flatFee, createdAt,
-       (SELECT total(total - paid) FROM invoices WHERE caseId = cases.id AND ${IS_UNPAID}) AS balance
-     FROM cases WHERE firmId = :firmId AND id = :id`,
-    { firmId: context.firmId, id: basics.id },
-  );
-  return {
-    ...basics,
-    ...terms,
-    rates: listCaseRates(context, basics.id),
-    unbilled: getUnbilledTotals(context, basics.id),
+type BillingRow = Omit<UnbilledTotals, 'total'> &
+  Pick<Case, 'clientMatterId' | 'hourlyRate' | 'createdAt' | 'balance'> & {
+    agreedFee: Case['flatFee'];
+    /** JSON. */
+    rates: string;
   };
-}
 
-function getUnbilledTotals({ database, firmId }: FirmContext, id: string): UnbilledTotals {
-  const totals = database.one<Omit<UnbilledTotals, 'total'>>(
-    `SELECT
-       (SELECT count(*) FROM time_entries WHERE ${IS_UNBILLED}) AS timeEntryCount,
-       (SELECT total(minutes) FROM time_entries WHERE ${IS_UNBILLED}) AS minutes,
-       (SELECT total(amount) FROM time_entries WHERE ${IS_UNBILLED} AND billingType = 'hourly')
-         AS timeAmount,
-       (SELECT count(*) FROM expenses WHERE ${IS_UNBILLED}) AS expenseCount,
-       (SELECT total(amount) FROM expenses WHERE ${IS_UNBILLED}) AS expenseAmount,
-       iif(${OWES_FLAT_FEE}, flatFee, NULL) AS flatFee
-     FROM cases WHERE firmId = :firmId AND id = :id`,
-    { firmId, id },
-  );
-  return { ...totals, total: totals.timeAmount + totals.expenseAmount + (totals.flatFee ?? 0) };
+// One query, since a list runs it for each of its cases.
+const SELECT_BILLING = `
+  SELECT clientMatterId, hourlyRate, flatFee AS agreedFee, createdAt,
+    (SELECT json_group_array(json_object('userId', userId, 'rate', rate))
+     FROM case_rates WHERE caseId = cases.id) AS rates,
+    (SELECT total(total - paid) FROM invoices WHERE caseId = cases.id AND ${IS_UNPAID}) AS balance,
+    (SELECT count(*) FROM expenses WHERE ${IS_UNBILLED}) AS expenseCount,
+    (SELECT total(amount) FROM expenses WHERE ${IS_UNBILLED}) AS expenseAmount,
+    iif(${OWES_FLAT_FEE}, flatFee, NULL) AS flatFee,
+    count(minutes) AS timeEntryCount,
+    total(minutes) AS minutes,
+    iif(billingType = 'hourly', total(amount), 0) AS timeAmount
+  FROM cases LEFT JOIN time_entries ON ${IS_UNBILLED}
+  WHERE cases.firmId = :firmId AND cases.id = :id`;
+
+/** Adds what only an admin may see: fees, rates, the balance and the unbilled work. */
+export function withBilling({ database, firmId }: FirmContext, basics: CaseBasics): Case {
+  const row = database.one<BillingRow>(SELECT_BILLING, { firmId, id: basics.id });
+  const { clientMatterId, hourlyRate, agreedFee, createdAt, rates, balance, ...work } = row;
+  const total = work.timeAmount + work.expenseAmount + (work.flatFee ?? 0);
+  return {
+    clientMatterId,
+    hourlyRate,
+    flatFee: agreedFee,
+    createdAt,
+    rates: JSON.parse(rates) as Case['rates'],
+    balance,
+    unbilled: { total, ...work },
+    ...basics,
+  };
 }

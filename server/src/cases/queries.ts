@@ -11,19 +11,20 @@ import { notFound, wrongState } from '../http/refusal.ts';
 
 type CaseRow = CaseBasics & { searchText: string };
 
-function selectCases(source: string): string {
-  return `SELECT cases.id, clientId, clients.name AS clientName, title, matterNo, billingType,
-      status, coalesce(case_rates.rate, hourlyRate) AS myRate, cases.searchText, closedAt
-    FROM ${source}
-    JOIN clients ON clients.id = clientId
-    LEFT JOIN case_rates ON caseId = cases.id AND userId = :userId`;
-}
+const SELECT_CASES = `
+  SELECT cases.id, clientId, clients.name AS clientName, title, matterNo, billingType, status,
+    coalesce(case_rates.rate, hourlyRate) AS myRate, cases.searchText, closedAt
+  FROM cases
+  JOIN clients ON clients.id = clientId
+  LEFT JOIN case_rates ON caseId = cases.id AND userId = :userId`;
+
+const BY_TITLE = 'ORDER BY cases.searchText, cases.id';
 
 export function findCaseBasics(
   { database, firmId, user }: FirmContext,
   id: string,
 ): CaseRow | null {
-  const sql = `${selectCases('cases')} WHERE cases.firmId = :firmId AND cases.id = :id`;
+  const sql = `${SELECT_CASES} WHERE cases.firmId = :firmId AND cases.id = :id`;
   return database.get<CaseRow>(sql, { firmId, id, userId: user?.id }) ?? null;
 }
 
@@ -44,16 +45,21 @@ export function listCaseBasics(context: FirmContext, query: CaseQuery): Page<Cas
   const plan = planSearch(context, 'cases', query.search);
   const where = allOf(
     'cases.firmId = :firmId',
-    query.status && 'status = :status',
+    // The `+` keeps SQLite from going through all of the firm's cases with that status.
+    query.status && (query.clientId ? '+status = :status' : 'status = :status'),
     query.clientId && 'clientId = :clientId',
     plan.condition,
     query.unbilled && HAS_UNBILLED_WORK,
     query.cursor && '(cases.searchText, cases.id) > (:cursorKey, :cursorId)',
   );
-  const rows = database.all<CaseRow>(
-    `${selectCases(plan.source)} WHERE ${where} ORDER BY cases.searchText, cases.id ${PAGE_LIMIT}`,
-    { ...query, ...plan.parameters, ...cursorParameters(query.cursor), firmId, userId: user?.id },
-  );
+  const page = `SELECT cases.rowid FROM ${plan.source} WHERE ${where} ${BY_TITLE} ${PAGE_LIMIT}`;
+  const rows = database.all<CaseRow>(`${SELECT_CASES} WHERE cases.rowid IN (${page}) ${BY_TITLE}`, {
+    ...query,
+    ...plan.parameters,
+    ...cursorParameters(query.cursor),
+    firmId,
+    userId: user?.id,
+  });
   return toPage(rows, 'searchText');
 }
 

@@ -3,13 +3,6 @@ import type { StandingRates } from '@feenote/domain/billing/rates';
 
 import type { FirmContext } from '../context.ts';
 
-export function listCaseRates({ database, firmId }: FirmContext, caseId: string): Case['rates'] {
-  return database.all(
-    'SELECT userId, rate FROM case_rates WHERE firmId = :firmId AND caseId = :caseId',
-    { firmId, caseId },
-  );
-}
-
 export function replaceCaseRates(
   { database, firmId }: FirmContext,
   caseId: string,
