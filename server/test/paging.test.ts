@@ -1,4 +1,4 @@
-import { addClient, finalInvoice, pay } from '@feenote/dev/testing/builders';
+import { addCase, addClient, draftInvoice, finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
@@ -12,10 +12,19 @@ async function idsOnEveryPage(admin, path, cursor) {
   return [...items.map((item) => item.id), ...later];
 }
 
-test.for(['clients', 'cases', 'invoices', 'payments', 'activity'])(
+const ADD_TO_LIST = {
+  clients: (admin) => addClient(admin),
+  cases: (admin, { clientId }) => addCase(admin, { clientId }),
+  invoices: (admin, { caseId }) => draftInvoice(admin, { caseId }),
+  payments: (admin, invoice) => pay(admin, invoice, { amount: 1 }),
+  activity: (admin) => addClient(admin),
+};
+
+test.for(Object.keys(ADD_TO_LIST))(
   'the pages of /%s hold each record once',
   async (table, { server, admin }) => {
-    await Promise.all(range(51).map(async () => pay(admin, await finalInvoice(admin))));
+    const invoice = await finalInvoice(admin);
+    await Promise.all(range(51).map(() => ADD_TO_LIST[table](admin, invoice)));
     const stored = server.parts.database.all(`SELECT id FROM ${table} ORDER BY id`);
 
     expect((await idsOnEveryPage(admin, `/${table}`)).sort()).toEqual(stored.map((row) => row.id));
