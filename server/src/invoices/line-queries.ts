@@ -4,7 +4,7 @@ import type { FirmContext } from '../context.ts';
 import { newId } from '../database/ids.ts';
 
 /** Hidden lines are the time that a flat fee covers, on an invoice that does not show hours. */
-export type StoredLine = InvoiceLine & { hidden: boolean };
+type StoredLine = InvoiceLine & { hidden: boolean };
 export type DraftLine = Omit<StoredLine, 'id' | 'timekeeper'>;
 
 type LineRow = InvoiceLine & { hidden: number };
