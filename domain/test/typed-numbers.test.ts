@@ -30,12 +30,35 @@ test.for([
   ['.', 'USD', '1.200', 'Is that 1200 or 1.20?'],
   [',', 'USD', '$1,200', 'Is that 1200 or 1,20?'],
   ['.', 'JPY', '1.000', 'Is that 1000 or 1?'],
+  [',', 'TND', '1.255', 'Is that 1255 or 1,255?'],
 ])('where the decimal mark is %j, asks what %s %s means', ([mark, currency, text, question]) => {
   expect(problemWith(createTypedNumbers(mark, currency).money, text)).toContain(question);
 });
 
 test.for(['€100', '100 £', 'CA$100', '100 EUR'])('does not take %j for dollars', (text) => {
   expect(problemWith(dollars.money, text)).toContain('in USD');
+});
+
+test.for([
+  [',', 'DKK', 'kr.50'],
+  [',', 'DKK', '50,00 kr.'],
+  ['.', 'CHF', 'Fr. 50.–'],
+  [',', 'EUR', '50,- €'],
+  ['.', 'INR', 'Rs.50/-'],
+])('where the decimal mark is %j, reads %s %j as 50', ([mark, currency, text]) => {
+  expect(createTypedNumbers(mark, currency).money.decode(text)).toBe(5_000);
+});
+
+test('does not take a sign between digits for a thousands mark', () => {
+  expect(problemWith(createTypedNumbers(',', 'EUR').unitCost, '1€859')).toContain('in EUR');
+});
+
+test('does not take the dot after a code for a decimal mark', () => {
+  expect(problemWith(dollars.money, 'USD.50')).toContain('in USD');
+});
+
+test.for(['1,200', '1.200 min'])('does not take %j for one minute', (text) => {
+  expect(problemWith(dollars.minutes, text)).toContain('Enter a time');
 });
 
 test.for(['-5', '−$5.00', '$-5'])('names the minus sign in %j', (text) => {

@@ -13,16 +13,24 @@ const CURRENCIES_BY_SIGN = {
   '₱': 'PHP',
   '₦': 'NGN',
   R$: 'BRL',
+  FR: 'CHF',
+  'FR.': 'CHF',
   KR: 'DKK ISK NOK SEK',
+  'KR.': 'DKK ISK NOK SEK',
+  RS: 'INR LKR NPR PKR',
+  'RS.': 'INR LKR NPR PKR',
   ZŁ: 'PLN',
 };
 
-const WORD_OR_SIGN = /[^\d\s.,'’]+/g;
+// The dot of `kr.50` is no decimal mark. A sign between digits can be one, as in `1€859`.
+const LABEL_AT_EITHER_END = /^[a-z]+\.|^[^\d\s.,'’]+|[a-z]+\.$|[^\d\s.,'’]+$/gi;
 
 /** Takes out this currency's code and signs. Another currency's stay, so the text is refused. */
 export function withoutCurrency(text: string, currency: string): string {
   const labels = labelsOf(currency);
-  return text.replace(WORD_OR_SIGN, (word) => (labels.includes(word.toUpperCase()) ? ' ' : word));
+  return text
+    .replace(LABEL_AT_EITHER_END, (word) => (labels.includes(word.toUpperCase()) ? '' : word))
+    .trim();
 }
 
 /** `USD`, `$` and `US$` */

@@ -6,6 +6,7 @@ export type DurationUnit = 'hours' | 'minutes';
 
 const CLOCK = /^(\d*):([0-5]\d)h?$/;
 const HOURS_AND_MINUTES = /^(\d+)h([0-5]?\d)m?$/;
+const THOUSANDS = /[.,]\d{3}/;
 
 /**
  * Reads `1:30`, `1h30`, `1.5 hours` or `90 min` as minutes. A bare number is in the field's unit.
@@ -21,7 +22,9 @@ export function readDuration(text: string, fieldUnit: DurationUnit): number | nu
 
   const count = readSmallNumber(typed.replace(/[hm]$/, ''));
   if (count === null) return null;
-  return (statedUnit(typed) ?? fieldUnit) === 'hours' ? hoursToMinutes(count) : Math.round(count);
+  if ((statedUnit(typed) ?? fieldUnit) === 'hours') return hoursToMinutes(count);
+  // Nobody means one minute by `1,200`.
+  return THOUSANDS.test(typed) ? null : Math.round(count);
 }
 
 function statedUnit(typed: string): DurationUnit | null {

@@ -25,6 +25,9 @@ export interface TypedNumbers {
 
 type Reading = number | { problem: string };
 
+// As in `50,-`, `50.–` and India's `50/-`.
+const NO_CENTS = /[.,/][-–—]{1,2}$/;
+
 export function createTypedNumbers(mark: DecimalMark, currency: string): TypedNumbers {
   const notANumber = { problem: `Enter a number, such as 1${mark}5.` };
   const write = (value: number): string => writeNumber(value, mark);
@@ -73,19 +76,21 @@ function typedMoney(mark: DecimalMark, currency: string, extraDecimals: number):
   const allowedDecimals = decimals + extraDecimals;
 
   function read(text: string): Reading {
-    const figure = withoutCurrency(text, currency);
+    const figure = withoutCurrency(text, currency).replace(NO_CENTS, '');
     const value = readNumber(figure, mark);
     if (value === null) return { problem: `Enter an amount in ${currency}, such as 250.` };
+    const otherWay = readNumber(figure, otherMark(mark)) ?? value;
     // No price has three decimals here, so `1.200` may well be thousands, written the other way.
-    const asThousands = readNumber(figure, otherMark(mark)) ?? value;
-    if (asThousands > value && allowedDecimals < 3) {
-      return {
-        problem: `Is that ${asThousands} or ${writeNumber(value, mark, decimals)}? Enter one.`,
-      };
-    }
+    if (otherWay > value && allowedDecimals < 3) return askWhich(otherWay, value);
+    // Every price has three here, so `1,200` may well be decimals.
+    if (otherWay < value && decimals === 3) return askWhich(value, otherWay);
     if (hasAtMostDecimals(value, allowedDecimals)) return toMinorUnits(value, currency);
     if (allowedDecimals === 0) return { problem: `${currency} has no decimals.` };
     return { problem: `Use at most ${allowedDecimals} decimals.` };
+  }
+
+  function askWhich(large: number, small: number): Reading {
+    return { problem: `Is that ${large} or ${writeNumber(small, mark, decimals)}? Enter one.` };
   }
 
   function write(amount: number): string {
