@@ -25,7 +25,11 @@ import { limitJsonBodies } from './http/json-bodies.ts';
 import { type LogOptions, privateLogger } from './http/logging.ts';
 import { limitRates } from './http/rate-limits.ts';
 import type { Routes } from './http/routes.ts';
-import { refuseChangesDuringScrub, refusePagesDuringScrub } from './http/scrub-guards.ts';
+import {
+  delayScrubForHandlers,
+  refuseChangesDuringScrub,
+  refusePagesDuringScrub,
+} from './http/scrub-guards.ts';
 import { refusePlainHttp } from './http/transport.ts';
 import { integrationRoutes } from './integrations/routes.ts';
 import { invoiceRoutes } from './invoices/routes.ts';
@@ -68,6 +72,7 @@ export function buildApp(
   limitRates(app);
   limitJsonBodies(app);
   app.addHook('preValidation', refuseChangesDuringScrub(parts));
+  app.addHook('onRoute', delayScrubForHandlers(parts));
 
   app.register(openApi, parts);
   app.register(signedInApi, parts);

@@ -1,6 +1,7 @@
 import { newTime } from '@feenote/dev/testing/builders';
 import { describe, expect, vi } from 'vitest';
 
+import { booksTest, passSeconds, PATH } from './books-fixtures.ts';
 import { diskTest } from './erasure-fixtures.ts';
 import { test as serverTest } from './fixtures.ts';
 import { requestFor, ROUTES } from './route-table.ts';
@@ -12,6 +13,10 @@ function feignScrub({ parts: { database } }) {
   database.run('PRAGMA query_only = ON');
 }
 
+function queueLetterTo({ parts }, { firmId, email }) {
+  queueMail({ ...parts, firmId }, {}, { to: email, subject: 'Hello', paragraphs: [] });
+}
+
 diskTest('the server knows while a scrub runs', async ({ server }) => {
   const { scrub, isScrubbing } = server.parts.database;
   const ended = scrub();
@@ -21,7 +26,42 @@ diskTest('the server knows while a scrub runs', async ({ server }) => {
   expect(isScrubbing()).toBe(false);
 });
 
-serverTest('every read of the API is answered during a scrub', async ({ server, admin }) => {
+describe('a scrub waits for', () => {
+  /** Asks for a scrub as soon as work calls this part, and tells whether it began right then. */
+  function scrubOnCall(server, part, method) {
+    const { database } = server.parts;
+    const original = part[method];
+    return new Promise((resolve) => {
+      vi.spyOn(part, method).mockImplementationOnce((...given) => {
+        queueMicrotask(() => {
+          const ended = database.scrub();
+          const beganAtOnce = database.isScrubbing();
+          resolve(ended.then(() => ({ beganAtOnce })));
+        });
+        return original(...given);
+      });
+    });
+  }
+
+  diskTest('a request under way', async ({ server, admin, guest }) => {
+    const scrub = scrubOnCall(server, server.parts.database, 'run');
+
+    await guest.post('/auth/login', { email: admin.email, password: admin.password });
+
+    expect(await scrub).toEqual({ beganAtOnce: false });
+  });
+
+  diskTest('a job under way', async ({ server, admin }) => {
+    queueLetterTo(server, admin);
+    const scrub = scrubOnCall(server, server.parts, 'mailer');
+
+    await server.runJobs();
+
+    expect(await scrub).toEqual({ beganAtOnce: false });
+  });
+});
+
+serverTest('every read but one is answered during a scrub', async ({ server, admin }) => {
   const requests = [];
   for (const row of ROUTES.filter(({ route }) => route.startsWith('GET'))) {
     requests.push(await requestFor(row, admin, server));
@@ -29,7 +69,8 @@ serverTest('every read of the API is answered during a scrub', async ({ server, 
   feignScrub(server);
   const replies = await Promise.all(requests.map((request) => admin.request(request)));
 
-  expect(replies.filter(({ status }) => status >= 500).map(({ config }) => config.url)).toEqual([]);
+  const failed = replies.filter(({ status }) => status >= 500);
+  expect(failed.map(({ config }) => config.url)).toEqual([`${PATH}/setup`]);
 });
 
 describe('during a scrub', () => {
@@ -54,9 +95,18 @@ describe('during a scrub', () => {
   });
 });
 
+booksTest('xero')(
+  'the books’ choices wait for a scrub, since a token may need renewing',
+  async ({ server, admin, company: _company }) => {
+    passSeconds(server, 45 * 60);
+    feignScrub(server);
+
+    expect((await admin.get(`${PATH}/setup`)).status).toBe(503);
+  },
+);
+
 serverTest('no job starts during a scrub', async ({ server, admin }) => {
-  const letter = { to: admin.email, subject: 'Hello', paragraphs: [] };
-  queueMail({ ...server.parts, firmId: admin.firmId }, {}, letter);
+  queueLetterTo(server, admin);
   vi.spyOn(server.parts.database, 'isScrubbing').mockReturnValue(true);
   await server.runJobs();
 

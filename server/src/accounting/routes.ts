@@ -23,6 +23,7 @@ import { confirmSetup } from './setup/confirm-setup.ts';
 import { readSetupForm } from './setup/setup-form.ts';
 import { listProblems, viewAccounting, viewInvoiceInBooks } from './views.ts';
 import { idParams, type Routes } from '../http/routes.ts';
+import { checkIsNotScrubbing } from '../http/scrub-guards.ts';
 
 export function accountingRoutes(routes: Routes): void {
   routes.get('/integrations/accounting', {
@@ -49,7 +50,11 @@ export function accountingRoutes(routes: Routes): void {
   routes.get('/integrations/accounting/setup', {
     onRequest: adminOnly,
     schema: { response: { 200: setupFormSchema } },
-    handler: ({ caller }) => readSetupForm(caller),
+    handler: ({ caller }) => {
+      // Asking the books can renew their token, which has to be stored.
+      checkIsNotScrubbing(caller);
+      return readSetupForm(caller);
+    },
   });
 
   routes.post('/integrations/accounting/setup', {

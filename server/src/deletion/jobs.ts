@@ -27,7 +27,9 @@ export const deletions: Job = (parts, log) => [
   ...shutFirms(parts, log),
 ];
 
-export const scrubbing: Job = (parts, log) => [{ name: 'scrub', run: () => scrubDue(parts, log) }];
+export const scrubbing: Job = (parts, log) => [
+  { name: 'scrub', isScrub: true, run: () => scrubDue(parts, log) },
+];
 
 async function takeNextStep(parts: Parts, request: StoredRequest): Promise<void> {
   const context = { ...parts, firmId: request.firmId };

@@ -5,6 +5,8 @@ import type { Parts } from '../context.ts';
 interface Task {
   /** Two tasks of one name never overlap. */
   name: string;
+  /** The scrub waits for every other task. */
+  isScrub?: boolean;
   /** A long task ends early once the runner is stopping. */
   run: (stopping: AbortSignal) => Promise<void>;
 }
@@ -32,7 +34,7 @@ export function createJobRunner(jobs: Job[], parts: Parts, log: FastifyBaseLogge
   const stopping = new AbortController();
   let timer: NodeJS.Timeout | undefined;
 
-  function startTask({ name, run }: Task): void {
+  function startTask({ name, isScrub, run }: Task): void {
     if (underWay.has(name) || resting.has(name)) return;
     const ended = run(stopping.signal)
       .catch((error: unknown) => {
@@ -42,6 +44,7 @@ export function createJobRunner(jobs: Job[], parts: Parts, log: FastifyBaseLogge
       })
       .finally(() => underWay.delete(name));
     underWay.set(name, ended);
+    if (!isScrub) parts.database.delayScrubFor(ended);
   }
 
   function startJob(job: Job): void {

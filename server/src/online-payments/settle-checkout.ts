@@ -51,7 +51,7 @@ export function trySettling(
 
 /** For a request that a payer is waiting on. If Stripe is slow, the work goes on without them. */
 export async function settleBriefly(context: FirmContext, checkout: Checkout): Promise<void> {
-  await waitBriefly(trySettling(context, checkout));
+  await waitBriefly(context, trySettling(context, checkout));
 }
 
 function isOutdated(context: FirmContext, { invoiceId, amount }: Checkout): boolean {

@@ -34,7 +34,7 @@ export async function revokeAfter(context: FirmContext, change: () => void): Pro
   context.database.transaction(change);
   if (!ended) return;
   const companyIds = ended.accountId ? [ended.accountId] : choiceIds;
-  await waitBriefly(revokeConnection(context, ended, companyIds).catch(keepBooksError));
+  await waitBriefly(context, revokeConnection(context, ended, companyIds).catch(keepBooksError));
 }
 
 export async function revokeUnused(

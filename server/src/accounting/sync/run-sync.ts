@@ -37,7 +37,7 @@ export async function syncBooksNow(firm: FirmContext): Promise<void> {
     queueFailed(firm);
   });
   // What the books report is not the doing of whoever happened to ask.
-  await waitBriefly(runSync({ ...firm, user: undefined }, AbortSignal.timeout(PATIENCE_MS)));
+  await waitBriefly(firm, runSync({ ...firm, user: undefined }, AbortSignal.timeout(PATIENCE_MS)));
 }
 
 /** A firm takes one step at a time, however many runs are under way. */
