@@ -47,3 +47,17 @@ export function readDatabaseIn<Result>(
     connection.close();
   }
 }
+
+/** Null if the database is missing, or too damaged for this read. */
+export function tryReadingDatabaseIn<Result>(
+  folder: string,
+  read: (connection: Sqlite.Database) => Result,
+): Result | null {
+  if (!existsSync(path.join(folder, DATABASE))) return null;
+  try {
+    return readDatabaseIn(folder, read);
+  } catch (error) {
+    if (error instanceof Sqlite.SqliteError) return null;
+    throw error;
+  }
+}

@@ -25,9 +25,10 @@ export function keepAccess(parts: Parts, firmIds: string[], laterFolder: string)
 export async function endDoubtfulPasswords(
   { database }: Parts,
   firmIds: string[],
-  replacedFolder: string,
+  replacedFolder: string | null,
 ): Promise<string[]> {
-  const vouchedIds = readAccess(replacedFolder).accounts.map(({ firmId }) => firmId);
+  const accounts = replacedFolder ? readAccess(replacedFolder).accounts : [];
+  const vouchedIds = accounts.map(({ firmId }) => firmId);
   const doubtfulIds = difference(firmIds, vouchedIds);
   // Not null, which would make them invitees, whose accounts an admin can take over.
   const passwordHash = await hash(newToken());

@@ -1,10 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+import type Sqlite from 'better-sqlite3';
 
-import Sqlite from 'better-sqlite3';
-
-import { readDatabaseIn } from './files.ts';
-import { DATABASE } from '../database/data-folder.ts';
+import { tryReadingDatabaseIn } from './files.ts';
 
 export interface Account {
   id: string;
@@ -34,13 +30,7 @@ const UNKNOWN: Access = { accounts: [], portals: [] };
 
 /** Who may get in, by the database in this folder. Damage elsewhere in the file is no obstacle. */
 export function readAccess(folder: string): Access {
-  if (!existsSync(path.join(folder, DATABASE))) return UNKNOWN;
-  try {
-    return readDatabaseIn(folder, selectAccess);
-  } catch (error) {
-    if (error instanceof Sqlite.SqliteError) return UNKNOWN;
-    throw error;
-  }
+  return tryReadingDatabaseIn(folder, selectAccess) ?? UNKNOWN;
 }
 
 function selectAccess(connection: Sqlite.Database): Access {

@@ -6,6 +6,7 @@ import { difference } from 'es-toolkit';
 import { copyChecked } from './checksums.ts';
 import { flush, listFiles } from './files.ts';
 import { gatherLedger } from './gather-ledger.ts';
+import { isBehind } from './is-behind.ts';
 import { claimDataFolder, whileHolding } from './locks.ts';
 import { revive } from './revive.ts';
 import { inspectData, setAside } from './set-aside.ts';
@@ -48,11 +49,12 @@ async function restoreThrough(
 
   const parts = openParts(stage);
   const laterBackups = listBackups(folders).filter(({ madeAt }) => madeAt > backup.madeAt);
+  const newest = laterBackups.at(-1) ?? backup;
   const firmsWithoutAdmin = await revive(parts, {
     backedUpAt: backup.madeAt,
     lastStamp: present.lastStamp,
     laterBackups: laterBackups.map(({ folder }) => folder),
-    replacedFolder: folders.data,
+    replacedFolder: isBehind(folders.data, newest.folder) ? null : folders.data,
   }).finally(parts.database.close);
 
   const keptIn = await setAside(folders, present, parts.clock());

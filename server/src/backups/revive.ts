@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { compact } from 'es-toolkit';
 
 import { HOURS_CLOCKS_MAY_DIFFER } from './follow-ups.ts';
 import { endDoubtfulPasswords, keepAccess } from './keep-access.ts';
@@ -15,7 +16,8 @@ interface LostHistory {
   lastStamp: number;
   /** The folders of the backups that were made during it, oldest first. */
   laterBackups: string[];
-  replacedFolder: string;
+  /** The data that is being replaced, unless that is older than a backup. */
+  replacedFolder: string | null;
 }
 
 /** Makes a copy of a backup fit to serve in the present. Returns the firms that have no admin. */
@@ -32,7 +34,7 @@ export async function revive(parts: Parts, lost: LostHistory): Promise<NamedFirm
   });
 
   const firmIds = listFirms(parts).map(({ id }) => id);
-  const laterFolders = [...laterBackups, replacedFolder];
+  const laterFolders = compact([...laterBackups, replacedFolder]);
   for (const folder of laterFolders) keepAccess(parts, firmIds, folder);
   const doubtfulIds = await endDoubtfulPasswords(parts, firmIds, replacedFolder);
   for (const firmId of firmIds) await keepReceipts({ ...parts, firmId }, laterFolders);
