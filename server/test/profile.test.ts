@@ -1,7 +1,7 @@
 import { accepted, signIn } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './fixtures.ts';
+import { test } from './shared-server.ts';
 
 const NEW_PASSWORD = 'crème brûlée for two';
 

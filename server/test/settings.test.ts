@@ -28,6 +28,7 @@ test.for([
   ['TRUSTED_PROXY', 'true'],
   ['TRUSTED_PROXY', '0.0.0.0/0'],
   ['TLS_CERT_FILE', 'without-its-key.pem'],
+  ['XERO_CLIENT_ID', 'without-its-secret'],
 ])('refuses %s=%s, by name', ([name, value]) => {
   expect(complaintsAbout({ [name]: value })).toContain(name);
 });
