@@ -5,7 +5,7 @@ import { addClient, today } from '@feenote/dev/testing/builders';
 import { accepted, signIn } from '@feenote/dev/testing/people';
 import { mailTo } from '@feenote/dev/testing/portal';
 
-import { test as serverTest } from './fixtures.ts';
+import { logInto, test as serverTest } from './fixtures.ts';
 import { temporaryFolder } from './temporary-folder.ts';
 
 export const OWN = '/me/deletion-request';
@@ -26,10 +26,9 @@ export const test = serverTest
 
 /** A server on real files. `tracesOf` tells which texts are in their bytes, or in its log. */
 export const diskTest = test
-  .extend('log', () => [])
   .extend('serverOptions', ({ log }) => ({
     dataFolder: temporaryFolder(),
-    log: { level: 'info', stream: { write: (line) => log.push(line) } },
+    log: logInto(log),
   }))
   .extend('tracesOf', ({ serverOptions, log }) => (texts) => {
     const files = readdirSync(serverOptions.dataFolder, { recursive: true, withFileTypes: true })

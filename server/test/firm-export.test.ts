@@ -117,8 +117,6 @@ test('a link that was cut short says so', async ({ admin, guest }) => {
 });
 
 describe('with a receipt missing from the disk', () => {
-  test.override('serverOptions', { log: { level: 'silent' } });
-
   test('the download fails rather than pass for whole', async ({ server, admin, guest }) => {
     await addRecords(admin);
     rmSync(server.parts.receiptsFolder, { recursive: true });

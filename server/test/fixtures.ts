@@ -5,7 +5,12 @@ import { test as baseTest } from 'vitest';
 
 /** Gives each test the real server on a database of its own, and what else it asks for. */
 export const test = baseTest
-  .extend('serverOptions', () => ({}))
+  .extend('log', ({ onTestFailed }) => {
+    const lines = [];
+    onTestFailed(() => console.error(lines.join('')));
+    return lines;
+  })
+  .extend('serverOptions', ({ log }) => ({ log: logInto(log, 'error') }))
   .extend('server', async ({ serverOptions }, { onCleanup }) => {
     const server = await startDevServer(serverOptions);
     onCleanup(server.stop);
@@ -18,3 +23,7 @@ export const test = baseTest
   .extend('caseId', ({ matter }) => matter.id)
   .extend('otherFirm', ({ server }) => newFirm(server.url))
   .extend('guest', ({ server }) => visitor(server.url));
+
+export function logInto(lines, level = 'info') {
+  return { level, stream: { write: (line) => lines.push(line) } };
+}

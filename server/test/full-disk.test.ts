@@ -9,7 +9,6 @@ import { describe, expect, onTestFinished, vi } from 'vitest';
 import { test as baseTest } from './fixtures.ts';
 
 const test = baseTest
-  .extend('serverOptions', () => ({ log: { level: 'silent' } }))
   .extend('changes', ({ caseId }) =>
     range(20).map(() => newTime({ caseId, description: 'x'.repeat(LIMITS.description) })),
   )

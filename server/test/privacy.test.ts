@@ -1,14 +1,10 @@
 import { addClient } from '@feenote/dev/testing/builders';
 import { expect } from 'vitest';
 
-import { test as serverTest } from './fixtures.ts';
+import { logInto, test as serverTest } from './fixtures.ts';
 import { createPasswordLink } from '../src/accounts/password-links.ts';
 
-const test = serverTest
-  .extend('log', () => [])
-  .extend('serverOptions', ({ log }) => ({
-    log: { level: 'info', stream: { write: (line) => log.push(line) } },
-  }));
+const test = serverTest.extend('serverOptions', ({ log }) => ({ log: logInto(log) }));
 
 test('logs a sign-in without its address, password or tokens', async ({ admin, log }) => {
   await admin.post('/auth/refresh', admin.tokens);

@@ -7,6 +7,7 @@ import { test as baseTest } from './fixtures.ts';
  * tests that leave the clock, the jobs and the stand-ins' switches alone.
  */
 export const test = baseTest
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
   .extend('serverOfFile', { scope: 'file' }, async ({}, { onCleanup }) => {
     const server = await startDevServer();
     onCleanup(server.stop);

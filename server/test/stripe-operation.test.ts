@@ -12,15 +12,14 @@ import {
 import { accepted, signIn } from '@feenote/dev/testing/people';
 import { expect, onTestFinished } from 'vitest';
 
+import { logInto } from './fixtures.ts';
 import { syncNow, test, waitMinutes } from './stripe-fixtures.ts';
 import { temporaryFolder } from './temporary-folder.ts';
 
-const onDisk = test
-  .extend('log', () => [])
-  .extend('serverOptions', ({ log }) => ({
-    dataFolder: temporaryFolder(),
-    log: { level: 'info', stream: { write: (line) => log.push(line) } },
-  }));
+const onDisk = test.extend('serverOptions', ({ log }) => ({
+  dataFolder: temporaryFolder(),
+  log: logInto(log),
+}));
 
 const ticking = test.extend('serverOptions', () => ({ startsJobs: true }));
 
