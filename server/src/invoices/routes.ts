@@ -10,6 +10,7 @@ import {
 import { pageOf } from '@feenote/domain/api/pages';
 
 import { finalizeInvoice } from './finalize-invoice.ts';
+import { inLinesTurn } from './lines-turn.ts';
 import { getReceivables, listInvoices } from './list-queries.ts';
 import { readInvoiceInSteps } from './read-in-steps.ts';
 import { addDraft, deleteDraft, editDraft } from './save-draft.ts';
@@ -45,27 +46,29 @@ export function invoiceRoutes(routes: Routes): void {
   routes.patch('/invoices/:id', {
     onRequest: adminOnly,
     schema: { params: idParams, body: draftChangesSchema, response: { 200: invoiceSchema } },
-    handler: ({ caller, params, body }) => editDraft(caller, params.id, body),
+    handler: ({ caller, params, body }) =>
+      inLinesTurn(params.id, () => editDraft(caller, params.id, body)),
   });
 
   routes.delete('/invoices/:id', {
     onRequest: adminOnly,
     schema: { params: idParams },
-    handler: ({ caller, params }, reply) => {
-      deleteDraft(caller, params.id);
-      reply.code(204).send();
+    handler: async ({ caller, params }, reply) => {
+      await inLinesTurn(params.id, () => deleteDraft(caller, params.id));
+      return reply.code(204).send();
     },
   });
 
   routes.post('/invoices/:id/finalize', {
     onRequest: adminOnly,
     schema: { params: idParams, body: finalizeSchema, response: { 200: invoiceSchema } },
-    handler: ({ caller, params, body }) => finalizeInvoice(caller, params.id, body?.expectedTotal),
+    handler: ({ caller, params, body }) =>
+      inLinesTurn(params.id, () => finalizeInvoice(caller, params.id, body?.expectedTotal)),
   });
 
   routes.post('/invoices/:id/void', {
     onRequest: adminOnly,
     schema: { params: idParams, response: { 200: invoiceSchema } },
-    handler: ({ caller, params }) => voidInvoice(caller, params.id),
+    handler: ({ caller, params }) => inLinesTurn(params.id, () => voidInvoice(caller, params.id)),
   });
 }
