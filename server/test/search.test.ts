@@ -88,3 +88,7 @@ test('finds a draft by its client’s present name', async ({ admin }) => {
 
   expect(await find(admin, '/invoices', 'okafor')).toMatchObject([{ id }]);
 });
+
+test('answers a search that spells out to hundreds of words', async ({ admin }) => {
+  expect(await find(admin, '/cases', '\ufdfa'.repeat(200))).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { searchWords } from '@feenote/domain/search';
+import { uniq } from 'es-toolkit';
 
 import type { FirmContext } from '../context.ts';
 import { allOf } from './conditions.ts';
@@ -29,11 +30,16 @@ export function planSearch(context: FirmContext, table: ClientTable, search = ''
 
 /** A condition that every word of the search must meet. It takes `wordsParameter`. */
 export function everyWord(search: string, condition: (word: string) => string): string {
-  return allOf(...searchWords(search).map((_, index) => `(${condition(`:words ->> ${index}`)})`));
+  return allOf(...wordsOf(search).map((_, index) => `(${condition(`:words ->> ${index}`)})`));
 }
 
 export function wordsParameter(search: string): { words: string } {
-  return { words: JSON.stringify(searchWords(search)) };
+  return { words: JSON.stringify(wordsOf(search)) };
+}
+
+/** Once each: a ligature spells several words, and SQLite takes only so many conditions. */
+function wordsOf(search: string): string[] {
+  return uniq(searchWords(search));
 }
 
 /** A subquery, which SQLite runs only once. */
