@@ -1,11 +1,23 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type Sqlite from 'better-sqlite3';
+import { once } from 'es-toolkit';
 import { Piscina } from 'piscina';
 
 const LULL_CHECK_MS = 20;
 // Or a stalled download, or a server that is never idle, would put off an erasure for ever.
 const LONGEST_WAIT_FOR_LULL_MS = 10 * 60_000;
+
+const getPool = once(
+  () =>
+    new Piscina<string, void>({
+      filename: new URL('./scrub-worker.ts', import.meta.url).href,
+      execArgv: ['--import', 'tsx'],
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout: 60_000,
+    }),
+);
 
 export interface Scrubber {
   /** Rewrites the file and empties its log, which leaves no byte of what was deleted. */
@@ -32,19 +44,10 @@ export function createScrubber(connection: Sqlite.Database): Scrubber {
 
       isScrubbing = true;
       try {
-        await scrubOnThread(connection.name);
+        await getPool().run(connection.name);
       } finally {
         isScrubbing = false;
       }
     },
   };
-}
-
-function scrubOnThread(file: string): Promise<void> {
-  const thread = new Piscina<string, void>({
-    filename: new URL('./scrub-worker.ts', import.meta.url).href,
-    execArgv: ['--import', 'tsx'],
-    maxThreads: 1,
-  });
-  return thread.run(file).finally(() => thread.destroy());
 }
