@@ -6,7 +6,6 @@ import {
 } from '@feenote/domain/api/cases';
 import { rateSchema } from '@feenote/domain/api/values';
 import type { TypedNumbers } from '@feenote/domain/typing/typed-numbers';
-import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 export interface CaseValues extends Omit<CaseFields, 'hourlyRate' | 'flatFee' | 'rates'> {
@@ -56,9 +55,10 @@ export function toCaseValues(matter: Case, { money }: TypedNumbers): CaseValues 
   };
 }
 
-export function couldReprice(saved: Case, fields: CaseFields): boolean {
-  const hasNewRates = fields.hourlyRate !== saved.hourlyRate || !isEqual(fields.rates, saved.rates);
-  return hasNewRates && fields.billingType === 'hourly' && saved.unbilled.timeEntryCount > 0;
+export function couldReprice(saved: Case, changes: Partial<CaseFields>): boolean {
+  const { billingType = saved.billingType } = changes;
+  const hasNewRates = 'hourlyRate' in changes || 'rates' in changes;
+  return hasNewRates && billingType === 'hourly' && saved.unbilled.timeEntryCount > 0;
 }
 
 /** What was typed for the other billing type is out of sight, so it is neither checked nor saved. */

@@ -3,6 +3,7 @@ import { formatCount } from '@feenote/domain/formats';
 import { router } from 'expo-router';
 
 import type { FormControl } from '@/components/form/field-props';
+import { useEditedFields } from '@/components/form/useEditedFields';
 import { useModalForm } from '@/components/form/useModalForm';
 import type { Question } from '@/device/device';
 import { useDevice } from '@/device/useDevice';
@@ -29,6 +30,7 @@ export function useCaseForm(matter: Case | undefined, clientId: string): CaseFor
   const { confirm } = useDevice();
   const { typed } = useFormats();
   const saveOnline = useOnlineSave('/cases', caseSchema, matter?.id);
+  const edited = useEditedFields<CaseFields>(matter);
   const change = useOnlineChange();
   const form = useModalForm(
     caseFormSchema(typed),
@@ -36,9 +38,10 @@ export function useCaseForm(matter: Case | undefined, clientId: string): CaseFor
   );
 
   async function save(fields: CaseFields): Promise<void> {
+    const changes = edited(fields);
     const repriceUnbilled =
-      matter && couldReprice(matter, fields) && (await confirm(repriceQuestion(matter)));
-    const { id } = await saveOnline({ ...fields, repriceUnbilled });
+      matter && couldReprice(matter, changes) && (await confirm(repriceQuestion(matter)));
+    const { id } = await saveOnline({ ...changes, repriceUnbilled });
     form.finish('Case saved', matter ? undefined : () => router.navigate(`/cases/${id}`));
   }
 

@@ -7,6 +7,7 @@ import {
 import { router } from 'expo-router';
 
 import type { FormControl } from '@/components/form/field-props';
+import { useEditedFields } from '@/components/form/useEditedFields';
 import { useModalForm } from '@/components/form/useModalForm';
 import { useOnlineChange } from '@/services/queries/useOnlineChange';
 import { useOnlineSave } from '@/services/queries/useOnlineSave';
@@ -22,6 +23,7 @@ const SUGGESTED_CODE_LENGTH = 6;
 
 export function useClientForm(client: Client | undefined): ClientForm {
   const saveOnline = useOnlineSave('/clients', clientSchema, client?.id);
+  const edited = useEditedFields<ClientFields>(client);
   const change = useOnlineChange();
   const form = useModalForm(clientFieldsSchema, {
     name: client?.name ?? '',
@@ -39,7 +41,7 @@ export function useClientForm(client: Client | undefined): ClientForm {
   }
 
   async function save(fields: ClientFields): Promise<void> {
-    const { id } = await saveOnline(fields);
+    const { id } = await saveOnline(edited(fields));
     form.finish('Client saved', client ? undefined : () => router.navigate(`/clients/${id}`));
   }
 

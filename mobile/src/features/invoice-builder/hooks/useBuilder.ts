@@ -1,9 +1,11 @@
 import { type Invoice, invoiceSchema, type NewDraft } from '@feenote/domain/api/invoices';
 import { draftProblem } from '@feenote/domain/billing/draft-rules';
+import { isEqual } from 'es-toolkit/predicate';
 import { router } from 'expo-router';
 
 import { showToast } from '@/components/feedback/show-toast';
 import type { FormControl } from '@/components/form/field-props';
+import { useEditedFields } from '@/components/form/useEditedFields';
 import { useModalForm } from '@/components/form/useModalForm';
 import type { LocalEntry } from '@/features/entries/entry-summary';
 import { usePreviewUnsavedDraft } from '@/features/invoice-preview/hooks/useUnsavedDraft';
@@ -25,12 +27,15 @@ interface Builder {
   saveAndFinalize: () => Promise<void>;
 }
 
+const CHANGED_ELSEWHERE = 'Someone else changed this draft too. Check it, then finalize.';
+
 export function useBuilder(materials: Materials): Builder {
   const { typed } = useFormats();
   const today = useToday();
   const form = useModalForm(termsSchema(typed), firstValues(materials, typed, today));
   const selection = useSelection(form.control, materials);
   const saveOnline = useOnlineSave('/invoices', invoiceSchema, materials.draft?.id);
+  const edited = useEditedFields<NewDraft>(materials.draft);
   const { ask, finalize } = useFinalize();
   const previewDraft = usePreviewUnsavedDraft();
   const { subtotal, total } = selection.sums;
@@ -50,7 +55,7 @@ export function useBuilder(materials: Materials): Builder {
     return { ...terms, ...entries, caseId: materials.matter.id };
   }
 
-  const store = (terms: Terms): Promise<Invoice> => saveOnline(draftOf(terms));
+  const store = (terms: Terms): Promise<Invoice> => saveOnline(edited(draftOf(terms)));
 
   function showInvoice({ id }: Invoice, message?: string): void {
     form.finish(message, materials.draft ? undefined : () => router.navigate(`/invoices/${id}`));
@@ -59,8 +64,13 @@ export function useBuilder(materials: Materials): Builder {
   async function saveAndFinalize(terms: Terms): Promise<void> {
     if (!(await ask({ total, dueDate: terms.dueDate }))) return;
     const draft = await store(terms);
+    const hasTermsShown = isEqual(draft, { ...draft, ...terms });
     // The draft is saved whatever happens next, and its screen shows any correction.
-    await finalize(draft.id, total).catch((error: unknown) => showToast(messageOf(error), 'bad'));
+    if (hasTermsShown) {
+      await finalize(draft.id, total).catch((error: unknown) => showToast(messageOf(error), 'bad'));
+    } else {
+      showToast(CHANGED_ELSEWHERE, 'bad');
+    }
     showInvoice(draft);
   }
 
