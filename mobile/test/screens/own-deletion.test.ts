@@ -84,7 +84,7 @@ test('a request that fails is tried again, and confirmed with its date', async (
   await open(timekeeper, 'Delete my data');
   phone.signal.befall('POST /me/deletion-request', 'serverError');
   await requestWith(timekeeper.password);
-  await see(/^Online only/);
+  await see(/^The server is not answering/);
   phone.signal.fate = () => 'pass';
   await tap('Request deletion');
   await see('Deletion requested');

@@ -37,6 +37,15 @@ test('without a connection it says "Connect to sign in"', async () => {
   await see('Connect to sign in');
 });
 
+test('a server that is down is not blamed on the connection', async () => {
+  const phone = await newPhone();
+  phone.signal.fate = () => 'serverError';
+  launch(phone);
+  await signInAs(admin);
+
+  await see('The server is not answering. Try again shortly.');
+});
+
 test('a stored session opens on Home without a connection', async () => {
   const phone = await phoneOf(timekeeper);
   phone.setConnected(false);

@@ -17,15 +17,18 @@ beforeEach(async () => {
 
 const readMe = () => account.api.get('/me', userSchema);
 
-test.each(['loseRequest', 'hotelPage', 'hotelSignIn', 'badGateway', 'serverError'])(
-  '%s means offline',
-  async (fate) => {
-    phone.signal.fate = () => fate;
+test.each([
+  ['loseRequest', 'Online only'],
+  ['hotelPage', 'Online only'],
+  ['hotelSignIn', 'Online only'],
+  ['badGateway', 'The server is not answering'],
+  ['serverError', 'The server is not answering'],
+])('%s means offline, and says "%s"', async (fate, words) => {
+  phone.signal.fate = () => fate;
 
-    await expect(readMe()).rejects.toThrow('Online only');
-    expect(account.isOnline.getState()).toBe(false);
-  },
-);
+  await expect(readMe()).rejects.toThrow(words);
+  expect(account.isOnline.getState()).toBe(false);
+});
 
 describe('a full disk', () => {
   beforeEach(async () => {

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { messageOf, UnreachableError } from '@/services/api/errors';
+import { isUnreachable, messageOf } from '@/services/api/errors';
 
 import { Button } from '../Button';
 import type { Action } from '../useAction';
@@ -15,9 +15,13 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: Action
 }
 
 function describe(error: unknown): ComponentProps<typeof EmptyState> {
-  if (error instanceof UnreachableError && !error.timedOut) {
+  if (isUnreachable(error, 'noSignal')) {
     const message = 'Connect to see this. You can still log time and expenses.';
     return { icon: 'cloud-offline-outline', tone: 'quiet', title: 'Online only', message };
+  }
+  if (isUnreachable(error, 'outage')) {
+    const message = 'Try again shortly. You can still log time and expenses.';
+    return { icon: 'server-outline', tone: 'quiet', title: 'The server is not answering', message };
   }
   const message = messageOf(error);
   return { icon: 'alert-circle-outline', tone: 'bad', title: 'This did not load', message };

@@ -9,6 +9,8 @@ const TIMEOUT_MS = 20_000;
 
 /** A fault in the server, or its upkeep. A full disk has another status, and shows its message. */
 const OUT_OF_SERVICE = [500, 503];
+/** What a proxy answers when the server behind it is down. */
+const BAD_GATEWAY = [502, 504];
 
 export type Send = <Reply>(request: AxiosRequestConfig, reply: z.ZodType<Reply>) => Promise<Reply>;
 
@@ -34,10 +36,11 @@ export function createConnection(apiUrl: string): Connection {
       isOnline.setState(true);
       return reply;
     } catch (error) {
-      if (axios.isCancel(error)) throw new UnreachableError();
+      if (axios.isCancel(error)) throw new UnreachableError('noSignal');
       isOnline.setState(error instanceof ApiError);
-      if (error instanceof ApiError) throw error;
-      throw new UnreachableError(axios.isAxiosError(error) && error.code === AxiosError.ETIMEDOUT);
+      if (error instanceof ApiError || error instanceof UnreachableError) throw error;
+      const timedOut = axios.isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
+      throw new UnreachableError(timedOut ? 'timeout' : 'noSignal');
     }
   };
 
@@ -47,7 +50,7 @@ export function createConnection(apiUrl: string): Connection {
 /** Believes only replies in the API's own shapes, because other machines answer too. */
 function readReply<Reply>(response: AxiosResponse<unknown>, schema: z.ZodType<Reply>): Reply {
   const { status } = response;
-  if (OUT_OF_SERVICE.includes(status)) throw new UnreachableError();
+  if (OUT_OF_SERVICE.includes(status)) throw new UnreachableError('outage');
   const body = bodyOf(response);
   if (status < 300) return schema.parse(body);
 
@@ -55,7 +58,7 @@ function readReply<Reply>(response: AxiosResponse<unknown>, schema: z.ZodType<Re
   if (refusal.success) throw new ApiError(status, refusal.data);
   // A push with a conflict answers 409, with its results.
   if (status === 409) return schema.parse(body);
-  throw new UnreachableError();
+  throw new UnreachableError(BAD_GATEWAY.includes(status) ? 'outage' : 'noSignal');
 }
 
 /** A download's body is a file, unless the server refused it in JSON. */

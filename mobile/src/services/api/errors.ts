@@ -11,15 +11,21 @@ export class ApiError extends Error {
   }
 }
 
+const UNREACHABLE_MESSAGES = {
+  noSignal: 'Online only. Connect and try again.',
+  timeout: 'The server took too long to answer. Try again.',
+  outage: 'The server is not answering. Try again shortly.',
+};
+
 /** No usable answer came: no signal, a time-out, a server's fault, or a hotel's Wi-Fi page. */
 export class UnreachableError extends Error {
-  constructor(readonly timedOut = false) {
-    super(
-      timedOut
-        ? 'The server took too long to answer. Try again.'
-        : 'Online only. Connect and try again.',
-    );
+  constructor(readonly reason: keyof typeof UNREACHABLE_MESSAGES) {
+    super(UNREACHABLE_MESSAGES[reason]);
   }
+}
+
+export function isUnreachable(error: unknown, reason: UnreachableError['reason']): boolean {
+  return error instanceof UnreachableError && error.reason === reason;
 }
 
 export function isUnauthorized(error: unknown): error is ApiError {

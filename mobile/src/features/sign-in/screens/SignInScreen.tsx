@@ -12,7 +12,7 @@ import { PasswordField } from '@/components/form/PasswordField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Screen } from '@/components/layout/Screen';
 import { useAction } from '@/components/useAction';
-import { UnreachableError } from '@/services/api/errors';
+import { isUnreachable } from '@/services/api/errors';
 import { useAppServices } from '@/services/app-services';
 import { themedStyles } from '@/theme/theme';
 
@@ -31,7 +31,7 @@ export function SignInScreen(): ReactNode {
   const form = useSchemaForm(credentialsSchema, { email: ended?.email ?? '', password: '' });
 
   function explainOffline(error: unknown): void {
-    if (!(error instanceof UnreachableError) || error.timedOut) throw error;
+    if (!isUnreachable(error, 'noSignal')) throw error;
     form.setError('root', { message: 'Connect to sign in' });
   }
   const signIn = useAction(() =>
