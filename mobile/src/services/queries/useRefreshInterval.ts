@@ -11,6 +11,9 @@ interface Answered {
   state: { data: unknown; dataUpdatedAt: number };
 }
 
+// About 100 KB of invoice lines.
+const ROWS_PER_PERIOD = 250;
+
 /** A query's `refetchInterval`, which keeps it fresh for as long as someone can see it. */
 export function useRefreshInterval(url: string): (query: Answered) => number | false {
   const { isInFront } = useDevice();
@@ -30,10 +33,14 @@ export function useRefreshInterval(url: string): (query: Answered) => number | f
   return (query) => isOnScreen && isInFront() && refreshPeriodOf(query);
 }
 
-/** A refresh takes a request for each page loaded, so a long list waits that many times as long. */
+/** A refresh reads everything again, so a long list or a large record waits that much longer. */
 function refreshPeriodOf({ state: { data } }: Answered): number {
-  const pageCount = isPlainObject(data) && Array.isArray(data.pages) ? data.pages.length : 1;
-  return pageCount * REFRESH_EVERY_MS;
+  if (!isPlainObject(data)) return REFRESH_EVERY_MS;
+  if (Array.isArray(data.pages)) return data.pages.length * REFRESH_EVERY_MS;
+
+  const lists = Object.values(data).filter((value) => Array.isArray(value));
+  const rowCount = Math.max(1, ...lists.map((list) => list.length));
+  return Math.ceil(rowCount / ROWS_PER_PERIOD) * REFRESH_EVERY_MS;
 }
 
 function isDue(query: Answered): boolean {
