@@ -4,16 +4,20 @@ import {
   type OwnOutlook,
   ownOutlookSchema,
 } from '@feenote/domain/api/deletion';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { pageOf } from '@feenote/domain/api/pages';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { type OnlineList, useOnlineList } from '@/services/queries/useOnlineList';
 import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
-import { useAccount } from '@/services/session/useAccount';
+import { useWatchedRecord } from '@/services/queries/useWatchedRecord';
+
+import { awaitsAnswer } from './request-words';
 
 export const REQUESTS_URL = '/deletion-requests';
 
 const OWN_OUTLOOK_URL = '/me/deletion';
-const HOUR_MS = 3_600_000;
+
+const requestsSchema = pageOf(deletionRequestSchema);
 
 export function useRequests(): OnlineList<DeletionRequest> {
   return useOnlineList(REQUESTS_URL, deletionRequestSchema);
@@ -25,11 +29,16 @@ export function useOwnOutlook(): UseQueryResult<OwnOutlook> {
 
 /** The server counts entries for this answer, so an open firm is asked at most once an hour. */
 export function useFirmClosingDay(): OwnOutlook['firmClosesOn'] | undefined {
-  const { api } = useAccount();
-  return useQuery<OwnOutlook>({
-    queryKey: [OWN_OUTLOOK_URL],
-    queryFn: () => api.get(OWN_OUTLOOK_URL, ownOutlookSchema),
-    enabled: ({ state }) =>
-      Boolean(state.data?.firmClosesOn) || Date.now() - state.dataUpdatedAt > HOUR_MS,
-  }).data?.firmClosesOn;
+  return useWatchedRecord(OWN_OUTLOOK_URL, ownOutlookSchema, {
+    needsAttention: ({ firmClosesOn }) => firmClosesOn !== null,
+    restMinutes: 60,
+  })?.firmClosesOn;
+}
+
+/** Open requests come first, so the first page tells. */
+export function useUnansweredRequests(): DeletionRequest[] {
+  const page = useWatchedRecord(REQUESTS_URL, requestsSchema, {
+    needsAttention: ({ items }) => items.some(awaitsAnswer),
+  });
+  return page?.items.filter(awaitsAnswer) ?? [];
 }

@@ -3,6 +3,7 @@ import { type Page, pageOf } from '@feenote/domain/api/pages';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
+import { useWatchedRecord } from '@/services/queries/useWatchedRecord';
 
 export const INTEGRATIONS_URL = '/integrations';
 
@@ -10,4 +11,16 @@ const integrationsSchema = pageOf(integrationSchema);
 
 export function useIntegrations(): UseQueryResult<Page<Integration>> {
   return useOnlineRecord(INTEGRATIONS_URL, integrationsSchema);
+}
+
+export function useBrokenConnections(): Integration[] {
+  const page = useWatchedRecord(INTEGRATIONS_URL, integrationsSchema, {
+    needsAttention: ({ items }) => items.some(isBroken),
+  });
+  return page?.items.filter(isBroken) ?? [];
+}
+
+/** A first try at connecting can fail too, but then nothing depends on it yet. */
+function isBroken({ status, provider }: Integration): boolean {
+  return status === 'error' && provider !== null;
 }

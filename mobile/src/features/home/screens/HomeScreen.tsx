@@ -6,7 +6,9 @@ import { ScrollPage } from '@/components/layout/ScrollPage';
 import { RecentActivity } from '@/features/activity/components/RecentActivity';
 import { ComingUp } from '@/features/calendar/components/ComingUp';
 import { FirmClosingNotice } from '@/features/deletion/components/FirmClosingNotice';
+import { UnansweredNotice } from '@/features/deletion/components/UnansweredNotice';
 import { useMyEntries } from '@/features/entries/hooks/useMyEntries';
+import { ConnectionNotices } from '@/features/integrations/components/ConnectionNotices';
 import { RefusedReceipts } from '@/features/receipts/components/RefusedReceipts';
 import { FirstPull } from '@/features/sync/components/FirstPull';
 import { DueToday } from '@/features/tasks/components/DueToday';
@@ -38,6 +40,8 @@ export function HomeScreen(): ReactNode {
         <FirstCase />
         <TodayCard week={week} today={today} />
         <QuickActions />
+        {isAdmin && <ConnectionNotices />}
+        {isAdmin && <UnansweredNotice />}
         <DueToday />
         <ComingUp />
         <TodaysTime entries={week.filter((entry) => entry.date === today)} />
