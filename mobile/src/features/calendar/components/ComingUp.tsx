@@ -7,12 +7,14 @@ import { TextButton } from '@/components/TextButton';
 import { EventGroup } from './EventGroup';
 import { useEvents } from '../hooks/useEvents';
 import { useIsOver } from '../hooks/useIsOver';
+import { useUsualWhose, useWhoseEvents } from '../hooks/useWhoseEvents';
 
 const SHOWN_COUNT = 3;
 
 export function ComingUp(): ReactNode {
   const isOver = useIsOver();
-  const events = useEvents((event) => !isOver(event));
+  const isShown = useWhoseEvents(useUsualWhose());
+  const events = useEvents((event, local) => isShown(event, local) && !isOver(event));
   if (events.length === 0) return null;
   return (
     <Section
