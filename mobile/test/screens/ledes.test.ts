@@ -1,7 +1,7 @@
 import { addCase, addExpense, finalInvoice, logTime } from '@feenote/dev/testing/builders';
 import { setUpLedes } from '@feenote/dev/testing/ledes';
 import { accepted } from '@feenote/dev/testing/people';
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { openAs } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
@@ -58,6 +58,16 @@ test('every gap of a final invoice is mended on one screen, which then exports',
   await tap('Export LEDES');
 
   await seeShared(phone, 'INV-1.txt');
+});
+
+test('a code’s button is busy while the code is saved', async () => {
+  const { id } = await finalInvoice(admin);
+  const phone = await openAt(admin, `/invoices/${id}/ledes`);
+  const held = phone.signal.hold(`PATCH /invoices/${id}/line-codes`);
+  await tapThrough('Set task code for 1 line', /^L120/);
+  await held;
+
+  expect(screen.getByLabelText('Set task code for 1 line')).toBeBusy();
 });
 
 test('a firm without a LEDES ID is asked for no codes', async () => {

@@ -1,15 +1,13 @@
 import type { InvoiceLine } from '@feenote/domain/api/invoices';
-import { formatCount } from '@feenote/domain/formats';
 import { type CodeName, CODES_OF_LINE } from '@feenote/domain/ledes/utbms';
 import { groupBy, uniq } from 'es-toolkit/array';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { CODE_BY_CATEGORY } from '@/features/expenses/categories';
 
-import { CODE_LABELS, searchCodes } from '../options';
 import { useSetLineCodes } from '../queries';
-import { SavingPicker } from './SavingPicker';
+import { CodeButton } from './CodeButton';
 
 interface Props {
   invoiceId: string;
@@ -21,7 +19,6 @@ interface Props {
 
 export function CodeButtons({ invoiceId, lines, lacksCode, onSaved }: Props): ReactNode {
   const setLineCodes = useSetLineCodes(invoiceId);
-  const [picking, setPicking] = useState<CodeName | null>(null);
   const names = uniq(lines.flatMap<CodeName>((line) => CODES_OF_LINE[line.kind]));
   const offered = lacksCode ? names.slice(0, 1) : names;
   const suggestible = lacksCode ? lines.filter(suggestedCode) : [];
@@ -42,21 +39,14 @@ export function CodeButtons({ invoiceId, lines, lacksCode, onSaved }: Props): Re
         <Button label="Code each by its category" variant="secondary" onPress={codeByCategory} />
       )}
       {offered.map((name) => (
-        <Button
+        <CodeButton
           key={name}
-          label={`Set ${CODE_LABELS[name].toLowerCase()} for ${formatCount(lines.length, 'line')}`}
-          variant={lacksCode ? 'primary' : 'secondary'}
-          onPress={() => setPicking(name)}
+          name={name}
+          lineCount={lines.length}
+          isNeeded={lacksCode}
+          save={(code) => save(name, code)}
         />
       ))}
-      {picking && (
-        <SavingPicker
-          title={CODE_LABELS[picking]}
-          source={(text) => searchCodes(picking, text)}
-          save={(code) => save(picking, code)}
-          onClose={() => setPicking(null)}
-        />
-      )}
     </>
   );
 }

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
+import { PickerSheet } from '@/components/form/PickerSheet';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/layout/ListRow';
 
+import { useSaveChoice } from '../hooks/useSaveChoice';
 import { TITLE_OPTIONS } from '../options';
 import { type Detail, useSaveDetail } from '../queries';
 import { IdForm } from './IdForm';
-import { SavingPicker } from './SavingPicker';
 
 const LOOKS: Record<Detail['field'], { label: string; icon: IconName }> = {
   ledesFirmId: { label: 'LEDES firm ID', icon: 'business-outline' },
@@ -23,6 +24,7 @@ export function DetailRow({ detail }: { detail: Detail }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const save = useSaveDetail(detail);
   const { label, icon } = LOOKS[detail.field];
+  const { saveChoice, isSaving } = useSaveChoice(label, save);
   const isOptional = detail.field === 'clientMatterId';
   const close = (): void => setIsOpen(false);
 
@@ -36,11 +38,13 @@ export function DetailRow({ detail }: { detail: Detail }): ReactNode {
       <ListRow
         leading={<IconTile icon={icon} tone={isOptional ? 'accent' : 'caution'} />}
         title={label}
-        subtitle={detail.message}
+        subtitle={isSaving ? 'Saving…' : detail.message}
         chevron
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsOpen(!isSaving)}
       />
-      {isOpen && <SavingPicker title={label} source={TITLE_OPTIONS} save={save} onClose={close} />}
+      {isOpen && (
+        <PickerSheet title={label} source={TITLE_OPTIONS} onPick={saveChoice} onClose={close} />
+      )}
     </>
   );
 }
