@@ -1,17 +1,20 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { Sheet } from '@/components/layout/Sheet';
+import { SheetHost } from '@/components/layout/SheetHost';
 import { Text } from '@/components/Text';
 
 const Providers = ({ children }) => (
   <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
     <GestureHandlerRootView>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetHost>
+        <Text>Behind</Text>
+        {children}
+      </SheetHost>
     </GestureHandlerRootView>
   </SafeAreaInsetsContext>
 );
@@ -32,4 +35,18 @@ test('a sheet that its owner has taken away does not ask to be closed', async ()
   onDismiss();
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a screen reader reaches what is behind a sheet only once that has closed', async () => {
+  const sheet = (
+    <Sheet onClose={jest.fn()}>
+      <Text>Category</Text>
+    </Sheet>
+  );
+  render(sheet, { wrapper: Providers });
+  await screen.findByText('Category');
+  expect(screen.queryByText('Behind')).toBeNull();
+
+  screen.rerender(null);
+  expect(screen.getByText('Behind')).toBeVisible();
 });

@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
 import { ModalToasts } from '../feedback/ModalToasts';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
+import { SheetHost } from '../layout/SheetHost';
 
 interface Props {
   title: string;
@@ -14,12 +14,14 @@ interface Props {
 /** The frame of a modal screen. On iOS it covers the app's sheets and toasts, so it has its own. */
 export function FormScreen({ title, action, children }: Props): ReactNode {
   return (
-    <BottomSheetModalProvider>
-      <Screen>
-        <Header title={title} action={action} closes />
-        {children}
-      </Screen>
+    <>
+      <SheetHost>
+        <Screen>
+          <Header title={title} action={action} closes />
+          {children}
+        </Screen>
+      </SheetHost>
       <ModalToasts />
-    </BottomSheetModalProvider>
+    </>
   );
 }

@@ -10,6 +10,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles, useTheme } from '@/theme/theme';
 
+import { useCoverHost } from './SheetHost';
+
 interface Props {
   onClose: () => void;
   /** Nearly full height, for content that scrolls by itself. Otherwise it fits its content. */
@@ -29,6 +31,7 @@ export function Sheet({ onClose, tall, children }: Props): ReactNode {
   const { height } = useWindowDimensions();
   const sheet = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
+  useCoverHost();
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { SheetHost } from '@/components/layout/SheetHost';
 import { useOpenReminders } from '@/features/calendar/hooks/useOpenReminders';
 import { usePreparedCaseSearch } from '@/features/cases/hooks/usePreparedCaseSearch';
 import { useClearSavedTimer } from '@/features/timer/hooks/useClearSavedTimer';
@@ -17,9 +17,9 @@ export function SignedInLayout(): ReactNode {
   return (
     <AccountContext value={session.account}>
       <QueryClientProvider client={session.account.queries}>
-        <BottomSheetModalProvider>
+        <SheetHost>
           <TabsAndModals />
-        </BottomSheetModalProvider>
+        </SheetHost>
       </QueryClientProvider>
     </AccountContext>
   );
