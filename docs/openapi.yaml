@@ -1134,7 +1134,7 @@ paths:
                 email:
                   type: string
                   maxLength: 254
-                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                  pattern: ^[\w&'+=#-]+(\.[\w&'+=#-]+)*@([A-Za-z\d][A-Za-z\d-]*\.)+([A-Za-z]{2,}|xn--[a-z\d-]+)$
                 password:
                   type: string
                   minLength: 1
@@ -1459,7 +1459,7 @@ paths:
                 email:
                   type: string
                   maxLength: 254
-                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                  pattern: ^[\w&'+=#-]+(\.[\w&'+=#-]+)*@([A-Za-z\d][A-Za-z\d-]*\.)+([A-Za-z]{2,}|xn--[a-z\d-]+)$
                 role:
                   type: string
                   enum:
@@ -1540,7 +1540,7 @@ paths:
                 email:
                   type: string
                   maxLength: 254
-                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                  pattern: ^[\w&'+=#-]+(\.[\w&'+=#-]+)*@([A-Za-z\d][A-Za-z\d-]*\.)+([A-Za-z]{2,}|xn--[a-z\d-]+)$
                 role:
                   type: string
                   enum:
@@ -3700,7 +3700,7 @@ paths:
                 to:
                   type: string
                   maxLength: 254
-                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                  pattern: ^[\w&'+=#-]+(\.[\w&'+=#-]+)*@([A-Za-z\d][A-Za-z\d-]*\.)+([A-Za-z]{2,}|xn--[a-z\d-]+)$
                 message:
                   type: string
                   minLength: 1

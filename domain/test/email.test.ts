@@ -14,6 +14,16 @@ test.for([
   expect(emailSchema.parse(text)).toBe('dana@firm.example');
 });
 
+test.for([
+  'smith&jones@firm.example',
+  "the.partners'@firm.example",
+  'dana+bills@firm.example',
+  'dana@whitlock.international',
+  'dana@firm.xn--p1ai',
+])('accepts %s', (address) => {
+  expect(emailSchema.parse(address)).toBe(address);
+});
+
 test('straightens the apostrophe that a phone curls', () => {
   expect(emailSchema.parse('o’neil@firm.example')).toBe("o'neil@firm.example");
 });
@@ -23,7 +33,10 @@ test.for([
   ['dana@firm.example, Omar <omar@firm.example>', 'only one'],
   ['Dana <dana@firm.example>; Omar <omar@firm.example>', 'only one'],
   ['dana @firm.example', 'without spaces'],
-  ['dana@müller.example', 'or accents'],
+  ['dana@müller.example', 'without accents'],
+  ['renée@firm.example', 'without accents'],
+  ['dana..w@firm.example', 'such as name@example.com'],
+  ['dana%other.example@firm.example', 'such as name@example.com'],
   ['dana@firm,example', 'such as name@example.com'],
 ])('says what is wrong with %j', ([text, cause]) => {
   expect(emailSchema.safeParse(text).error.issues[0].message).toContain(cause);

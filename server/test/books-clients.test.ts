@@ -21,6 +21,14 @@ withEachProvider((test) => {
     expect(company.customers()).toMatchObject([{ name: ACME.name, email: ACME.email }]);
   });
 
+  test('signs in an address reach the books as they are', async ({ server, admin, company }) => {
+    const email = "o'neil&jones+ap@acme.example";
+    await addClient(admin, { email });
+    await server.runJobs();
+
+    expect(company.customers()).toMatchObject([{ email }]);
+  });
+
   test('a renamed client stays the same customer', async ({ admin, company, invoice, sync }) => {
     await admin.patch(`/clients/${invoice.clientId}`, { name: 'Norvik Shipping' });
     await sync();

@@ -26,6 +26,13 @@ test('a firm’s name that looks like an address stays a name', async ({ admin, 
   expect((await send()).from.value).toMatchObject([{ name }]);
 });
 
+test('signs in an address reach the header as they are', async ({ send }) => {
+  const address = "o'neil&jones+bills=#1@mail.example";
+  const { headers } = await send({ to: address });
+
+  expect(headers.get('to').value).toEqual([{ name: '', address }]);
+});
+
 test('replies go to the firm’s own address', async ({ admin, send }) => {
   await admin.patch('/firm', { email: 'billing@ashby.example' });
 

@@ -12,6 +12,9 @@ const HIDDEN_FORMATTING = /[\u00ad\u200b\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // A run goes piece by piece, since matching it whole could overflow the stack.
 const PILED_MARKS = /\p{M}{31,1000}/gu;
 const VISIBLE = /[^\s\p{Cc}\p{Cf}]/u;
+// Zod's pattern refuses smith&jones@. Signs that can reroute mail, such as % and !, stay out.
+const ADDRESS =
+  /^[\w&'+=#-]+(\.[\w&'+=#-]+)*@([A-Za-z\d][A-Za-z\d-]*\.)+([A-Za-z]{2,}|xn--[a-z\d-]+)$/;
 
 /** Text that may run over several lines. */
 export function paragraphs(limit: number): z.ZodString {
@@ -34,8 +37,9 @@ export function orBlank(schema: z.ZodString): z.ZodType<string | null, string | 
 export const emailSchema = line(LIMITS.email)
   .overwrite(bareAddress)
   .refine((text) => !/@.*@/.test(text), 'Enter only one e-mail address.')
-  .refine((text) => /^[!-~]*$/.test(text), 'Enter an e-mail address without spaces or accents.')
-  .regex(z.regexes.email, 'Enter an e-mail address, such as name@example.com.');
+  .refine((text) => !text.includes(' '), 'Enter an e-mail address without spaces.')
+  .refine((text) => /^[ -~]*$/.test(text), 'Use only the letters a to z, without accents.')
+  .regex(ADDRESS, 'Enter an e-mail address, such as name@example.com.');
 
 function limitedText(limit: number, tidy: (text: string) => string): z.ZodString {
   const error = `Use at most ${limit.toLocaleString('en-US')} characters.`;

@@ -116,3 +116,11 @@ test('giving one person a rate offers to reprice their unbilled time', async () 
 
   await see('$150.00');
 });
+
+test('signs in a client’s address stay part of it in the mail app', async () => {
+  const { id } = await addClient(admin, { email: 'smith&cc=jones@firm.example' });
+  const { device } = await openAt(admin, `/clients/${id}`);
+  await tap('Send e-mail');
+
+  expect(device.openLink).toHaveBeenCalledWith('mailto:smith%26cc%3Djones@firm.example');
+});

@@ -26,7 +26,7 @@ function ContactTiles({ client, onEdit }: Props & { client: Client }): ReactNode
   const open = useOpenLink();
   const { email, phone } = client;
   const mailing = email
-    ? { label: 'Send e-mail', onPress: () => open(`mailto:${email}`) }
+    ? { label: 'Send e-mail', onPress: () => open(mailtoLink(email)) }
     : { label: 'Add e-mail', onPress: onEdit };
   const calling = phone
     ? { label: 'Call client', onPress: () => open(`tel:${encodeURIComponent(phone)}`) }
@@ -37,4 +37,9 @@ function ContactTiles({ client, onEdit }: Props & { client: Client }): ReactNode
       <ActionTile icon="call-outline" {...calling} />
     </>
   );
+}
+
+/** An address can hold signs, such as & and #, that mean something else in a link. */
+function mailtoLink(email: string): string {
+  return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
 }
