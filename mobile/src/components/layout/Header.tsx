@@ -7,6 +7,7 @@ import { themedStyles } from '@/theme/theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useIsFirstScreen } from './useIsFirstScreen';
+import { useRoom } from './useRoom';
 
 interface Props {
   title: string;
@@ -17,11 +18,15 @@ interface Props {
   onLeave?: () => void;
 }
 
+// With less room, a centered title would run into the action.
+const ROOM_TO_CENTER = 280;
+
 /** A large title on a tab's first screen, and a bar with the way back on the others. */
 export function Header({ title, action, closes, onLeave }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const isFirstScreen = useIsFirstScreen();
+  const isCramped = useRoom() < ROOM_TO_CENTER;
 
   if (isFirstScreen && !closes) {
     return (
@@ -46,7 +51,7 @@ export function Header({ title, action, closes, onLeave }: Props): ReactNode {
       <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {title}
       </Text>
-      <View style={styles.end}>{action}</View>
+      <View style={[styles.end, isCramped && styles.fitted]}>{action}</View>
     </View>
   );
 }
@@ -63,4 +68,5 @@ const useStyles = themedStyles(({ size, space }) => ({
   tall: { minHeight: 64 },
   start: { flexGrow: 1, flexBasis: size.touch, alignItems: 'flex-start' },
   end: { flexGrow: 1, flexBasis: size.touch, alignItems: 'flex-end' },
+  fitted: { flexBasis: 'auto', minWidth: size.touch },
 }));

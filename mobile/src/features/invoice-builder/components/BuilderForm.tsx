@@ -35,6 +35,7 @@ export function BuilderForm({ title, materials, onChangeCase }: Props): ReactNod
   const hasLargeText = useRoom() < ROOM_FOR_WORKING;
   const { matter, draft } = materials;
   const { sums } = selection;
+  const hasWorking = sums.discount > 0 || sums.tax > 0;
 
   // Where room is short, the whole working in the footer would hide the fields.
   const footer = (
@@ -62,7 +63,7 @@ export function BuilderForm({ title, materials, onChangeCase }: Props): ReactNod
         <UnpricedNotice ticked={selection.ticked} />
         <EntryChecklist control={control} selection={selection} materials={materials} />
         <TermsFields control={control} />
-        {hasLargeText && <Totals sums={sums} />}
+        {hasLargeText && hasWorking && <Totals sums={sums} />}
       </FormBody>
     </FormScreen>
   );
