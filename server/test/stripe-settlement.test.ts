@@ -4,7 +4,7 @@ import {
   paySession,
   startDebit,
 } from '@feenote/dev/server/stand-ins/stripe/sessions';
-import { today } from '@feenote/dev/testing/builders';
+import { pay, today } from '@feenote/dev/testing/builders';
 import { completeCheckout } from '@feenote/dev/testing/online-payments';
 import { accepted } from '@feenote/dev/testing/people';
 import { startPayment } from '@feenote/dev/testing/portal';
@@ -169,4 +169,16 @@ describe('a delayed method', () => {
 
     expect(await startPayment(portal, invoice)).not.toContain(session.id);
   });
+});
+
+test('the portal lists an excess as owed to the client', async ({
+  admin,
+  invoice,
+  portal,
+  checkoutUrl,
+}) => {
+  await pay(admin, invoice, { amount: 5_000 });
+  await completeCheckout(checkoutUrl);
+
+  expect(await accepted(portal.get(''))).toContain('$50.00 owed to you');
 });

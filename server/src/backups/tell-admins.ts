@@ -7,9 +7,9 @@ import { queueMailToAdmins } from '../mail/queue.ts';
 
 const ACCESS_KEPT = 'Later changes to the team, to passwords and to portal access were kept.';
 const ACCESS_LOST =
-  'The latest changes to the team, to passwords and to portal access were lost. So every ' +
-  'password has been ended, yours too, and each person sets a new one with “Forgot password”. ' +
-  'If you lately deactivated or demoted someone, or turned off a client’s portal, do so again now.';
+  'The latest changes to the team, to passwords and to portal access were lost. So no ' +
+  'password works now, yours included. Each person sets a new one with “Forgot password”. ' +
+  'If you recently deactivated or demoted someone, or turned off a client’s portal, do so again.';
 
 export function tellAdmins(
   context: FirmContext,

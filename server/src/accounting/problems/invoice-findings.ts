@@ -36,7 +36,7 @@ export function lostInvoiceInDoubt(
   if (total === ours.total) {
     return { cause: 'mayBeLost', subject, reason: `${news} Is this the same invoice?` };
   }
-  const advice = 'If this one bills the same work, void that one there, then try again.';
+  const advice = `If both bill the same work, void ${number} in ${booksName}, then try again.`;
   return { cause: 'mayReplaceLost', subject, reason: `${news} ${advice}` };
 }
 

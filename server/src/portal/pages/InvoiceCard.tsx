@@ -8,7 +8,7 @@ import type { PortalInvoice } from '../queries.ts';
 import type { Visit } from '../visit.ts';
 
 export function InvoiceCard({ visit, invoice }: { visit: Visit; invoice: PortalInvoice }): VNode {
-  const timing = invoiceTiming(invoice, visit.formats);
+  const timing = timingForClient(invoice, visit);
   return (
     <article class="card stack">
       <a class="summary" href={invoicePath(invoice)}>
@@ -26,4 +26,10 @@ export function InvoiceCard({ visit, invoice }: { visit: Visit; invoice: PortalI
       <InvoiceActions visit={visit} invoice={invoice} />
     </article>
   );
+}
+
+/** The firm's words for an excess, "to return", would read as the client's duty. */
+function timingForClient(invoice: PortalInvoice, { formats }: Visit): string | null {
+  if (invoice.excess > 0) return `${formats.money(invoice.excess)} owed to you`;
+  return invoiceTiming(invoice, formats);
 }
