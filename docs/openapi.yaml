@@ -2,12 +2,17 @@ openapi: 3.0.3
 info:
   title: Feenote
   version: 0.1.0
-  description: Made by `npm run openapi`. See api.md for conventions, errors and limits.
+  description: Money is an integer in the smallest unit of the firm’s currency. A
+    list goes on until its `nextCursor`, which you pass as `cursor`, is null.
+    See api.md for the other conventions, the error codes and the limits. Made
+    by `npm run openapi`.
 components:
   securitySchemes:
     accessToken:
       type: http
       scheme: bearer
+      description: The `accessToken` from `POST /auth/login` or `/auth/refresh`. It
+        lasts an hour.
   schemas:
     DayInput:
       type: string
@@ -17,108 +22,157 @@ components:
       type: string
       format: uuid
       pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
-    PaymentInput:
+    TimeEntryFieldsInput:
       type: object
       properties:
-        id:
+        caseId:
           type: string
-        invoiceId:
-          type: string
-        invoiceNumber:
-          type: string
-        clientName:
-          type: string
-        amount:
-          type: number
+          format: uuid
+          pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
         date:
+          $ref: "#/components/schemas/DayInput"
+        description:
+          default: ""
           type: string
-        method:
-          type: string
-          enum:
-            - check
-            - bank
-            - card
-            - cash
-            - online
-        reference:
-          type: string
-        origin:
-          type: string
-          enum:
-            - manual
-            - stripe
-            - books
-        providerId:
+          maxLength: 5000
+        billable:
+          type: boolean
+        minutes:
+          type: integer
+          minimum: 1
+          maximum: 1440
+        rateOverride:
+          default: null
+          nullable: true
+          type: integer
+          minimum: 0
+          maximum: 9999999999
+        taskCode:
           nullable: true
           type: string
-        reversesId:
+        activityCode:
           nullable: true
           type: string
-        reversal:
-          nullable: true
-          type: string
-          enum:
-            - refund
-            - dispute
-            - null
-        refundable:
-          type: number
-        dispute:
-          nullable: true
-          type: string
-          enum:
-            - open
-            - won
-            - lost
-            - null
       required:
-        - id
-        - invoiceId
-        - invoiceNumber
-        - clientName
-        - amount
+        - caseId
         - date
-        - method
-        - reference
-        - origin
-        - providerId
-        - reversesId
-        - reversal
-        - refundable
-        - dispute
-    SendingInput:
+        - billable
+        - minutes
+    ExpenseFieldsInput:
       type: object
       properties:
-        id:
+        caseId:
           type: string
-        to:
+          format: uuid
+          pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+        date:
+          $ref: "#/components/schemas/DayInput"
+        description:
+          default: ""
           type: string
-        fileNames:
-          type: array
-          items:
-            type: string
-        status:
+          maxLength: 5000
+        billable:
+          type: boolean
+        category:
           type: string
-          enum:
-            - waiting
-            - sent
-            - failed
-        createdAt:
-          type: string
-        sentAt:
-          nullable: true
-          type: string
-        reason:
+          minLength: 1
+          maxLength: 200
+        unitCost:
+          type: number
+          minimum: 0
+          exclusiveMinimum: true
+          maximum: 999999999999
+        quantity:
+          type: number
+          minimum: 0
+          exclusiveMinimum: true
+          maximum: 1000000
+        expenseCode:
           nullable: true
           type: string
       required:
-        - id
-        - to
-        - fileNames
-        - status
-        - createdAt
-        - sentAt
-        - reason
+        - caseId
+        - date
+        - billable
+        - category
+        - unitCost
+        - quantity
+    TaskFieldsInput:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        caseId:
+          default: null
+          nullable: true
+          type: string
+          format: uuid
+          pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+        assigneeId:
+          type: string
+          format: uuid
+          pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+        dueDate:
+          default: null
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/DayInput"
+        priority:
+          default: normal
+          type: string
+          enum:
+            - low
+            - normal
+            - high
+        done:
+          default: false
+          type: boolean
+      required:
+        - title
+        - assigneeId
+    EventFieldsInput:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        caseId:
+          default: null
+          nullable: true
+          type: string
+          format: uuid
+          pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+        allDay:
+          default: false
+          type: boolean
+        start:
+          anyOf:
+            - $ref: "#/components/schemas/DayInput"
+            - type: string
+              format: date-time
+              pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+        end:
+          anyOf:
+            - $ref: "#/components/schemas/DayInput"
+            - type: string
+              format: date-time
+              pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+        location:
+          nullable: true
+          type: string
+        reminderMin:
+          default: null
+          nullable: true
+          type: integer
+          minimum: 0
+          maximum: 40320
+      required:
+        - title
+        - start
+        - end
     Accounting:
       type: object
       properties:
@@ -1109,19 +1163,31 @@ components:
 paths:
   /health:
     get:
+      summary: Check that the server is up
       tags:
         - Open
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  status:
+                    type: string
+                required:
+                  - status
+                additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /auth/login:
     post:
+      summary: Sign in, for an access token and a refresh token
       tags:
         - Open
       requestBody:
@@ -1144,7 +1210,7 @@ paths:
                 - password
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1162,15 +1228,18 @@ paths:
                   - user
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /auth/refresh:
     post:
+      summary: Exchange a refresh token for a new pair of tokens
       tags:
         - Open
+      description: The old one works until the new one is used, so a lost reply signs
+        nobody out.
       requestBody:
         required: true
         content:
@@ -1185,7 +1254,7 @@ paths:
                 - refreshToken
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1200,13 +1269,14 @@ paths:
                   - refreshToken
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /auth/logout:
     post:
+      summary: End a session
       tags:
         - Open
       requestBody:
@@ -1222,21 +1292,22 @@ paths:
               required:
                 - refreshToken
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /portal/origins:
     get:
+      summary: List the origins that the app’s web view may load
       tags:
         - Open
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1250,33 +1321,36 @@ paths:
                   - origins
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /me:
     get:
+      summary: Read your own account
       tags:
         - Signed in
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/User"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     patch:
+      summary: Change your profile
       tags:
         - Signed in
+      description: Only an admin can change `defaultRate`.
       requestBody:
         required: true
         content:
@@ -1296,19 +1370,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/User"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /me/password:
     post:
+      summary: Change your password, and end your other sessions
       tags:
         - Signed in
       requestBody:
@@ -1332,23 +1407,24 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /me/first-steps:
     get:
+      summary: List the steps left before the firm’s first invoice
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1375,15 +1451,17 @@ paths:
                   - unpricedCaseId
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /users:
     get:
+      summary: List or search the team
       tags:
         - Signed in
+      description: A timekeeper gets and searches only colleagues’ names.
       parameters:
         - schema:
             type: string
@@ -1401,7 +1479,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1433,12 +1511,13 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     post:
+      summary: Add a colleague, and mail them an invitation
       tags:
         - Admins only
       requestBody:
@@ -1483,19 +1562,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Member"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /users/{id}:
     get:
+      summary: Read a member of the team
       tags:
         - Admins only
       parameters:
@@ -1508,18 +1588,19 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Member"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     patch:
+      summary: Change a member’s details or role, or deactivate them
       tags:
         - Admins only
       requestBody:
@@ -1564,21 +1645,23 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Member"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /users/{id}/invite:
     post:
+      summary: Mail another invitation
       tags:
         - Admins only
+      description: With no open invitation, it is a 409 `already_joined` or `deactivated`.
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
@@ -1588,18 +1671,20 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /users/{id}/invite-link:
     post:
+      summary: Make an invitation link to pass on yourself
       tags:
         - Admins only
+      description: With no open invitation, it is a 409 `already_joined` or `deactivated`.
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
@@ -1610,7 +1695,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1622,20 +1707,21 @@ paths:
                   - url
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /firm:
     get:
+      summary: Read the firm’s settings or, as a timekeeper, its basics
       tags:
         - Signed in
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1643,12 +1729,13 @@ paths:
                   - $ref: "#/components/schemas/Firm"
                   - $ref: "#/components/schemas/FirmBasics"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     patch:
+      summary: Change the firm’s settings
       tags:
         - Admins only
       requestBody:
@@ -1711,26 +1798,27 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Firm"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /firm/numbering:
     get:
+      summary: Read the next invoice number, and whether a restore left it unconfirmed
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1749,12 +1837,13 @@ paths:
                   - unconfirmedSince
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     post:
+      summary: Confirm the next invoice number, or a higher one
       tags:
         - Admins only
       requestBody:
@@ -1774,7 +1863,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1793,20 +1882,21 @@ paths:
                   - unconfirmedSince
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /firm/choices:
     get:
+      summary: List the currencies and time zones that a firm can have
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1834,13 +1924,14 @@ paths:
                   - timeZones
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /clients:
     get:
+      summary: List or search the clients or, as a timekeeper, their basics
       tags:
         - Signed in
       parameters:
@@ -1860,7 +1951,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1880,12 +1971,13 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     post:
+      summary: Add a client
       tags:
         - Admins only
       requestBody:
@@ -1922,19 +2014,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Client"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /clients/{id}:
     get:
+      summary: Read a client or, as a timekeeper, its basics
       tags:
         - Signed in
       parameters:
@@ -1947,7 +2040,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -1955,12 +2048,13 @@ paths:
                   - $ref: "#/components/schemas/Client"
                   - $ref: "#/components/schemas/ClientBasics"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     patch:
+      summary: Change a client
       tags:
         - Admins only
       requestBody:
@@ -1999,18 +2093,19 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Client"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     delete:
+      summary: Delete a client and its cases, which must all be empty
       tags:
         - Admins only
       parameters:
@@ -2022,18 +2117,20 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /cases:
     get:
+      summary: List or search the cases
       tags:
         - Signed in
+      description: A timekeeper gets only the basics, and cannot filter by `unbilled`.
       parameters:
         - schema:
             type: string
@@ -2070,7 +2167,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -2090,12 +2187,13 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     post:
+      summary: Add a case
       tags:
         - Admins only
       requestBody:
@@ -2167,19 +2265,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Case"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /cases/{id}:
     get:
+      summary: Read a case or, as a timekeeper, its basics
       tags:
         - Signed in
       parameters:
@@ -2192,7 +2291,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -2200,12 +2299,13 @@ paths:
                   - $ref: "#/components/schemas/Case"
                   - $ref: "#/components/schemas/CaseBasics"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     patch:
+      summary: Change, close or reopen a case
       tags:
         - Admins only
       requestBody:
@@ -2277,18 +2377,19 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Case"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     delete:
+      summary: Delete a case that has no entries, invoices, tasks or events
       tags:
         - Admins only
       parameters:
@@ -2300,16 +2401,17 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /cases/{id}/unbilled:
     get:
+      summary: List a case’s unbilled time and expenses or, as a timekeeper, your own
       tags:
         - Signed in
       parameters:
@@ -2336,7 +2438,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -2462,13 +2564,14 @@ paths:
                   - expenses
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /sync:
     get:
+      summary: Pull the records that have changed since a stamp
       tags:
         - Signed in
       parameters:
@@ -2496,7 +2599,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -2695,14 +2798,19 @@ paths:
                   - epoch
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     post:
+      summary: Push changes to time entries, expenses, tasks and events
       tags:
         - Signed in
+      description: A change’s `updatedAt` is that of the version that was edited, or
+        null for a new record. A null `record` deletes. Repeating a `changeId`
+        gives its first outcome. If any change conflicts, the status is 409, and
+        the others are still saved.
       requestBody:
         required: true
         content:
@@ -2738,6 +2846,11 @@ paths:
                         nullable: true
                         type: object
                         additionalProperties: {}
+                        anyOf:
+                          - $ref: "#/components/schemas/TimeEntryFieldsInput"
+                          - $ref: "#/components/schemas/ExpenseFieldsInput"
+                          - $ref: "#/components/schemas/TaskFieldsInput"
+                          - $ref: "#/components/schemas/EventFieldsInput"
                       lostEpoch:
                         nullable: true
                         type: string
@@ -2761,7 +2874,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -2804,7 +2917,7 @@ paths:
                   - results
                 additionalProperties: false
         "409":
-          description: Default Response
+          description: Conflict
           content:
             application/json:
               schema:
@@ -2849,20 +2962,21 @@ paths:
                     additionalProperties: false
                   - $ref: "#/components/schemas/Error"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /sync/epoch:
     get:
+      summary: Read the epoch, and the stamps that restores have lost
       tags:
         - Signed in
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -2888,15 +3002,17 @@ paths:
                   - gaps
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /events:
     get:
+      summary: List events of any age, earliest first
       tags:
         - Signed in
+      description: It widens `from` and `to` by a day, to be complete in every time zone.
       parameters:
         - schema:
             type: string
@@ -2926,7 +3042,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -2944,13 +3060,14 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices:
     get:
+      summary: List or search the invoices, newest first
       tags:
         - Admins only
       parameters:
@@ -2995,7 +3112,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -3098,12 +3215,13 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     post:
+      summary: Draft an invoice from a case’s unbilled work
       tags:
         - Admins only
       requestBody:
@@ -3160,26 +3278,27 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Invoice"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /receivables:
     get:
+      summary: Read the totals that are outstanding, overdue and overpaid
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -3197,13 +3316,14 @@ paths:
                   - excess
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}:
     get:
+      summary: Read an invoice, with its lines and payments
       tags:
         - Admins only
       parameters:
@@ -3216,18 +3336,19 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Invoice"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     patch:
+      summary: Change a draft
       tags:
         - Admins only
       requestBody:
@@ -3279,18 +3400,19 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Invoice"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     delete:
+      summary: Delete a draft
       tags:
         - Admins only
       parameters:
@@ -3302,18 +3424,21 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}/finalize:
     post:
+      summary: Give a draft its number, and lock its entries
       tags:
         - Admins only
+      description: After a restore, it is a 409 `number_unconfirmed` until `POST
+        /firm/numbering`.
       requestBody:
         required: true
         content:
@@ -3334,19 +3459,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Invoice"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}/void:
     post:
+      summary: Void an invoice, which frees its work to be billed again
       tags:
         - Admins only
       parameters:
@@ -3359,21 +3485,24 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Invoice"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}/export:
     post:
+      summary: Download an invoice as a PDF, Word or LEDES file
       tags:
         - Admins only
+      description: For LEDES, an incomplete invoice is a 422 `ledes_incomplete`, with
+        `missing` and `gaps`. A void invoice, or a complete draft, is a 409.
       parameters:
         - schema:
             type: string
@@ -3392,18 +3521,33 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            application/vnd.openxmlformats-officedocument.wordprocessingml.document:
+              schema:
+                type: string
+                format: binary
+            text/plain:
+              schema:
+                type: string
+                format: binary
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}/preview:
     get:
+      summary: Preview an invoice as HTML that loads nothing and has no script
       tags:
         - Admins only
+      description: "`warning` is null if the PDF can print every character."
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
@@ -3414,7 +3558,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -3430,13 +3574,14 @@ paths:
                   - warning
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoice-previews:
     post:
+      summary: Preview a draft as HTML, without storing it
       tags:
         - Admins only
       requestBody:
@@ -3490,7 +3635,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -3506,13 +3651,14 @@ paths:
                   - warning
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoice-previews/pdf:
     post:
+      summary: Download a draft as a PDF, without storing it
       tags:
         - Admins only
       requestBody:
@@ -3565,18 +3711,26 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}/ledes-gaps:
     get:
+      summary: List what an invoice lacks for a LEDES file
       tags:
         - Admins only
+      description: "`missing` holds the ids of lines without a code. Each of `gaps`
+        names a record, and the `field` to `PATCH` on it."
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
@@ -3587,7 +3741,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -3631,15 +3785,19 @@ paths:
                   - gaps
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}/line-codes:
     patch:
+      summary: Give each chosen line the LEDES codes that suit its kind
       tags:
         - Admins only
+      description: Lines are saved 200 to a transaction, so if the call fails midway,
+        repeat it. An edit, a void, an export or another coding of that invoice
+        waits until it has ended.
       requestBody:
         required: true
         content:
@@ -3674,19 +3832,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Invoice"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}/send:
     post:
+      summary: Mail an invoice, with its files attached
       tags:
         - Admins only
       requestBody:
@@ -3728,19 +3887,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Sending"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /payments:
     get:
+      summary: List the payments and refunds, newest first
       tags:
         - Admins only
       parameters:
@@ -3754,7 +3914,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -3772,13 +3932,14 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /payments/{id}:
     get:
+      summary: Read a payment
       tags:
         - Admins only
       parameters:
@@ -3791,18 +3952,19 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Payment"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     delete:
+      summary: Delete a payment that was recorded by hand
       tags:
         - Admins only
       parameters:
@@ -3814,16 +3976,17 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}/payments:
     post:
+      summary: Record a payment on an invoice
       tags:
         - Admins only
       requestBody:
@@ -3869,21 +4032,23 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Payment"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /payments/{id}/refund:
     post:
+      summary: Refund all or part of a card payment through Stripe
       tags:
         - Admins only
+      description: Repeating the body’s `id` never refunds twice, however much later.
       requestBody:
         required: true
         content:
@@ -3911,21 +4076,23 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Invoice"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /clients/{id}/portal-invite:
     post:
+      summary: Mail a client a link to their portal, and return it
       tags:
         - Admins only
+      description: A client without an e-mail address is a 422.
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
@@ -3936,7 +4103,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -3951,13 +4118,14 @@ paths:
                   - expiresAt
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /messages:
     get:
+      summary: List the threads with clients, newest first
       tags:
         - Admins only
       parameters:
@@ -3971,7 +4139,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4004,20 +4172,21 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /messages/unread:
     get:
+      summary: Count the unread messages from clients
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4029,13 +4198,14 @@ paths:
                   - unreadCount
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /clients/{id}/messages:
     get:
+      summary: List the messages with a client, newest first
       tags:
         - Admins only
       parameters:
@@ -4054,7 +4224,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4072,12 +4242,13 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     post:
+      summary: Send a message to a client’s portal
       tags:
         - Admins only
       requestBody:
@@ -4106,19 +4277,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Message"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /clients/{id}/messages/read:
     post:
+      summary: Mark a client’s messages read, as far as `upToId`
       tags:
         - Admins only
       requestBody:
@@ -4141,23 +4313,24 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations:
     get:
+      summary: List the accounting and payment integrations, connected or not
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4175,13 +4348,14 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations/payments/connect:
     post:
+      summary: Connect the firm’s Stripe account
       tags:
         - Admins only
       requestBody:
@@ -4201,21 +4375,24 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Integration"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations/{kind}/sync:
     post:
+      summary: Sync with the provider now
       tags:
         - Admins only
+      description: If the provider fails, the answer is still a 200, and its `status`
+        says so.
       parameters:
         - schema:
             type: string
@@ -4229,19 +4406,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Integration"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations/{kind}:
     delete:
+      summary: Disconnect the books or Stripe
       tags:
         - Admins only
       parameters:
@@ -4256,35 +4434,37 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations/accounting:
     get:
+      summary: Read the state of the accounting connection
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Accounting"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations/accounting/connect:
     post:
+      summary: Start connecting the books, and get the provider’s consent page
       tags:
         - Admins only
       requestBody:
@@ -4305,7 +4485,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4317,13 +4497,14 @@ paths:
                   - authorizeUrl
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations/accounting/company:
     post:
+      summary: Choose one of the companies that the consent covers
       tags:
         - Admins only
       requestBody:
@@ -4342,26 +4523,27 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Accounting"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations/accounting/setup:
     get:
+      summary: Read the set-up, with the accounts and tax codes that the books offer
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4446,12 +4628,13 @@ paths:
                   - values
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     post:
+      summary: Confirm the set-up, and start syncing
       tags:
         - Admins only
       requestBody:
@@ -4489,19 +4672,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Accounting"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations/accounting/problems:
     get:
+      summary: List the sync’s problems, each with its remedies
       tags:
         - Admins only
       parameters:
@@ -4515,7 +4699,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4573,13 +4757,14 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /integrations/accounting/problems/{id}:
     post:
+      summary: Apply a remedy to a problem
       tags:
         - Admins only
       requestBody:
@@ -4608,16 +4793,17 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /invoices/{id}/accounting:
     get:
+      summary: Read how an invoice stands in the books
       tags:
         - Admins only
       parameters:
@@ -4630,7 +4816,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4700,13 +4886,14 @@ paths:
                   - problems
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /activity:
     get:
+      summary: List the activity that you may see, newest first
       tags:
         - Signed in
       parameters:
@@ -4720,7 +4907,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4824,13 +5011,14 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /activity/{kind}/{id}:
     get:
+      summary: Read a time entry, an expense, a task or an event
       tags:
         - Signed in
       parameters:
@@ -4853,7 +5041,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4863,20 +5051,21 @@ paths:
                   - $ref: "#/components/schemas/Task"
                   - $ref: "#/components/schemas/Event"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /me/deletion:
     get:
+      summary: Read what deleting your account involves, and any open request
       tags:
         - Signed in
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -4926,13 +5115,14 @@ paths:
                   - firmClosesOn
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /me/deletion-request:
     post:
+      summary: Ask to delete your account, after a waiting period
       tags:
         - Signed in
       requestBody:
@@ -4952,33 +5142,35 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/DeletionRequest"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     delete:
+      summary: Cancel the request to delete your account
       tags:
         - Signed in
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /me/deletion-request/erase-now:
     post:
+      summary: Carry out the request to delete your account at once
       tags:
         - Signed in
       requestBody:
@@ -4997,23 +5189,24 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /firm/deletion:
     get:
+      summary: Read what closing the firm involves, and any open request
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -5056,13 +5249,14 @@ paths:
                   - alsoHeldBy
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /firm/deletion-request:
     post:
+      summary: Ask to close the firm, after a waiting period
       tags:
         - Admins only
       requestBody:
@@ -5082,33 +5276,35 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/DeletionRequest"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     delete:
+      summary: Cancel the request to close the firm
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /firm/deletion-request/erase-now:
     post:
+      summary: Carry out the request to close the firm at once
       tags:
         - Admins only
       requestBody:
@@ -5127,16 +5323,17 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /clients/{id}/deletion:
     get:
+      summary: Read what erasing a client involves, and any open request
       tags:
         - Admins only
       parameters:
@@ -5149,7 +5346,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -5195,13 +5392,14 @@ paths:
                   - keepsRecords
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /clients/{id}/deletion-request:
     post:
+      summary: Log a deletion request that a client made by other means
       tags:
         - Admins only
       requestBody:
@@ -5225,19 +5423,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/DeletionRequest"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /deletion-requests:
     get:
+      summary: List the firm’s deletion requests
       tags:
         - Admins only
       parameters:
@@ -5251,7 +5450,7 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -5269,13 +5468,14 @@ paths:
                   - nextCursor
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /deletion-requests/{id}/approve:
     post:
+      summary: Approve a client’s request, which erases their data at once
       tags:
         - Admins only
       parameters:
@@ -5288,19 +5488,20 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/DeletionRequest"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /deletion-requests/{id}/decline:
     post:
+      summary: Decline a client’s request, and mail them the reason
       tags:
         - Admins only
       requestBody:
@@ -5326,34 +5527,41 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/DeletionRequest"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /me/export:
     get:
+      summary: Download your own data
       tags:
         - Signed in
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /clients/{id}/export:
     get:
+      summary: Download a client’s data
       tags:
         - Admins only
       parameters:
@@ -5365,23 +5573,29 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /firm/export-link:
     post:
+      summary: Make a short-lived link that downloads the firm’s data
       tags:
         - Admins only
       security:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
@@ -5393,15 +5607,19 @@ paths:
                   - url
                 additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /expenses/{expenseId}/receipts/{receiptId}:
     put:
+      summary: Attach a photo to an expense, or replace the one that it has
       tags:
         - Signed in
+      description: Give a new UUID as `receiptId`. Repeating the call changes nothing.
+        Anything but a JPEG, PNG or WebP is a 422. Replacing the photo of an
+        expense that is invoiced, or on a closed case, is a 409.
       requestBody:
         required: true
         content:
@@ -5424,20 +5642,22 @@ paths:
         - accessToken: []
       responses:
         "200":
-          description: Default Response
+          description: OK
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Expense"
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     get:
+      summary: Download the photo at an expense’s `receiptUrl`
       tags:
         - Signed in
+      description: It is upright, and has no metadata such as the location.
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
@@ -5452,15 +5672,21 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
     delete:
+      summary: Remove this photo, if the expense still has it
       tags:
         - Signed in
       parameters:
@@ -5477,16 +5703,17 @@ paths:
       security:
         - accessToken: []
       responses:
-        2XX:
-          description: Default Response
+        "204":
+          description: No Content
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /webhooks/stripe/{id}:
     post:
+      summary: Take an event that Stripe has signed, for the firm with this id
       tags:
         - Open
       requestBody:
@@ -5506,16 +5733,27 @@ paths:
           name: stripe-signature
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  received:
+                    type: boolean
+                required:
+                  - received
+                additionalProperties: false
         default:
-          description: Default Response
+          description: A refusal or a failure
           content:
             application/json:
               schema:
                 $ref: "#/components/schemas/Error"
   /set-password/{token}:
     get:
+      summary: Show the form that sets a password
       tags:
         - Hosted pages
       parameters:
@@ -5525,9 +5763,20 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
     post:
+      summary: Set a password, which spends the link
       tags:
         - Hosted pages
       requestBody:
@@ -5548,16 +5797,38 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /forgot-password:
     get:
+      summary: Show the form that asks for a reset link
       tags:
         - Hosted pages
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
     post:
+      summary: Mail a reset link, if the address has an account
       tags:
         - Hosted pages
       requestBody:
@@ -5572,17 +5843,35 @@ paths:
               required:
                 - email
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /integrations/accounting/callback:
     get:
+      summary: Take the answer from the provider’s consent page, and return to the app
       tags:
         - Hosted pages
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /firm-export:
     get:
+      summary: Download the firm’s data, by an admin’s export link
       tags:
         - Hosted pages
       parameters:
@@ -5593,10 +5882,22 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/user/confirm:
     get:
+      summary: Show a member what deletion erases and keeps
       tags:
         - Hosted pages
       parameters:
@@ -5607,9 +5908,20 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
     post:
+      summary: Ask to delete a member’s account
       tags:
         - Hosted pages
       parameters:
@@ -5620,10 +5932,17 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/user/cancel:
     post:
+      summary: Cancel the request to delete a member’s account
       tags:
         - Hosted pages
       parameters:
@@ -5634,10 +5953,17 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/user/close-firm:
     post:
+      summary: Ask to close the firm, as its last admin
       tags:
         - Hosted pages
       parameters:
@@ -5648,10 +5974,17 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/user/keep-firm:
     post:
+      summary: Cancel the request to close the firm, as an admin
       tags:
         - Hosted pages
       parameters:
@@ -5662,10 +5995,17 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/user/export:
     get:
+      summary: Download a member’s own data
       tags:
         - Hosted pages
       parameters:
@@ -5676,10 +6016,22 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/user/firm-export:
     get:
+      summary: Download the firm’s data, as an admin
       tags:
         - Hosted pages
       parameters:
@@ -5690,10 +6042,22 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/clients/{id}/confirm:
     get:
+      summary: Show a client what deletion erases and keeps
       tags:
         - Hosted pages
       parameters:
@@ -5709,9 +6073,20 @@ paths:
           name: id
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
     post:
+      summary: Ask the firm to delete a client’s data
       tags:
         - Hosted pages
       parameters:
@@ -5727,10 +6102,17 @@ paths:
           name: id
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/clients/{id}/cancel:
     post:
+      summary: Withdraw a client’s deletion request
       tags:
         - Hosted pages
       parameters:
@@ -5746,10 +6128,17 @@ paths:
           name: id
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/clients/{id}/export:
     get:
+      summary: Download the data of a client who has portal access
       tags:
         - Hosted pages
       parameters:
@@ -5765,16 +6154,39 @@ paths:
           name: id
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account:
     get:
+      summary: Show the form that asks for a deletion link
       tags:
         - Hosted pages
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
     post:
+      summary: Mail deletion links, if the address is a member’s or a client’s
       tags:
         - Hosted pages
       requestBody:
@@ -5789,17 +6201,35 @@ paths:
               required:
                 - email
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /delete-account/sent:
     get:
+      summary: Say that any deletion links are on their way
       tags:
         - Hosted pages
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/invite/{token}:
-    get: &a2
+    get:
+      summary: Show an invitation, or lead a signed-in client to the portal
       tags:
         - Hosted pages
       parameters:
@@ -5809,11 +6239,42 @@ paths:
           name: token
           required: true
       responses:
-        2XX:
-          description: Default Response
-    post: *a2
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
+    post:
+      summary: Sign in to the portal, which spends the link
+      tags:
+        - Hosted pages
+      parameters:
+        - schema:
+            type: string
+          in: path
+          name: token
+          required: true
+      responses:
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/link:
     post:
+      summary: Mail the client a new link to the portal
       tags:
         - Hosted pages
       parameters:
@@ -5823,9 +6284,16 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
     get:
+      summary: Say that a new link is on its way
       tags:
         - Hosted pages
       parameters:
@@ -5835,12 +6303,23 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}:
     get:
+      summary: Show the client’s invoices
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             type: string
@@ -5854,64 +6333,136 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/invoices/{id}:
     get:
+      summary: Show an invoice
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
           in: path
           name: id
           required: true
+        - schema:
+            type: string
+          in: path
+          name: clientId
+          required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/invoices/{id}/pdf:
     get:
+      summary: Download an invoice as a PDF
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
           in: path
           name: id
           required: true
+        - schema:
+            type: string
+          in: path
+          name: clientId
+          required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/invoices/{id}/pay:
     post:
+      summary: Go to Stripe’s checkout to pay an invoice
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
           in: path
           name: id
           required: true
+        - schema:
+            type: string
+          in: path
+          name: clientId
+          required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/invoices/{id}/return:
     get:
+      summary: Show how a card payment ended
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             $ref: "#/components/schemas/IdInput"
           in: path
           name: id
           required: true
+        - schema:
+            type: string
+          in: path
+          name: clientId
+          required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/messages:
     get:
+      summary: Show the messages with the firm, and mark them read
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             type: string
@@ -5925,11 +6476,22 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
     post:
+      summary: Send a message to the firm
       tags:
-        - Hosted pages
+        - Client portal
       requestBody:
         required: true
         content:
@@ -5951,12 +6513,19 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/data:
     get:
+      summary: Show the client’s choices about their data
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             type: string
@@ -5964,12 +6533,23 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/data/export:
     get:
+      summary: Download the client’s data
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             type: string
@@ -5977,12 +6557,24 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/data/deletion:
     get:
+      summary: Show what deletion erases and keeps, or lead to the open request
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             type: string
@@ -5990,11 +6582,24 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
     post:
+      summary: Ask the firm to delete the client’s data
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             type: string
@@ -6002,12 +6607,19 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/data/withdrawal:
     post:
+      summary: Withdraw the client’s deletion request
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             type: string
@@ -6015,12 +6627,19 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
   /portal/{clientId}/sign-out:
     post:
+      summary: Sign out of the portal
       tags:
-        - Hosted pages
+        - Client portal
       parameters:
         - schema:
             type: string
@@ -6028,5 +6647,24 @@ paths:
           name: clientId
           required: true
       responses:
-        2XX:
-          description: Default Response
+        "303":
+          description: See Other
+        default:
+          description: A refusal or a failure
+          content:
+            text/html:
+              schema:
+                type: string
+tags:
+  - name: Open
+    description: These need no access token.
+  - name: Signed in
+    description: These are for both admins and timekeepers.
+  - name: Admins only
+    description: A timekeeper gets a 403 `not_allowed`.
+  - name: Hosted pages
+    description: These are for a browser, and need no sign-in. A `token` comes from a link.
+  - name: Client portal
+    description: These are for the browser of the client with this `clientId`. They
+      need the cookie that an invitation sets and, in a form, the `formToken` of
+      its page.

@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet';
 import { LIMITS } from '@feenote/domain/limits';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import { accountingRoutes, consentCallbackRoutes } from './accounting/routes.ts';
 import { requireSignIn } from './accounts/guards.ts';
@@ -82,7 +83,13 @@ export function buildApp(
 }
 
 function openApi(routes: Routes, parts: Parts): void {
-  routes.get('/health', () => ({ status: 'ok' }));
+  routes.get('/health', {
+    schema: {
+      summary: 'Check that the server is up',
+      response: { 200: z.object({ status: z.string() }) },
+    },
+    handler: () => ({ status: 'ok' }),
+  });
   signInRoutes(routes, parts);
   portalOriginRoutes(routes, parts);
 }

@@ -13,22 +13,28 @@ import {
 } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { type Audience, listServedRoutes, type ServedRoute } from './served-routes.ts';
+import { AUDIENCES } from './audiences.ts';
+import { listServedRoutes, type ServedRoute } from './served-routes.ts';
 import { sharedSchemas } from './shared-schemas.ts';
+import { tidyDocument } from './tidy-document.ts';
 import workspace from '../../../package.json' with { type: 'json' };
 
 export const OPENAPI_FILE = path.join(import.meta.dirname, '../../../docs/openapi.yaml');
 
 const addSharedSchemas = createJsonSchemaTransformObject({ schemaRegistry: sharedSchemas });
-type Document = ReturnType<typeof addSharedSchemas>;
 
-const security = [{ accessToken: [] }];
-const NOTES: Record<Audience, FastifySchema> = {
-  open: { tags: ['Open'] },
-  signedIn: { tags: ['Signed in'], security },
-  admin: { tags: ['Admins only'], security },
-  browser: { tags: ['Hosted pages'], consumes: ['application/x-www-form-urlencoded'] },
-};
+const INTRODUCTION =
+  'Money is an integer in the smallest unit of the firm’s currency. A list goes on until its ' +
+  '`nextCursor`, which you pass as `cursor`, is null. See api.md for the other conventions, the ' +
+  'error codes and the limits. Made by `npm run openapi`.';
+
+const ACCESS_TOKEN = {
+  type: 'http',
+  scheme: 'bearer',
+  description: 'The `accessToken` from `POST /auth/login` or `/auth/refresh`. It lasts an hour.',
+} as const;
+
+const PROBLEM_PAGE = { content: { 'text/html': { schema: z.string() } } };
 
 /** Declares the server's routes again on an app whose `swagger()` gives their OpenAPI document. */
 export async function describeApi(parts: Parts): Promise<Pick<FastifyInstance, 'swagger'>> {
@@ -38,15 +44,12 @@ export async function describeApi(parts: Parts): Promise<Pick<FastifyInstance, '
   await app.register(swagger, {
     openapi: {
       openapi: '3.0.3',
-      info: {
-        title: 'Feenote',
-        version: workspace.version,
-        description: 'Made by `npm run openapi`. See api.md for conventions, errors and limits.',
-      },
-      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+      info: { title: 'Feenote', version: workspace.version, description: INTRODUCTION },
+      tags: Object.values(AUDIENCES).map(({ tag }) => tag),
+      components: { securitySchemes: { accessToken: ACCESS_TOKEN } },
     },
     transform: createJsonSchemaTransform({ schemaRegistry: sharedSchemas }),
-    transformObject: (document) => withoutUnusedSchemas(addSharedSchemas(document)),
+    transformObject: (document) => tidyDocument(addSharedSchemas(document)),
   });
 
   for (const route of await listServedRoutes(parts)) {
@@ -57,21 +60,24 @@ export async function describeApi(parts: Parts): Promise<Pick<FastifyInstance, '
   return app;
 }
 
-function schemaOf({ schema, audience }: ServedRoute): FastifySchema {
-  // A route with no schema for its answer gives a file, a page or nothing.
-  const answers = schema?.response ?? { '2xx': z.undefined() };
-  const response = audience === 'browser' ? answers : { ...answers, default: errorSchema };
-  // A copy, because YAML would write a shared object as an alias.
-  return { ...schema, ...structuredClone(NOTES[audience]), response };
+function schemaOf(route: ServedRoute): FastifySchema {
+  const { tag, needsToken, isBrowser } = route.audience;
+  return {
+    consumes: isBrowser ? ['application/x-www-form-urlencoded'] : undefined,
+    ...route.schema,
+    ...portalParamsOf(route),
+    tags: [tag.name],
+    security: needsToken ? [{ accessToken: [] }] : undefined,
+    response: {
+      ...(route.schema?.response ?? {}),
+      default: isBrowser ? PROBLEM_PAGE : errorSchema,
+    },
+  };
 }
 
-/** Each shared schema comes in two forms, for requests and for answers, and most need only one. */
-function withoutUnusedSchemas(document: Document): Document {
-  if (!('components' in document)) return document;
-  const text = JSON.stringify(document);
-  const schemas = document.components?.schemas ?? {};
-  for (const name of Object.keys(schemas)) {
-    if (!text.includes(`"#/components/schemas/${name}"`)) Reflect.deleteProperty(schemas, name);
-  }
-  return document;
+/** The portal's guard reads `clientId`, so its routes' own schemas leave that out. */
+function portalParamsOf({ schema, audience }: ServedRoute): FastifySchema {
+  const params = schema?.params;
+  const lacksClientId = audience === AUDIENCES.client && params instanceof z.ZodObject;
+  return lacksClientId ? { params: params.extend({ clientId: z.string() }) } : {};
 }

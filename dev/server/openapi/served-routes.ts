@@ -1,9 +1,8 @@
-import { adminOnly } from '@feenote/server/accounts/guards';
 import { buildApp } from '@feenote/server/app';
 import type { Parts } from '@feenote/server/context';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 
-export type Audience = 'open' | 'signedIn' | 'admin' | 'browser';
+import { type Audience, audienceOf } from './audiences.ts';
 
 export interface ServedRoute extends Pick<RouteOptions, 'method' | 'url' | 'schema'> {
   audience: Audience;
@@ -21,10 +20,4 @@ export async function listServedRoutes(parts: Parts): Promise<ServedRoute[]> {
     const { method, url, schema } = route;
     return { method, url, schema, audience: audienceOf(route, scope) };
   });
-}
-
-function audienceOf(route: RouteOptions, scope: FastifyInstance): Audience {
-  if ([route.onRequest].flat().includes(adminOnly)) return 'admin';
-  if (scope.hasRequestDecorator('caller')) return 'signedIn';
-  return scope.hasContentTypeParser('application/x-www-form-urlencoded') ? 'browser' : 'open';
 }

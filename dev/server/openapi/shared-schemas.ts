@@ -3,15 +3,21 @@ import { memberSchema, profileSchema, userSchema } from '@feenote/domain/api/acc
 import { caseBasicsSchema, caseSchema } from '@feenote/domain/api/cases';
 import { clientBasicsSchema, clientSchema } from '@feenote/domain/api/clients';
 import { deletionRequestSchema } from '@feenote/domain/api/deletion';
-import { expenseSchema, timeEntrySchema } from '@feenote/domain/api/entries';
+import {
+  expenseFieldsSchema,
+  expenseSchema,
+  timeEntryFieldsSchema,
+  timeEntrySchema,
+} from '@feenote/domain/api/entries';
 import { errorSchema } from '@feenote/domain/api/errors';
-import { eventSchema } from '@feenote/domain/api/events';
+import { eventFieldsSchema, eventSchema } from '@feenote/domain/api/events';
 import { firmBasicsSchema, firmSchema } from '@feenote/domain/api/firm';
 import { integrationSchema } from '@feenote/domain/api/integrations';
 import { invoiceSchema, sendingSchema } from '@feenote/domain/api/invoices';
 import { messageSchema } from '@feenote/domain/api/messages';
 import { paymentSchema } from '@feenote/domain/api/payments';
-import { taskSchema } from '@feenote/domain/api/tasks';
+import { sentFieldsSchema } from '@feenote/domain/api/sync';
+import { taskFieldsSchema, taskSchema } from '@feenote/domain/api/tasks';
 import { daySchema, idSchema } from '@feenote/domain/api/values';
 import { z } from 'zod';
 
@@ -41,6 +47,20 @@ const SCHEMAS = {
   User: userSchema,
 };
 
+const SENT_FIELDS = {
+  TimeEntryFields: timeEntryFieldsSchema,
+  ExpenseFields: expenseFieldsSchema,
+  TaskFields: taskFieldsSchema,
+  EventFields: eventFieldsSchema,
+};
+
 /** The schemas that several routes use, which the document gives once and refers to by name. */
-export const sharedSchemas = z.registry<{ id?: string }>();
-for (const [id, schema] of Object.entries(SCHEMAS)) sharedSchemas.add(schema, { id });
+export const sharedSchemas = z.registry<{ id?: string; anyOf?: object[] }>();
+for (const [id, schema] of Object.entries({ ...SCHEMAS, ...SENT_FIELDS })) {
+  sharedSchemas.add(schema, { id });
+}
+
+// A push's own schema takes any record, which would not tell a reader what to send.
+sharedSchemas.add(sentFieldsSchema, {
+  anyOf: Object.keys(SENT_FIELDS).map((id) => ({ $ref: `#/components/schemas/${id}Input` })),
+});

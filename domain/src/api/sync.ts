@@ -54,14 +54,17 @@ export function isSharedKind(kind: SyncedKind): boolean {
   return kind === 'task' || kind === 'event';
 }
 
+/** Checked change by change, against its kind's schema, so that a bad one holds up no other. */
+export const sentFieldsSchema = z.record(z.string(), z.unknown());
+
 const changeSchema = z.object({
   changeId: z.string().min(1).max(64),
   kind: z.enum(EDITABLE_KINDS),
   id: idSchema,
   /** The server's stamp that the edit was based on. Null for a new record. */
   updatedAt: z.int().nullable(),
-  /** Null for a delete. Checked change by change, so that a bad one holds up no other. */
-  record: z.record(z.string(), z.unknown()).nullable(),
+  /** Null for a delete. */
+  record: sentFieldsSchema.nullable(),
   /** Marks the version of `updatedAt` itself, which a restore lost along with this epoch. */
   lostEpoch: z.string().max(64).nullish(),
   /** Whose record it was, in case the restore lost all of it. */

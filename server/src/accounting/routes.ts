@@ -22,25 +22,37 @@ import { applyRemedy } from './problems/apply-remedy.ts';
 import { confirmSetup } from './setup/confirm-setup.ts';
 import { readSetupForm } from './setup/setup-form.ts';
 import { listProblems, viewAccounting, viewInvoiceInBooks } from './views.ts';
+import { NO_CONTENT, REDIRECT } from '../http/answers.ts';
 import { idParams, type Routes } from '../http/routes.ts';
 import { checkIsNotScrubbing } from '../http/scrub-guards.ts';
 
 export function accountingRoutes(routes: Routes): void {
   routes.get('/integrations/accounting', {
     onRequest: adminOnly,
-    schema: { response: { 200: accountingSchema } },
+    schema: {
+      summary: 'Read the state of the accounting connection',
+      response: { 200: accountingSchema },
+    },
     handler: ({ caller }) => viewAccounting(caller),
   });
 
   routes.post('/integrations/accounting/connect', {
     onRequest: adminOnly,
-    schema: { body: booksConnectSchema, response: { 200: consentSchema } },
+    schema: {
+      summary: 'Start connecting the books, and get the provider’s consent page',
+      body: booksConnectSchema,
+      response: { 200: consentSchema },
+    },
     handler: ({ caller, body }) => ({ authorizeUrl: beginConsent(caller, body.provider) }),
   });
 
   routes.post('/integrations/accounting/company', {
     onRequest: adminOnly,
-    schema: { body: companyChoiceSchema, response: { 200: accountingSchema } },
+    schema: {
+      summary: 'Choose one of the companies that the consent covers',
+      body: companyChoiceSchema,
+      response: { 200: accountingSchema },
+    },
     handler: async ({ caller, body }) => {
       await chooseCompany(caller, body.companyId);
       return viewAccounting(caller);
@@ -49,7 +61,10 @@ export function accountingRoutes(routes: Routes): void {
 
   routes.get('/integrations/accounting/setup', {
     onRequest: adminOnly,
-    schema: { response: { 200: setupFormSchema } },
+    schema: {
+      summary: 'Read the set-up, with the accounts and tax codes that the books offer',
+      response: { 200: setupFormSchema },
+    },
     handler: ({ caller }) => {
       // Asking the books can renew their token, which has to be stored.
       checkIsNotScrubbing(caller);
@@ -59,7 +74,11 @@ export function accountingRoutes(routes: Routes): void {
 
   routes.post('/integrations/accounting/setup', {
     onRequest: adminOnly,
-    schema: { body: booksSetupSchema, response: { 200: accountingSchema } },
+    schema: {
+      summary: 'Confirm the set-up, and start syncing',
+      body: booksSetupSchema,
+      response: { 200: accountingSchema },
+    },
     handler: async ({ caller, body }) => {
       await confirmSetup(caller, body);
       return viewAccounting(caller);
@@ -68,13 +87,22 @@ export function accountingRoutes(routes: Routes): void {
 
   routes.get('/integrations/accounting/problems', {
     onRequest: adminOnly,
-    schema: { querystring: pageQuerySchema, response: { 200: pageOf(booksProblemSchema) } },
+    schema: {
+      summary: 'List the sync’s problems, each with its remedies',
+      querystring: pageQuerySchema,
+      response: { 200: pageOf(booksProblemSchema) },
+    },
     handler: ({ caller, query }) => listProblems(caller, query),
   });
 
   routes.post('/integrations/accounting/problems/:id', {
     onRequest: adminOnly,
-    schema: { params: idParams, body: remedyChoiceSchema },
+    schema: {
+      summary: 'Apply a remedy to a problem',
+      params: idParams,
+      body: remedyChoiceSchema,
+      response: NO_CONTENT,
+    },
     handler: ({ caller, params, body }, reply) => {
       applyRemedy(caller, params.id, body.remedy);
       reply.code(204).send();
@@ -83,16 +111,23 @@ export function accountingRoutes(routes: Routes): void {
 
   routes.get('/invoices/:id/accounting', {
     onRequest: adminOnly,
-    schema: { params: idParams, response: { 200: invoiceInBooksSchema } },
+    schema: {
+      summary: 'Read how an invoice stands in the books',
+      params: idParams,
+      response: { 200: invoiceInBooksSchema },
+    },
     handler: ({ caller, params }) => viewInvoiceInBooks(caller, params.id),
   });
 }
 
-/** Where the provider's consent page sends the browser. */
 export function consentCallbackRoutes(routes: Routes, parts: Parts): void {
   routes.get(CALLBACK_PATH, {
     // A HEAD would spend the state.
     exposeHeadRoute: false,
+    schema: {
+      summary: 'Take the answer from the provider’s consent page, and return to the app',
+      response: REDIRECT,
+    },
     handler: async (request, reply) => {
       await completeConsent(parts, new URL(request.url, parts.publicUrl).searchParams);
       return reply.header('cache-control', 'no-store').redirect(CONSENT_RETURN_URL, 303);

@@ -12,6 +12,7 @@ import { PasswordSavedPage } from './PasswordSavedPage.tsx';
 import { ResetSentPage } from './ResetSentPage.tsx';
 import { SetPasswordPage } from './SetPasswordPage.tsx';
 import { getFirm } from '../firm/queries.ts';
+import { HTML_PAGE } from '../http/answers.ts';
 import type { Routes } from '../http/routes.ts';
 import { sendPage } from '../pages/send-page.ts';
 
@@ -25,7 +26,7 @@ export function passwordPageRoutes(routes: Routes, parts: Parts): void {
 function setPasswordRoutes(routes: Routes, parts: Parts): void {
   // Mail scanners open links, so only sending the form spends one.
   routes.get('/set-password/:token', {
-    schema: { params },
+    schema: { summary: 'Show the form that sets a password', params, response: HTML_PAGE },
     handler: (request, reply) => {
       const account = findAccount(parts, request.params.token);
       return account ? sendPage(reply, <SetPasswordPage {...account} />) : offerNewLink(reply);
@@ -33,7 +34,12 @@ function setPasswordRoutes(routes: Routes, parts: Parts): void {
   });
 
   routes.post('/set-password/:token', {
-    schema: { params, body: z.object({ password: z.string() }) },
+    schema: {
+      summary: 'Set a password, which spends the link',
+      params,
+      body: z.object({ password: z.string() }),
+      response: HTML_PAGE,
+    },
     handler: async (request, reply) => {
       const account = findAccount(parts, request.params.token);
       if (!account) return offerNewLink(reply);
@@ -50,10 +56,17 @@ function setPasswordRoutes(routes: Routes, parts: Parts): void {
 }
 
 function forgotPasswordRoutes(routes: Routes, parts: Parts): void {
-  routes.get('/forgot-password', (_request, reply) => sendPage(reply, <ForgotPasswordPage />));
+  routes.get('/forgot-password', {
+    schema: { summary: 'Show the form that asks for a reset link', response: HTML_PAGE },
+    handler: (_request, reply) => sendPage(reply, <ForgotPasswordPage />),
+  });
 
   routes.post('/forgot-password', {
-    schema: { body: z.object({ email: z.string() }) },
+    schema: {
+      summary: 'Mail a reset link, if the address has an account',
+      body: z.object({ email: z.string() }),
+      response: HTML_PAGE,
+    },
     handler: async ({ body }, reply) => {
       const email = emailSchema.safeParse(body.email);
       if (!email.success) {

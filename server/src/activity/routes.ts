@@ -9,12 +9,17 @@ import { idParams, type Routes } from '../http/routes.ts';
 
 export function activityRoutes(routes: Routes): void {
   routes.get('/activity', {
-    schema: { querystring: pageQuerySchema, response: { 200: pageOf(activitySchema) } },
+    schema: {
+      summary: 'List the activity that you may see, newest first',
+      querystring: pageQuerySchema,
+      response: { 200: pageOf(activitySchema) },
+    },
     handler: ({ caller, query }) => listActivity(caller, query),
   });
 
   routes.get('/activity/:kind/:id', {
     schema: {
+      summary: 'Read a time entry, an expense, a task or an event',
       params: idParams.extend({ kind: z.enum(EDITABLE_KINDS) }),
       response: { 200: editableRecordSchema },
     },

@@ -10,6 +10,7 @@ import { StartPage } from './pages/StartPage.tsx';
 import { START_PATH } from './paths.ts';
 import { fingerprint } from '../accounts/secrets.ts';
 import type { Parts } from '../context.ts';
+import { HTML_PAGE, REDIRECT } from '../http/answers.ts';
 import type { Routes } from '../http/routes.ts';
 import { sendPage } from '../pages/send-page.ts';
 
@@ -24,11 +25,21 @@ const formSchema = z.object({ email: z.string() });
 export function startRoutes(routes: Routes, parts: Parts): void {
   const isTooOften = createLimiter(routes);
 
-  routes.get('/', (_request, reply) => sendPage(reply, <StartPage />));
-  routes.get('/sent', (_request, reply) => sendPage(reply, <SentPage />));
+  routes.get('/', {
+    schema: { summary: 'Show the form that asks for a deletion link', response: HTML_PAGE },
+    handler: (_request, reply) => sendPage(reply, <StartPage />),
+  });
+  routes.get('/sent', {
+    schema: { summary: 'Say that any deletion links are on their way', response: HTML_PAGE },
+    handler: (_request, reply) => sendPage(reply, <SentPage />),
+  });
 
   routes.post('/', {
-    schema: { body: formSchema },
+    schema: {
+      summary: 'Mail deletion links, if the address is a member’s or a client’s',
+      body: formSchema,
+      response: REDIRECT,
+    },
     handler: async (request, reply) => {
       const typed = request.body.email;
       const { data: email, error } = emailSchema.safeParse(typed);

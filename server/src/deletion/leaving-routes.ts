@@ -17,11 +17,14 @@ import {
 import { adminOnly } from '../accounts/guards.ts';
 import { verifyCredentials } from '../accounts/passwords.ts';
 import type { UserContext } from '../context.ts';
+import { NO_CONTENT } from '../http/answers.ts';
 import { brokenRule, wrongState } from '../http/refusal.ts';
 import type { Routes } from '../http/routes.ts';
 
 interface WayToLeave {
   path: string;
+  /** Completes “Ask to …” in the routes’ summaries. */
+  aim: string;
   onRequest: (typeof adminOnly)[];
   open: (context: UserContext) => DeletionRequest;
   find: (context: UserContext) => DeletionRequest | null;
@@ -30,11 +33,15 @@ interface WayToLeave {
 /** Deleting one's own account and closing the firm, which take the same steps. */
 export function leavingRoutes(routes: Routes): void {
   routes.get('/me/deletion', {
-    schema: { response: { 200: ownOutlookSchema } },
+    schema: {
+      summary: 'Read what deleting your account involves, and any open request',
+      response: { 200: ownOutlookSchema },
+    },
     handler: ({ caller }) => ownOutlook(caller),
   });
   requestRoutes(routes, {
     path: '/me/deletion-request',
+    aim: 'delete your account',
     onRequest: [],
     open: requestUserDeletion,
     find: (context) => findOpenRequest(context, 'user', context.user.id),
@@ -42,21 +49,29 @@ export function leavingRoutes(routes: Routes): void {
 
   routes.get('/firm/deletion', {
     onRequest: adminOnly,
-    schema: { response: { 200: deletionOutlookSchema } },
+    schema: {
+      summary: 'Read what closing the firm involves, and any open request',
+      response: { 200: deletionOutlookSchema },
+    },
     handler: ({ caller }) => firmOutlook(caller),
   });
   requestRoutes(routes, {
     path: '/firm/deletion-request',
+    aim: 'close the firm',
     onRequest: [adminOnly],
     open: requestFirmClosure,
     find: (context) => findOpenRequest(context, 'firm', context.firmId),
   });
 }
 
-function requestRoutes(routes: Routes, { path, onRequest, open, find }: WayToLeave): void {
+function requestRoutes(routes: Routes, { path, aim, onRequest, open, find }: WayToLeave): void {
   routes.post(path, {
     onRequest,
-    schema: { body: passwordProofSchema, response: { 200: deletionRequestSchema } },
+    schema: {
+      summary: `Ask to ${aim}, after a waiting period`,
+      body: passwordProofSchema,
+      response: { 200: deletionRequestSchema },
+    },
     handler: async ({ caller, body }) => {
       await checkPassword(caller, body.password);
       return open(caller);
@@ -65,6 +80,7 @@ function requestRoutes(routes: Routes, { path, onRequest, open, find }: WayToLea
 
   routes.delete(path, {
     onRequest,
+    schema: { summary: `Cancel the request to ${aim}`, response: NO_CONTENT },
     handler: ({ caller }, reply) => {
       const request = find(caller);
       if (request) cancelRequest(caller, request);
@@ -74,7 +90,11 @@ function requestRoutes(routes: Routes, { path, onRequest, open, find }: WayToLea
 
   routes.post(`${path}/erase-now`, {
     onRequest,
-    schema: { body: passwordProofSchema },
+    schema: {
+      summary: `Carry out the request to ${aim} at once`,
+      body: passwordProofSchema,
+      response: NO_CONTENT,
+    },
     handler: async ({ caller, body }, reply) => {
       await checkPassword(caller, body.password);
       const request = find(caller);

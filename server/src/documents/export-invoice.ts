@@ -8,7 +8,7 @@ import { savedSource } from './sources.ts';
 import type { Download } from '../http/send-download.ts';
 import { exportLedes } from '../ledes/export-ledes.ts';
 
-const MEDIA_TYPES = {
+export const MEDIA_TYPES = {
   pdf: 'application/pdf',
   docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
 };

@@ -18,9 +18,11 @@ export function webhookRoutes(routes: Routes, parts: Parts): void {
 
   routes.post(`${WEBHOOK_PATH}/:id`, {
     schema: {
+      summary: 'Take an event that Stripe has signed, for the firm with this id',
       params: idParams,
       headers: z.looseObject({ 'stripe-signature': z.string('The signature is missing.') }),
       body: z.instanceof(Buffer),
+      response: { 200: z.object({ received: z.boolean() }) },
     },
     handler: async ({ params, headers, body }) => {
       const context = { ...parts, firmId: params.id };

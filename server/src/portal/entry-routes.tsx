@@ -1,3 +1,4 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { clientParams } from './guard.tsx';
@@ -13,48 +14,66 @@ import { startSession } from './sessions.ts';
 import { getClient } from '../clients/queries.ts';
 import type { Parts } from '../context.ts';
 import { getFirm } from '../firm/queries.ts';
+import { HTML_PAGE, REDIRECT } from '../http/answers.ts';
 import type { Routes } from '../http/routes.ts';
 import { sendPage } from '../pages/send-page.ts';
 
 /** The ways in, which need no session. */
 export function entryRoutes(routes: Routes, parts: Parts): void {
-  inviteRoute(routes, parts);
+  inviteRoutes(routes, parts);
   freshLinkRoutes(routes, parts);
 }
 
-function inviteRoute(routes: Routes, parts: Parts): void {
-  routes.route({
-    method: ['GET', 'POST'],
-    url: '/invite/:token',
-    schema: { params: z.object({ token: z.string() }) },
-    handler: (request, reply) => {
-      const { token } = request.params;
-      const link = getLink(parts, token);
-      const context = getPortalContext(parts, link.clientId);
-      const cookie = sessionCookie(parts, link.clientId);
-      if (cookie.read(request)) return reply.redirect(landingOf(link), 303);
+function inviteRoutes(routes: Routes, parts: Parts): void {
+  const params = z.object({ token: z.string() });
 
-      const firmName = getFirm(context).name;
-      if (!link.isUsable) {
-        const page = (
-          <SignedOutPage firmName={firmName} clientId={link.clientId} reason="oldLink" />
-        );
-        return sendPage(reply.code(410), page);
-      }
-      // Mail scanners open links, so only sending the form spends one.
-      if (request.method !== 'POST') {
-        const { name } = getClient(context, link.clientId);
-        return sendPage(reply, <InvitePage firmName={firmName} clientName={name} token={token} />);
-      }
-      cookie.set(reply, startSession(parts, link));
-      return reply.redirect(landingOf(link), 303);
+  routes.get('/invite/:token', {
+    schema: {
+      summary: 'Show an invitation, or lead a signed-in client to the portal',
+      params,
+      response: { ...HTML_PAGE, ...REDIRECT },
     },
+    handler: (request, reply) => answerInvite(parts, request, reply),
   });
+
+  routes.post('/invite/:token', {
+    schema: { summary: 'Sign in to the portal, which spends the link', params, response: REDIRECT },
+    handler: (request, reply) => answerInvite(parts, request, reply),
+  });
+}
+
+function answerInvite(
+  parts: Parts,
+  request: FastifyRequest<{ Params: { token: string } }>,
+  reply: FastifyReply,
+): FastifyReply {
+  const { token } = request.params;
+  const link = getLink(parts, token);
+  const context = getPortalContext(parts, link.clientId);
+  const cookie = sessionCookie(parts, link.clientId);
+  if (cookie.read(request)) return reply.redirect(landingOf(link), 303);
+
+  const firmName = getFirm(context).name;
+  if (!link.isUsable) {
+    const page = <SignedOutPage firmName={firmName} clientId={link.clientId} reason="oldLink" />;
+    return sendPage(reply.code(410), page);
+  }
+  // Mail scanners open links, so only sending the form spends one.
+  if (request.method !== 'POST') {
+    const { name } = getClient(context, link.clientId);
+    return sendPage(reply, <InvitePage firmName={firmName} clientName={name} token={token} />);
+  }
+  cookie.set(reply, startSession(parts, link));
+  return reply.redirect(landingOf(link), 303);
 }
 
 function freshLinkRoutes(routes: Routes, parts: Parts): void {
   routes.post('/:clientId/link', {
-    schema: { params: clientParams },
+    schema: {
+      summary: 'Mail the client a new link to the portal',
+      params: clientParams,
+      response: REDIRECT,
+    },
     handler: ({ params }, reply) => {
       mailFreshLink(getPortalContext(parts, params.clientId), params.clientId);
       return reply.redirect(freshLinkPath(params.clientId), 303);
@@ -62,7 +81,11 @@ function freshLinkRoutes(routes: Routes, parts: Parts): void {
   });
 
   routes.get('/:clientId/link', {
-    schema: { params: clientParams },
+    schema: {
+      summary: 'Say that a new link is on its way',
+      params: clientParams,
+      response: HTML_PAGE,
+    },
     handler: ({ params }, reply) => {
       const { name } = getFirm(getPortalContext(parts, params.clientId));
       return sendPage(reply, <LinkSentPage firmName={name} />);

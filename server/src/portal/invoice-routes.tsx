@@ -8,7 +8,8 @@ import { PaymentOutcome } from './pages/PaymentOutcome.tsx';
 import { invoicePath } from './paths.ts';
 import { getPortalInvoice, listPortalInvoices } from './queries.ts';
 import { rateLimit } from './rate-limit.ts';
-import { exportInvoice } from '../documents/export-invoice.ts';
+import { exportInvoice, MEDIA_TYPES } from '../documents/export-invoice.ts';
+import { fileOf, HTML_PAGE, REDIRECT } from '../http/answers.ts';
 import { explainError } from '../http/error-answers.ts';
 import { idParams, type Routes } from '../http/routes.ts';
 import { sendDownload } from '../http/send-download.ts';
@@ -22,20 +23,28 @@ export function invoiceRoutes(routes: Routes): void {
 
 function readingRoutes(routes: Routes): void {
   routes.get('/', {
-    schema: { querystring: pageQuerySchema },
+    schema: {
+      summary: 'Show the client’s invoices',
+      querystring: pageQuerySchema,
+      response: HTML_PAGE,
+    },
     handler: ({ visit, query }, reply) =>
       sendPage(reply, <InvoicesPage visit={visit} page={listPortalInvoices(visit, query)} />),
   });
 
   routes.get('/invoices/:id', {
-    schema: { params: idParams },
+    schema: { summary: 'Show an invoice', params: idParams, response: HTML_PAGE },
     handler: ({ visit, params }, reply) =>
       sendPage(reply, <InvoicePage visit={visit} invoice={getPortalInvoice(visit, params.id)} />),
   });
 
   routes.get('/invoices/:id/pdf', {
     config: { rateLimit },
-    schema: { params: idParams },
+    schema: {
+      summary: 'Download an invoice as a PDF',
+      params: idParams,
+      response: fileOf(MEDIA_TYPES.pdf),
+    },
     handler: async ({ visit, params }, reply) =>
       sendDownload(reply, await exportInvoice(visit, getPortalInvoice(visit, params.id).id, 'pdf')),
   });
@@ -44,7 +53,11 @@ function readingRoutes(routes: Routes): void {
 function payingRoutes(routes: Routes): void {
   routes.post('/invoices/:id/pay', {
     config: { rateLimit },
-    schema: { params: idParams },
+    schema: {
+      summary: 'Go to Stripe’s checkout to pay an invoice',
+      params: idParams,
+      response: REDIRECT,
+    },
     handler: async (request, reply) => {
       const { visit, params } = request;
       const { href } = new URL(invoicePath(getPortalInvoice(visit, params.id)), visit.publicUrl);
@@ -66,7 +79,7 @@ function payingRoutes(routes: Routes): void {
   // Arriving here proves nothing. The page shows what is recorded after Stripe has been asked.
   routes.get('/invoices/:id/return', {
     config: { rateLimit },
-    schema: { params: idParams },
+    schema: { summary: 'Show how a card payment ended', params: idParams, response: HTML_PAGE },
     handler: async ({ visit, params }, reply) => {
       await settleInvoice(visit, getPortalInvoice(visit, params.id).id);
       const invoice = getPortalInvoice(visit, params.id);

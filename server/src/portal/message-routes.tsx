@@ -9,6 +9,7 @@ import { MessagesPage } from './pages/MessagesPage.tsx';
 import { latestMessagePath } from './paths.ts';
 import type { Visit } from './visit.ts';
 import { newId } from '../database/ids.ts';
+import { HTML_PAGE, REDIRECT } from '../http/answers.ts';
 import { brokenRule, Refusal } from '../http/refusal.ts';
 import type { Routes } from '../http/routes.ts';
 import { findMessage, listMessages, markRead } from '../messages/queries.ts';
@@ -17,13 +18,21 @@ import { sendPage } from '../pages/send-page.ts';
 
 export function messageRoutes(routes: Routes): void {
   routes.get('/messages', {
-    schema: { querystring: pageQuerySchema },
+    schema: {
+      summary: 'Show the messages with the firm, and mark them read',
+      querystring: pageQuerySchema,
+      response: HTML_PAGE,
+    },
     handler: ({ visit, query }, reply) =>
       sendPage(reply, readThread(visit, query, { id: newId(), body: '' })),
   });
 
   routes.post('/messages', {
-    schema: { body: z.object({ id: idSchema, body: z.string() }) },
+    schema: {
+      summary: 'Send a message to the firm',
+      body: z.object({ id: idSchema, body: z.string() }),
+      response: REDIRECT,
+    },
     handler: ({ visit, body: draft }, reply) => {
       try {
         sendDraft(visit, draft);

@@ -11,6 +11,7 @@ import { invoicesPath } from './paths.ts';
 import { sessionCookie } from './session-cookie.ts';
 import { endSession } from './sessions.ts';
 import type { Parts } from '../context.ts';
+import { REDIRECT } from '../http/answers.ts';
 import type { Routes } from '../http/routes.ts';
 import { ProblemPage } from '../pages/ProblemPage.tsx';
 import { sendPage } from '../pages/send-page.ts';
@@ -35,9 +36,12 @@ function signedInRoutes(routes: Routes, { parts }: Options): void {
   messageRoutes(routes);
   dataRoutes(routes);
 
-  routes.post('/sign-out', ({ visit }, reply) => {
-    endSession(visit, visit.sessionToken);
-    sessionCookie(visit, visit.client.id).clear(reply);
-    return reply.redirect(invoicesPath(visit.client.id), 303);
+  routes.post('/sign-out', {
+    schema: { summary: 'Sign out of the portal', response: REDIRECT },
+    handler: ({ visit }, reply) => {
+      endSession(visit, visit.sessionToken);
+      sessionCookie(visit, visit.client.id).clear(reply);
+      return reply.redirect(invoicesPath(visit.client.id), 303);
+    },
   });
 }

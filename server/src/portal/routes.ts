@@ -9,14 +9,22 @@ import { idParams, type Routes } from '../http/routes.ts';
 export function portalInviteRoutes(routes: Routes): void {
   routes.post('/clients/:id/portal-invite', {
     onRequest: adminOnly,
-    schema: { params: idParams, response: { 200: portalInviteSchema } },
+    schema: {
+      summary: 'Mail a client a link to their portal, and return it',
+      description: 'A client without an e-mail address is a 422.',
+      params: idParams,
+      response: { 200: portalInviteSchema },
+    },
     handler: ({ caller, params }) => inviteClient(caller, params.id),
   });
 }
 
 export function portalOriginRoutes(routes: Routes, { publicUrl, stripe }: Parts): void {
   routes.get('/portal/origins', {
-    schema: { response: { 200: portalOriginsSchema } },
+    schema: {
+      summary: 'List the origins that the app’s web view may load',
+      response: { 200: portalOriginsSchema },
+    },
     handler: () => ({ origins: uniq([new URL(publicUrl).origin, stripe.checkoutOrigin]) }),
   });
 }

@@ -11,6 +11,7 @@ export function sendingRoutes(routes: Routes): void {
     onRequest: adminOnly,
     config: FILE_WORK,
     schema: {
+      summary: 'Mail an invoice, with its files attached',
       params: idParams,
       body: newSendingSchema.nullish(),
       response: { 200: sendingSchema },
