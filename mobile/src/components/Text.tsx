@@ -29,9 +29,11 @@ export function Text({
   ...props
 }: Props): ReactNode {
   const { colors, typography } = useTheme();
+  // iOS shrinks fitted text to 4 points if rounding leaves its box lower than a set line height.
+  const hasLineHeight = !inline && !props.adjustsFontSizeToFit;
   const style: TextStyle = {
     ...typography[variant],
-    lineHeight: inline ? undefined : typography[variant].lineHeight,
+    lineHeight: hasLineHeight ? typography[variant].lineHeight : undefined,
     flexShrink: 1,
     color: colors[color],
     textAlign: align,
