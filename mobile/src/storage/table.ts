@@ -2,7 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/device/device';
 
-/** A table's rows as they now stand. Each write makes a new one, by which screens notice it. */
+/**
+ * A view of a table's rows. Each write makes a new one, by which screens notice it.
+ * An old view reads the new rows too, so keep what was read from it, never the view.
+ */
 export type Rows<Row> = Pick<
   ReadonlyMap<string, Row>,
   'size' | 'get' | 'has' | 'keys' | 'values' | typeof Symbol.iterator

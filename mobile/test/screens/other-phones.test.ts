@@ -1,8 +1,10 @@
 import { addCase, finalInvoice, logTime } from '@feenote/dev/testing/builders';
 import { addAdmin, editMember } from '@feenote/dev/testing/team';
+import { screen } from '@testing-library/react-native';
 
 import { openAs } from '../support/app';
-import { goOffline, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { fill, goOffline, see, seeNo, tap, tapThrough } from '../support/gestures';
+import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, timekeeper;
@@ -84,4 +86,16 @@ test.each([
   await tap('Cases');
 
   await see('You were signed out');
+});
+
+test('an entry’s form keeps what is typed when its case is closed elsewhere', async () => {
+  const { id: caseId } = await addCase(admin);
+  const { id } = await logTime(timekeeper, { caseId });
+  const phone = await openAt(timekeeper, `/time-form?id=${id}`);
+  await fill('Description', 'A long account of the hearing');
+  await admin.patch(`/cases/${caseId}`, { status: 'closed', title: 'Settled' });
+  phone.bringToFront();
+  await see('Settled');
+
+  expect(screen.getByDisplayValue('A long account of the hearing')).toBeOnTheScreen();
 });

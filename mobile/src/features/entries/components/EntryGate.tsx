@@ -14,8 +14,9 @@ interface Props<Entry> {
 
 /** Draws an entry's form, unless the entry is gone or can no longer change. */
 export function EntryGate<Entry extends LocalEntry>({ opened, children }: Props<Entry>): ReactNode {
+  const pricing = usePricing();
   // As it stood on opening, so that a sync cannot take away a form that is being typed in.
-  const [pricing] = useState(usePricing());
+  const [reason] = useState(() => opened && lockReason(opened, pricing));
   if (!opened) {
     return (
       <EmptyState
@@ -27,6 +28,5 @@ export function EntryGate<Entry extends LocalEntry>({ opened, children }: Props<
     );
   }
   const entry = summarize(opened, pricing);
-  const reason = lockReason(opened, pricing);
   return entry && reason ? <LockedEntry entry={entry} reason={reason} /> : children(opened);
 }
