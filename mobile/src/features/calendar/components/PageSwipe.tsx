@@ -16,7 +16,8 @@ export function PageSwipe({ onPrevious, onNext, children }: Props): ReactNode {
     .runOnJS(true)
     .activeOffsetX([-SLACK, SLACK])
     .failOffsetY([-SLACK, SLACK])
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX }, wasFinished) => {
+      if (!wasFinished) return;
       if (translationX > SHORTEST_SWIPE) onPrevious();
       if (translationX < -SHORTEST_SWIPE) onNext();
     });
