@@ -28,8 +28,9 @@ export function ProblemsScreen(): ReactNode {
       <Header title="Needs attention" />
       <ListPage
         items={problems.items ?? []}
+        // The key keeps a row that the list reuses from staying busy for another problem.
         renderItem={(problem) => (
-          <View style={styles.gapAbove}>
+          <View key={problem.id} style={styles.gapAbove}>
             <ProblemNotice problem={problem} />
           </View>
         )}

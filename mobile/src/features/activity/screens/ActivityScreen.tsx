@@ -38,7 +38,10 @@ export function ActivityScreen(): ReactNode {
       <Header title="Activity" />
       <SectionListPage
         sections={sections}
-        renderRow={(item) => <ActivityRow activity={item} when={formats.time(item.at)} />}
+        // The key keeps a row that the list reuses from staying busy for another item.
+        renderRow={(item) => (
+          <ActivityRow key={item.id} activity={item} when={formats.time(item.at)} />
+        )}
         footer={<ListStatus list={list} empty={EMPTY} more={<Loading />} />}
         onEndReached={list.loadMore}
       />
