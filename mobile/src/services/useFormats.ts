@@ -16,6 +16,8 @@ export interface ScreenFormats extends Formats {
   period: (start: Day, end: Day) => string;
   /** `2:05 PM`, on the phone's clock. */
   time: (instant: string) => string;
+  /** `Jan 7, 2:05 PM` */
+  dayAndTime: (instant: string) => string;
   /** `$200.00 / h` */
   rate: (amount: number) => string;
   /** Reads and writes the text of number fields. */
@@ -39,6 +41,7 @@ function cachedFormats(region: Region, currency: string): ScreenFormats {
 
 function createScreenFormats(region: Region, currency: string): ScreenFormats {
   const formats = createFormats(region.locale, currency);
+  const time = clockFormat(region.locale);
 
   function shortDay(day: Day): string {
     const isThisYear = day.slice(0, 4) === localDay(new Date()).slice(0, 4);
@@ -58,7 +61,8 @@ function createScreenFormats(region: Region, currency: string): ScreenFormats {
     namedDay,
     period: (start, end) =>
       start === end ? shortDay(end) : `${shortDay(start)} – ${shortDay(end)}`,
-    time: clockFormat(region.locale),
+    time,
+    dayAndTime: (instant) => `${shortDay(localDay(new Date(instant)))}, ${time(instant)}`,
     rate: (amount) => `${formats.money(amount)} / h`,
     typed: createTypedNumbers(region.decimalMark, currency),
   };

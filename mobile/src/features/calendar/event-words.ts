@@ -1,5 +1,5 @@
 import type { EventFields } from '@feenote/domain/api/events';
-import { type Day, localDay, plusDays } from '@feenote/domain/days';
+import { type Day, plusDays } from '@feenote/domain/days';
 import { formatCount } from '@feenote/domain/formats';
 import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
 
@@ -46,10 +46,7 @@ export function eventInWords(
   caseTitle: string,
   formats: ScreenFormats,
 ): string[] {
-  const moment = (value: string): string =>
-    event.allDay
-      ? formats.shortDay(value)
-      : `${formats.shortDay(localDay(new Date(value)))}, ${formats.time(value)}`;
+  const moment = event.allDay ? formats.shortDay : formats.dayAndTime;
   return [
     event.title,
     caseTitle,

@@ -6,9 +6,13 @@ import {
 } from '@feenote/domain/api/cases';
 import { type Unbilled, unbilledSchema } from '@feenote/domain/api/entries';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
-import { type OnlineList, useOnlineList } from '@/services/queries/useOnlineList';
+import { type OnlineList, useOnlineList, withOfflineCopy } from '@/services/queries/useOnlineList';
 import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
+import { useAccount } from '@/services/session/useAccount';
+
+import { caseSearch } from './case-search';
 
 /** Only an admin who is online gets a case's billing. */
 export function hasBilling(matter: Case | CaseBasics): matter is Case {
@@ -17,6 +21,19 @@ export function hasBilling(matter: Case | CaseBasics): matter is Case {
 
 export function useCases(filter: CaseQuery): OnlineList<Case | CaseBasics> {
   return useOnlineList('/cases', caseOrBasicsSchema, filter);
+}
+
+export function useCasesOrCopy(
+  filter: Pick<CaseQuery, 'search' | 'status' | 'clientId'>,
+): OnlineList<Case | CaseBasics> {
+  const { search = '', status, clientId } = filter;
+  const copy = useStore(useAccount().records.cases.store);
+
+  function isWanted(matter: CaseBasics): boolean {
+    return (!status || matter.status === status) && (!clientId || matter.clientId === clientId);
+  }
+
+  return withOfflineCopy(useCases(filter), () => caseSearch.find(copy, search, { isWanted }));
 }
 
 export function useCase(id: string): UseQueryResult<Case | CaseBasics> {

@@ -1,5 +1,4 @@
 import type { Accounting } from '@feenote/domain/api/accounting';
-import { localDay } from '@feenote/domain/days';
 import { formatCount } from '@feenote/domain/formats';
 import type { ReactNode } from 'react';
 
@@ -15,20 +14,16 @@ interface Props {
 
 export function SyncFacts({ lastSyncAt, accounting }: Props): ReactNode {
   const { syncedCount, waitingCount, failedCount, nextAttemptAt } = accounting;
+  const { dayAndTime } = useFormats();
   return (
     <Column gap="tiny">
       <LastSync at={lastSyncAt} />
       <Fact label="In your books" value={records(syncedCount)} />
       <Fact label="Waiting" value={records(waitingCount)} />
       {failedCount > 0 && <Fact label="Failed" value={records(failedCount)} />}
-      {nextAttemptAt !== null && <NextTry at={nextAttemptAt} />}
+      {nextAttemptAt !== null && <Fact label="Next try" value={dayAndTime(nextAttemptAt)} />}
     </Column>
   );
-}
-
-function NextTry({ at }: { at: string }): ReactNode {
-  const { shortDay, time } = useFormats();
-  return <Fact label="Next try" value={`${shortDay(localDay(new Date(at)))}, ${time(at)}`} />;
 }
 
 function records(count: number): string {

@@ -12,14 +12,13 @@ import { useRecentActivity } from '../queries';
 import { ActivityRow } from './ActivityRow';
 
 export function RecentActivity(): ReactNode {
-  const { shortDay, time } = useFormats();
+  const { dayAndTime, time } = useFormats();
   const today = useToday();
   const items = useRecentActivity();
   if (items.length === 0) return null;
 
   function whenOf(at: string): string {
-    const day = localDay(new Date(at));
-    return day === today ? time(at) : `${shortDay(day)}, ${time(at)}`;
+    return localDay(new Date(at)) === today ? time(at) : dayAndTime(at);
   }
 
   return (

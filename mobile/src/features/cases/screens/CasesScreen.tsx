@@ -1,7 +1,6 @@
 import type { CaseStatus } from '@feenote/domain/api/cases';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { NoMatches } from '@/components/feedback/NoMatches';
 import { SearchInput } from '@/components/form/SearchInput';
@@ -11,14 +10,12 @@ import { OnlineListPage } from '@/components/layout/OnlineListPage';
 import { RecordName } from '@/components/layout/RecordName';
 import { Screen } from '@/components/layout/Screen';
 import { Segments } from '@/components/layout/Segments';
-import { withOfflineCopy } from '@/services/queries/useOnlineList';
-import { useAccount, useIsAdmin } from '@/services/session/useAccount';
+import { useIsAdmin } from '@/services/session/useAccount';
 
 import { CASE_STATUSES } from '../case-form';
-import { caseSearch } from '../case-search';
 import { CaseRow } from '../components/CaseRow';
 import { NoCases } from '../components/NoCases';
-import { useCases } from '../queries';
+import { useCasesOrCopy } from '../queries';
 
 /** The firm's cases, or with an id and its `owner`'s name, those of one client. */
 export function CasesScreen(): ReactNode {
@@ -26,13 +23,7 @@ export function CasesScreen(): ReactNode {
   const isAdmin = useIsAdmin();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<CaseStatus>('open');
-  const copy = useStore(useAccount().records.cases.store);
-  const cases = withOfflineCopy(useCases({ search, status, clientId }), () =>
-    caseSearch
-      .find(copy, search)
-      .filter((matter) => matter.status === status)
-      .filter((matter) => !clientId || matter.clientId === clientId),
-  );
+  const cases = useCasesOrCopy({ search, status, clientId });
 
   const form = { pathname: '/case-form', params: { clientId } } as const;
   return (

@@ -2,24 +2,17 @@ import type { ClientBasics } from '@feenote/domain/api/clients';
 import { sortBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { ListExcerpt } from '@/components/layout/ListExcerpt';
 import { Section } from '@/components/layout/Section';
 import { TextButton } from '@/components/TextButton';
-import { caseSearch } from '@/features/cases/case-search';
 import { CaseRow } from '@/features/cases/components/CaseRow';
-import { useCases } from '@/features/cases/queries';
-import { withOfflineCopy } from '@/services/queries/useOnlineList';
-import { useAccount } from '@/services/session/useAccount';
+import { useCasesOrCopy } from '@/features/cases/queries';
 
 export function ClientCases({ client }: { client: ClientBasics }): ReactNode {
   const clientId = client.id;
-  const copy = useStore(useAccount().records.cases.store);
-  const cases = withOfflineCopy(useCases({ clientId }), () =>
-    caseSearch.find(copy, '').filter((matter) => matter.clientId === clientId),
-  );
+  const cases = useCasesOrCopy({ clientId });
   const openFirst = cases.items && sortBy(cases.items, [({ status }) => status === 'closed']);
   const addCase = (): void => router.navigate({ pathname: '/case-form', params: { clientId } });
 

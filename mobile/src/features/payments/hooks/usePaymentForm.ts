@@ -5,7 +5,7 @@ import {
   type Payment,
   paymentSchema,
 } from '@feenote/domain/api/payments';
-import { isEqual } from 'es-toolkit/predicate';
+import { matchesRecord } from '@feenote/domain/api/sync';
 import { useState } from 'react';
 
 import type { FormControl } from '@/components/form/field-props';
@@ -50,8 +50,7 @@ export function usePaymentForm(invoice: Invoice): PaymentForm {
     const asked = { ...fields, id };
     const payment = await change((api) => api.post(url, paymentSchema, asked));
 
-    const isAsAsked = isEqual(payment, { ...payment, ...asked });
-    if (isAsAsked) form.finish(`Payment of ${money(payment.amount)} recorded`);
+    if (matchesRecord(asked, payment)) form.finish(`Payment of ${money(payment.amount)} recorded`);
     else setEarlierTry(payment);
   }
 

@@ -1,5 +1,4 @@
 import type { Sending } from '@feenote/domain/api/invoices';
-import { localDay } from '@feenote/domain/days';
 import type { ReactNode } from 'react';
 
 import { IconTile } from '@/components/IconTile';
@@ -15,11 +14,10 @@ const STANDINGS: Record<Sending['status'], { words: string; tone: Tone }> = {
 };
 
 export function SendingRow({ sending }: { sending: Sending }): ReactNode {
-  const { shortDay, time } = useFormats();
+  const { dayAndTime } = useFormats();
   const { to, reason, fileNames } = sending;
   const { words, tone } = STANDINGS[sending.status];
-  const instant = sending.sentAt ?? sending.createdAt;
-  const when = `${shortDay(localDay(new Date(instant)))}, ${time(instant)}`;
+  const when = dayAndTime(sending.sentAt ?? sending.createdAt);
   return (
     <ListRow
       leading={<IconTile icon="mail-outline" tone={tone} />}
