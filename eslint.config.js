@@ -27,6 +27,18 @@ const workspaceZones = [
   { target: ['mobile/src', 'mobile/index.tsx'], from: ['server', 'dev'] },
 ];
 
+// Node and Chromium have these, so no test would show that the phone's engine does not.
+const HERMES_LACKS = [
+  'MemberExpression[property.name=/^(toSorted|formatToParts|formatRange|throwIfAborted)$/]',
+  'MemberExpression[object.name=/^(Array|Map|Object)$/][property.name=/^(fromAsync|groupBy)$/]',
+  'MemberExpression[object.name=Intl][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'Identifier[name=/^(FinalizationRegistry|Iterator|crypto)$/]',
+  'Literal[regex.flags=/v/]',
+  // An iterator's helpers, as in `rows.values().filter()`.
+  'MemberExpression > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]',
+  'MemberExpression > CallExpression.object[callee.property.name=matchAll]',
+].map((selector) => ({ selector, message: 'Hermes, the phone’s JavaScript engine, lacks this.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'mobile/android', 'mobile/ios']),
   expo,
@@ -74,6 +86,10 @@ export default defineConfig(
       '@typescript-eslint/no-deprecated': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
+  },
+  {
+    files: ['domain/src/**', 'mobile/src/**'],
+    rules: { 'no-restricted-syntax': ['error', ...HERMES_LACKS] },
   },
   {
     // This code runs in Node, and its pages are Preact, which takes HTML's own attribute names.
