@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastProps } from 'react-native-toast-message';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { themedStyles, useTheme } from '@/theme/theme';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
+import { forgetToast, resumeToast } from './show-toast';
+import { useIsTopHost } from './useIsTopHost';
 
 interface BubbleProps {
   icon: ReactNode;
@@ -23,11 +25,20 @@ const CONFIG: ToastConfig = {
   bad: ({ text1 }) => <Bubble icon={<Icon name="alert-circle" color="bad" />} text={text1} />,
 };
 
-/** Where `showToast` draws. Of several, it takes the one that was mounted last. */
-export function Toasts(props: Pick<ToastProps, 'onShow' | 'onHide'>): ReactNode {
+/** Where `showToast` draws. A toast ends when a modal covers it, and outlives one that closes. */
+export function Toasts(): ReactNode {
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={insets.top + space.tiny} {...props} />;
+  const isOnTop = useIsTopHost();
+
+  useEffect(() => forgetToast(), []);
+  useEffect(() => {
+    if (isOnTop) resumeToast();
+  }, [isOnTop]);
+
+  // Given several, the library draws in the one that rendered last, which may be under a modal.
+  if (!isOnTop) return null;
+  return <Toast config={CONFIG} topOffset={insets.top + space.tiny} onHide={forgetToast} />;
 }
 
 function Bubble({ icon, text, onUndo }: BubbleProps): ReactNode {

@@ -3,7 +3,7 @@ import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 const SHOWN_MS = { good: 2_500, bad: 6_000, undo: 6_000 };
 
-let latest: ToastShowParams | undefined;
+let showing: ToastShowParams | undefined;
 
 /** For outcomes that need no answer. A form shows its own errors, where they stay in sight. */
 export function showToast(message: string, tone: 'good' | 'bad' = 'good'): void {
@@ -18,12 +18,16 @@ export function showUndoToast(message: string, undo: () => void): void {
   });
 }
 
-export function repeatLatestToast(): void {
-  if (latest) Toast.show(latest);
+export function forgetToast(): void {
+  showing = undefined;
+}
+
+export function resumeToast(): void {
+  if (showing) Toast.show(showing);
 }
 
 function show(type: keyof typeof SHOWN_MS, message: string, onPress?: () => void): void {
-  latest = { type, text1: message, visibilityTime: SHOWN_MS[type], onPress };
-  Toast.show(latest);
+  showing = { type, text1: message, visibilityTime: SHOWN_MS[type], onPress };
+  Toast.show(showing);
   AccessibilityInfo.announceForAccessibility(message);
 }

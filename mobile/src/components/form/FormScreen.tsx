@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ModalToasts } from '../feedback/ModalToasts';
+import { Toasts } from '../feedback/Toasts';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 import { SheetHost } from '../layout/SheetHost';
@@ -21,7 +21,7 @@ export function FormScreen({ title, action, children }: Props): ReactNode {
           {children}
         </Screen>
       </SheetHost>
-      <ModalToasts />
+      <Toasts />
     </>
   );
 }
