@@ -1,6 +1,6 @@
 import { type Invoice, invoiceSchema, type NewDraft } from '@feenote/domain/api/invoices';
+import { matchesRecord } from '@feenote/domain/api/sync';
 import { draftProblem } from '@feenote/domain/billing/draft-rules';
-import { isEqual } from 'es-toolkit/predicate';
 import { router } from 'expo-router';
 
 import { showToast } from '@/components/feedback/show-toast';
@@ -64,7 +64,7 @@ export function useBuilder(materials: Materials): Builder {
   async function saveAndFinalize(terms: Terms): Promise<void> {
     if (!(await ask({ total, dueDate: terms.dueDate }))) return;
     const draft = await store(terms);
-    const hasTermsShown = isEqual(draft, { ...draft, ...terms });
+    const hasTermsShown = matchesRecord(terms, draft);
     // The draft is saved whatever happens next, and its screen shows any correction.
     if (hasTermsShown) {
       await finalize(draft.id, total).catch((error: unknown) => showToast(messageOf(error), 'bad'));
