@@ -1,8 +1,8 @@
 import { addCase, finalInvoice, logTime, pay } from '@feenote/dev/testing/builders';
 import { screen } from '@testing-library/react-native';
 
+import { openAt } from '../support/app';
 import { see, tap } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, timekeeper;

@@ -6,9 +6,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { redirectSystemPath } from '@/navigation/system-links';
 
-import { launch, phoneOf } from '../support/app';
+import { launch, openAt, phoneOf } from '../support/app';
 import { pickDay, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 import { answerOf } from '../support/signal';
 

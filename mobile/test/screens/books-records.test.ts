@@ -4,9 +4,8 @@ import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
 import { accepted } from '@feenote/dev/testing/people';
 import { waitFor } from '@testing-library/react-native';
 
-import { launch, phoneOf } from '../support/app';
+import { launch, openAt, phoneOf } from '../support/app';
 import { see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm, payInBooks } from '../support/server';
 import { answerOf } from '../support/signal';
 

@@ -6,7 +6,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 
-import { launch, openAs, phoneOf, seeHome } from '../support/app';
+import { launch, openAs, openAt, phoneOf, seeHome } from '../support/app';
 import {
   fill,
   goOffline,
@@ -18,7 +18,6 @@ import {
   tapThrough,
   toggle,
 } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 import { entriesOnServer } from '../support/services';
 

@@ -3,9 +3,8 @@ import { accepted } from '@feenote/dev/testing/people';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
-import { openAs } from '../support/app';
+import { openAs, openAt } from '../support/app';
 import { fill, goOffline, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, timekeeper;

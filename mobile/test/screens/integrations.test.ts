@@ -1,7 +1,7 @@
 import { connectStripe } from '@feenote/dev/testing/online-payments';
 
+import { openAt } from '../support/app';
 import { fill, see, tap } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin;

@@ -1,8 +1,8 @@
 import { addCase, finalInvoice, logTime } from '@feenote/dev/testing/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { openAt } from '../support/app';
 import { fill, goOffline, see, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 const UNPRINTABLE = 'شركة النور';

@@ -10,8 +10,8 @@ import {
 import { plusDays } from '@feenote/domain/days';
 import { range } from 'es-toolkit/math';
 
+import { openAt } from '../support/app';
 import { fill, pickDay, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin;

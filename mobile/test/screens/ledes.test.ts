@@ -3,9 +3,8 @@ import { setUpLedes } from '@feenote/dev/testing/ledes';
 import { accepted } from '@feenote/dev/testing/people';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openAs } from '../support/app';
+import { openAs, openAt } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, caseId;

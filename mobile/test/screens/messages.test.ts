@@ -4,9 +4,8 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { FlatList } from 'react-native';
 
-import { killAndReopen } from '../support/app';
+import { killAndReopen, openAt } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, client, url;

@@ -1,9 +1,9 @@
 import { finalInvoice } from '@feenote/dev/testing/builders';
 import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
 
+import { openAt } from '../support/app';
 import { controlIntervals, passSeconds } from '../support/clock';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm, setDispute } from '../support/server';
 
 let admin, invoice;

@@ -2,9 +2,8 @@ import { addCase, finalInvoice, logTime } from '@feenote/dev/testing/builders';
 import { addAdmin, editMember } from '@feenote/dev/testing/team';
 import { screen } from '@testing-library/react-native';
 
-import { openAs } from '../support/app';
+import { openAs, openAt } from '../support/app';
 import { fill, goOffline, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, timekeeper;

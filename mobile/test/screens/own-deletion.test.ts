@@ -4,10 +4,9 @@ import { accepted } from '@feenote/dev/testing/people';
 import { createFormats } from '@feenote/domain/formats';
 import { waitFor } from '@testing-library/react-native';
 
-import { launch, openAs } from '../support/app';
+import { launch, openAs, openAt } from '../support/app';
 import { requestErasure } from '../support/deletion';
 import { fill, see, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newPhone } from '../support/phone';
 import { newFirm } from '../support/server';
 import { capture, signInOn } from '../support/services';

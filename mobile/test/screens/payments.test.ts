@@ -1,8 +1,8 @@
 import { finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 
+import { openAt } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, invoice;

@@ -2,9 +2,8 @@ import { addClient } from '@feenote/dev/testing/builders';
 import { invite } from '@feenote/dev/testing/portal';
 import { screen } from '@testing-library/react-native';
 
-import { launch, phoneOf, seeHome } from '../support/app';
+import { launch, openAt, phoneOf, seeHome } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newPhone } from '../support/phone';
 import { newFirm, server } from '../support/server';
 

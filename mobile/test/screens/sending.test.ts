@@ -2,8 +2,8 @@ import { addClient, finalInvoice } from '@feenote/dev/testing/builders';
 import { mailTo } from '@feenote/dev/testing/portal';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { openAt } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { advanceServerClock, newFirm, server } from '../support/server';
 
 let admin, email, invoice;

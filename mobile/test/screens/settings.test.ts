@@ -3,9 +3,8 @@ import { accepted } from '@feenote/dev/testing/people';
 
 import { COLORS } from '@/theme/colors';
 
-import { killAndReopen, seeHome } from '../support/app';
+import { killAndReopen, openAt, seeHome } from '../support/app';
 import { fill, see, tap } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, phone;

@@ -4,6 +4,7 @@ import { accepted } from '@feenote/dev/testing/people';
 import { editMember } from '@feenote/dev/testing/team';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { openAt } from '../support/app';
 import {
   fill,
   goOffline,
@@ -14,7 +15,6 @@ import {
   tap,
   tapThrough,
 } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, timekeeper, matter;

@@ -2,9 +2,8 @@ import { accepted } from '@feenote/dev/testing/people';
 import { addAdmin, editMember, inviteColleague } from '@feenote/dev/testing/team';
 import { waitFor } from '@testing-library/react-native';
 
-import { launch } from '../support/app';
+import { launch, openAt } from '../support/app';
 import { fill, goOffline, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newPhone } from '../support/phone';
 import { newFirm } from '../support/server';
 

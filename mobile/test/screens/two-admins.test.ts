@@ -1,8 +1,8 @@
 import { addCase, addClient, draftInvoice, logTime } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 
+import { openAt } from '../support/app';
 import { fill, see, tap } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin;
@@ -26,6 +26,21 @@ test('saving a client keeps what was changed elsewhere', async () => {
 
   const saved = await accepted(admin.get(`/clients/${id}`));
   expect(saved).toMatchObject({ name: 'Norvik AS', phone: '555 0100' });
+});
+
+test('a field that is put back after a lost answer is saved too', async () => {
+  const { id, name } = await addClient(admin);
+  const { signal } = await openAt(admin, `/client-form?id=${id}`);
+  await fill('Name', 'Norvik AS');
+  signal.befall(`PATCH /clients/${id}`, 'loseReply');
+  await tap('Save');
+  await see(/^Online only/);
+  signal.befall(`PATCH /clients/${id}`, 'pass');
+  await fill('Name', name);
+  await tap('Save');
+  await see('Client saved');
+
+  expect((await accepted(admin.get(`/clients/${id}`))).name).toBe(name);
 });
 
 test('saving a case keeps the rates that were changed elsewhere', async () => {

@@ -3,9 +3,8 @@ import { addCase, logTime } from '@feenote/dev/testing/builders';
 import { inviteColleague } from '@feenote/dev/testing/team';
 import { range } from 'es-toolkit/math';
 
-import { openAs } from '../support/app';
+import { openAs, openAt } from '../support/app';
 import { see, seeNo, tap } from '../support/gestures';
-import { openAt } from '../support/open-at';
 import { newFirm } from '../support/server';
 
 let admin, timekeeper;

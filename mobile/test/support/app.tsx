@@ -39,6 +39,13 @@ export async function openAs(person, deviceOverrides) {
   return phone;
 }
 
+/** Opens the app straight on one screen, signed in as this person. */
+export async function openAt(person, location) {
+  const phone = await phoneOf(person);
+  launch(phone, location);
+  return phone;
+}
+
 export async function signInAs({ email, password }) {
   await fill('E-mail', email);
   await fill('Password', password);
