@@ -1,5 +1,7 @@
 import './dev/testing/midday-zone.cjs';
 
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -7,7 +9,8 @@ export default defineConfig({
     include: ['{domain,server}/test/**/*.test.ts'],
     // Each test starts a server of its own, so files can share their loaded modules.
     isolate: false,
-    maxWorkers: '100%',
+    // The spare worker uses the time that the others spend waiting for a disk or a socket.
+    maxWorkers: availableParallelism() + 1,
     // Room for a test's whole server among the young objects, which are the cheap ones to collect.
     execArgv: ['--max-semi-space-size=64'],
     testTimeout: 60_000,

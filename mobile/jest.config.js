@@ -1,5 +1,7 @@
 require('../dev/testing/midday-zone.cjs');
 
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const [packagesLeftAlone, ...otherPatterns] = transformIgnorePatterns;
@@ -41,7 +43,8 @@ const project = (platform, files) => ({
 
 module.exports = {
   projects: [project('ios', '**/*'), project('android', `screens/{${ALSO_ON_ANDROID}}`)],
-  maxWorkers: '100%',
+  // The spare worker uses the time that the others spend waiting for the server.
+  maxWorkers: availableParallelism() + 1,
   globalSetup: '<rootDir>/test/support/start-server-host.js',
   testTimeout: 120_000,
 };
