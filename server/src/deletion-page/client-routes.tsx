@@ -3,7 +3,7 @@ import { ClientPage } from './pages/ClientPage.tsx';
 import { clientPath } from './paths.ts';
 import type { Parts } from '../context.ts';
 import { clientOutlook } from '../deletion/outlooks.ts';
-import { cancelRequest, findOpenRequest, requestClientDeletion } from '../deletion/requests.ts';
+import { cancelOpenRequest, requestClientDeletion } from '../deletion/requests.ts';
 import { clientArchive } from '../exports/client-archive.ts';
 import { sendArchive } from '../exports/send-archive.ts';
 import { ARCHIVE, HTML_PAGE, REDIRECT } from '../http/answers.ts';
@@ -44,8 +44,7 @@ export function clientRoutes(routes: Routes, parts: Parts): void {
     schema: { summary: 'Withdraw a client’s deletion request', ...linkSchema, response: REDIRECT },
     handler: ({ params, query }, reply) => {
       const context = openClientLink(parts, query.token, params.id);
-      const request = findOpenRequest(context, 'client', params.id);
-      if (request) cancelRequest(context, request);
+      cancelOpenRequest(context, 'client', params.id);
       return reply.redirect(clientPath('confirm', query.token, params.id), 303);
     },
   });

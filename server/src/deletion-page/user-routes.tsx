@@ -4,8 +4,7 @@ import { type Step, userPath } from './paths.ts';
 import type { Parts } from '../context.ts';
 import { ownOutlook } from '../deletion/outlooks.ts';
 import {
-  cancelRequest,
-  findOpenRequest,
+  cancelOpenRequest,
   requestFirmClosure,
   requestUserDeletion,
 } from '../deletion/requests.ts';
@@ -76,8 +75,7 @@ export function userRoutes(routes: Routes, parts: Parts): void {
 }
 
 function keepAccount(context: LinkedUser): void {
-  const request = findOpenRequest(context, 'user', context.user.id);
-  if (request) cancelRequest(context, request);
+  cancelOpenRequest(context, 'user', context.user.id);
 }
 
 /** No password is asked here, so only an admin who has no other way out may do it. */
@@ -91,8 +89,7 @@ function closeFirm(context: LinkedUser): void {
 
 function keepFirm(context: LinkedUser): void {
   requireAdmin(context);
-  const request = findOpenRequest(context, 'firm', context.firmId);
-  if (request) cancelRequest(context, request);
+  cancelOpenRequest(context, 'firm', context.firmId);
 }
 
 function requireAdmin({ user }: LinkedUser): void {

@@ -9,7 +9,7 @@ import {
 import { carryOut } from './erase.ts';
 import { firmOutlook, ownOutlook } from './outlooks.ts';
 import {
-  cancelRequest,
+  cancelOpenRequest,
   findOpenRequest,
   requestFirmClosure,
   requestUserDeletion,
@@ -27,7 +27,8 @@ interface WayToLeave {
   aim: string;
   onRequest: (typeof adminOnly)[];
   open: (context: UserContext) => DeletionRequest;
-  find: (context: UserContext) => DeletionRequest | null;
+  kind: 'user' | 'firm';
+  subjectIdOf: (context: UserContext) => string;
 }
 
 /** Deleting one's own account and closing the firm, which take the same steps. */
@@ -44,7 +45,8 @@ export function leavingRoutes(routes: Routes): void {
     aim: 'delete your account',
     onRequest: [],
     open: requestUserDeletion,
-    find: (context) => findOpenRequest(context, 'user', context.user.id),
+    kind: 'user',
+    subjectIdOf: ({ user }) => user.id,
   });
 
   routes.get('/firm/deletion', {
@@ -60,11 +62,15 @@ export function leavingRoutes(routes: Routes): void {
     aim: 'close the firm',
     onRequest: [adminOnly],
     open: requestFirmClosure,
-    find: (context) => findOpenRequest(context, 'firm', context.firmId),
+    kind: 'firm',
+    subjectIdOf: ({ firmId }) => firmId,
   });
 }
 
-function requestRoutes(routes: Routes, { path, aim, onRequest, open, find }: WayToLeave): void {
+function requestRoutes(
+  routes: Routes,
+  { path, aim, onRequest, open, kind, subjectIdOf }: WayToLeave,
+): void {
   routes.post(path, {
     onRequest,
     schema: {
@@ -82,8 +88,7 @@ function requestRoutes(routes: Routes, { path, aim, onRequest, open, find }: Way
     onRequest,
     schema: { summary: `Cancel the request to ${aim}`, response: NO_CONTENT },
     handler: ({ caller }, reply) => {
-      const request = find(caller);
-      if (request) cancelRequest(caller, request);
+      cancelOpenRequest(caller, kind, subjectIdOf(caller));
       reply.code(204).send();
     },
   });
@@ -97,7 +102,7 @@ function requestRoutes(routes: Routes, { path, aim, onRequest, open, find }: Way
     },
     handler: async ({ caller, body }, reply) => {
       await checkPassword(caller, body.password);
-      const request = find(caller);
+      const request = findOpenRequest(caller, kind, subjectIdOf(caller));
       if (!request) throw wrongState('not_open', 'There is no open request. Make one first.');
       await carryOut(caller, request.id);
       return reply.code(204).send();

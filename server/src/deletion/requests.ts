@@ -52,9 +52,13 @@ export function findOpenRequest(
   return request ? viewRequest(context, request) : null;
 }
 
-export function cancelRequest(context: FirmContext, { id }: Pick<DeletionRequest, 'id'>): void {
-  const request = getRequest(context, id);
-  dropRequest(context, request, 'cancelled', () => mailCancelled(context, request));
+export function cancelOpenRequest(
+  context: FirmContext,
+  kind: SubjectKind,
+  subjectId: string,
+): void {
+  const request = findOpenRow(context, kind, subjectId);
+  if (request) dropRequest(context, request, 'cancelled', () => mailCancelled(context, request));
 }
 
 export function declineRequest(context: UserContext, id: string, reason: string): DeletionRequest {

@@ -3,7 +3,7 @@ import { DeletionPage } from './pages/DeletionPage.tsx';
 import { dataPath } from './paths.ts';
 import { rateLimit } from './rate-limit.ts';
 import { clientOutlook } from '../deletion/outlooks.ts';
-import { cancelRequest, findOpenRequest, requestClientDeletion } from '../deletion/requests.ts';
+import { cancelOpenRequest, requestClientDeletion } from '../deletion/requests.ts';
 import { clientArchive } from '../exports/client-archive.ts';
 import { sendArchive } from '../exports/send-archive.ts';
 import { ARCHIVE, HTML_PAGE, REDIRECT } from '../http/answers.ts';
@@ -47,8 +47,7 @@ export function dataRoutes(routes: Routes): void {
   routes.post('/data/withdrawal', {
     schema: { summary: 'Withdraw the client’s deletion request', response: REDIRECT },
     handler: ({ visit }, reply) => {
-      const request = findOpenRequest(visit, 'client', visit.client.id);
-      if (request) cancelRequest(visit, request);
+      cancelOpenRequest(visit, 'client', visit.client.id);
       return reply.redirect(dataPath(visit.client.id), 303);
     },
   });
