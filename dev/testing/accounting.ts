@@ -1,4 +1,4 @@
-import { accepted, visitor } from './people.ts';
+import { accepted, redirectOf, visitor } from './people.ts';
 
 const PATH = '/integrations/accounting';
 
@@ -10,11 +10,11 @@ export async function consent(admin, provider, answer = 'allow') {
 
 /** Presses Allow or Deny, and returns the callback's address without opening it. */
 export async function answerConsent(authorizeUrl, answer = 'allow') {
-  return locationOf(await visitor(authorizeUrl).post('', { answer }, { maxRedirects: 0 }));
+  return redirectOf(await visitor(authorizeUrl).post('', { answer }, { maxRedirects: 0 }));
 }
 
 export async function followCallback(callbackUrl) {
-  return locationOf(await visitor(callbackUrl).get('', { maxRedirects: 0 }));
+  return redirectOf(await visitor(callbackUrl).get('', { maxRedirects: 0 }));
 }
 
 /** Connects, and confirms the set-up as offered, with a tax code and every invoice in reach. */
@@ -40,9 +40,4 @@ export function closeBooks(admin, day) {
 /** Disconnects Feenote at the provider's end. */
 export function revokeBooks(admin) {
   return accepted(admin.post(`/dev/firms/${admin.firmId}/books/revoke`));
-}
-
-function locationOf({ status, headers, config, data }) {
-  if (headers.location) return headers.location;
-  throw new Error(`${config.baseURL} answered ${status}: ${JSON.stringify(data)}`);
 }

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { pick } from 'es-toolkit';
 
 /** Calls the API with no token. Every status resolves, so that a test can assert on it. */
 export function visitor(serverUrl, headers = {}) {
@@ -22,18 +23,8 @@ export function visitor(serverUrl, headers = {}) {
 export async function signIn(serverUrl, login) {
   const { user, ...tokens } = await accepted(visitor(serverUrl).post('/auth/login', login));
   const client = visitor(serverUrl, { authorization: `Bearer ${tokens.accessToken}` });
-  const { get, post, put, patch, request } = client;
-  return {
-    ...user,
-    password: login.password,
-    tokens,
-    get,
-    post,
-    put,
-    patch,
-    request,
-    delete: client.delete,
-  };
+  const calls = pick(client, ['get', 'post', 'put', 'patch', 'delete', 'request']);
+  return { ...user, password: login.password, tokens, ...calls };
 }
 
 /** An empty USD firm, with its admin and its timekeeper signed in. */
@@ -51,4 +42,10 @@ export async function accepted(call) {
   const { status, data, config } = await call;
   if (status >= 300) throw new Error(`${config.url} answered ${status}: ${JSON.stringify(data)}`);
   return data;
+}
+
+/** Where a reply leads that a test relies on to be a redirect. */
+export function redirectOf({ status, headers, data, config }) {
+  if (headers.location) return headers.location;
+  throw new Error(`${config.baseURL}${config.url} answered ${status}: ${JSON.stringify(data)}`);
 }

@@ -1,6 +1,6 @@
 import { v7 as newId } from 'uuid';
 
-import { accepted, visitor } from './people.ts';
+import { accepted, redirectOf, visitor } from './people.ts';
 
 /** Invites a client, who gets an e-mail address if they have none. Returns the link. */
 export async function invite(admin, clientId) {
@@ -12,10 +12,9 @@ export async function invite(admin, clientId) {
 
 /** A signed-in client. Paths start from their portal's `url`, and no redirect is followed. */
 export async function enterPortal(link) {
-  const { status, headers } = await visitor(link).post('', '', { maxRedirects: 0 });
-  if (status !== 303) throw new Error(`The invite answered ${status}`);
-  const url = /^.+\/portal\/[^/]+/.exec(new URL(headers.location, link).href)[0];
-  const [cookie] = String(headers['set-cookie']).split(';');
+  const reply = await visitor(link).post('', '', { maxRedirects: 0 });
+  const url = /^.+\/portal\/[^/]+/.exec(new URL(redirectOf(reply), link).href)[0];
+  const [cookie] = String(reply.headers['set-cookie']).split(';');
   const browser = visitor(url, { cookie });
   browser.defaults.maxRedirects = 0;
 
@@ -48,9 +47,4 @@ export async function mailTo(serverUrl, address) {
   return items
     .filter((mail) => mail.to === address)
     .map((mail) => ({ ...mail, link: /\S+\/portal\/invite\/\S+/.exec(mail.text)?.[0] }));
-}
-
-function redirectOf({ status, headers, config, data }) {
-  if (status !== 303) throw new Error(`${config.url} answered ${status}: ${data}`);
-  return headers.location;
 }
