@@ -5,6 +5,8 @@ import { killAndReopen, openAs, seeHome } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
 import { newFirm } from '../support/server';
 
+jest.unmock('react-native-gifted-charts');
+
 let admin, timekeeper;
 beforeEach(async () => {
   ({ admin, timekeeper } = await newFirm());

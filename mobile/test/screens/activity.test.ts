@@ -10,7 +10,7 @@ beforeEach(async () => {
   ({ admin, timekeeper } = await newFirm());
 });
 
-const openActivity = () => openAt(admin, '/activity');
+const openActivity = () => openAt(admin, '/(more)/activity');
 
 test('an item opens a colleague’s entry, which is not on the phone', async () => {
   const matter = await addCase(admin);
@@ -32,7 +32,8 @@ test('a payment opens its invoice', async () => {
 
 test('a deleted record has nothing to open', async () => {
   await admin.delete(`/cases/${(await addCase(admin)).id}`);
-  await openActivity();
+  await openAt(admin, '/(more)/more');
+  await tap('Activity');
 
   await see('You deleted a case');
   expect(screen.queryByRole('button', { name: /You deleted a case/ })).toBeNull();

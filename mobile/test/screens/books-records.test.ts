@@ -5,14 +5,16 @@ import { accepted } from '@feenote/dev/testing/people';
 import { waitFor } from '@testing-library/react-native';
 
 import { launch, openAt, phoneOf } from '../support/app';
+import { controlIntervals, passSeconds } from '../support/clock';
 import { see, seeNo, tap, tapThrough } from '../support/gestures';
-import { newFirm, payInBooks } from '../support/server';
+import { newFirm, payInBooks, runServerJobs } from '../support/server';
 import { answerOf } from '../support/signal';
 
 let admin;
 beforeEach(async () => {
   ({ admin } = await newFirm());
-  await connectBooks(admin, 'quickbooks');
+  // Xero, since the server waits out QuickBooks' limit of calls a second.
+  await connectBooks(admin, 'xero');
 });
 
 function syncBooks() {
@@ -21,13 +23,13 @@ function syncBooks() {
 
 async function openIntegrations() {
   await syncBooks();
-  await openAt(admin, '/settings/integrations');
+  await openAt(admin, '/(more)/settings/integrations');
 }
 
 async function openInvoice({ id }) {
   await syncBooks();
-  const phone = await openAt(admin, `/invoices/${id}`);
-  await see('QuickBooks Online');
+  const phone = await openAt(admin, `/(invoices)/invoices/${id}`);
+  await see('Xero');
   return phone;
 }
 
@@ -47,9 +49,13 @@ describe('an invoice in a closed period', () => {
   });
 
   test('syncs on Try again, once the period is open', async () => {
+    controlIntervals();
     await openInvoice(invoice);
     await closeBooks(admin, null);
     await tap('Try again');
+    await seeNo('Not synced');
+    await runServerJobs();
+    passSeconds(2);
 
     await see('Synced');
   });
@@ -87,7 +93,7 @@ test('Send again asks first, since it makes a new record', async () => {
   const problem = { ...record, ...words, kind: 'failed', remedies: ['sendAgain'] };
   const phone = await phoneOf(admin);
   phone.signal.befall(`GET ${url}`, answerOf({ items: [problem], nextCursor: null }));
-  launch(phone, '/settings/books-problems');
+  launch(phone, '/(more)/settings/books-problems');
   await tap('Send again');
 
   expect(phone.device.confirm.mock.lastCall[0].title).toBe('Send it again?');
@@ -123,5 +129,5 @@ test('the void question warns of money that is applied in the books', async () =
   await tapThrough('More actions', 'Void invoice');
   await see(/is void$/);
 
-  expect(device.confirm.mock.lastCall[0].message).toMatch(/Money is applied to it in QuickBooks/);
+  expect(device.confirm.mock.lastCall[0].message).toMatch(/Money is applied to it in Xero/);
 });

@@ -1,10 +1,12 @@
-import { addEvent } from '@feenote/dev/testing/agenda';
-import { addCase, editEntry, today } from '@feenote/dev/testing/builders';
+import { addEvent, addTask } from '@feenote/dev/testing/agenda';
+import { addCase, editEntry, logTime, today } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
+import { inviteColleague } from '@feenote/dev/testing/team';
 import { localDay, plusDays } from '@feenote/domain/days';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
+import { range } from 'es-toolkit/math';
 
 import { launch, openAs, openAt, phoneOf, seeHome } from '../support/app';
 import {
@@ -146,7 +148,8 @@ test('"Log time" brings the event’s case, day, length and title', async () => 
 
 test('the agenda lists a trial on each of its days', async () => {
   await addEvent(timekeeper, { title: 'Trial', start: inDays(1), end: inDays(3) });
-  await openCalendar('Agenda');
+  await openAt(timekeeper, '/(more)/more');
+  await tapThrough('Calendar', 'Agenda');
 
   await see(/^From/);
   await see('All day');
@@ -201,5 +204,44 @@ describe('a reminder', () => {
     await tapThrough('Reminder', '15 minutes before', 'Allow notifications in Settings');
 
     expect(phone.device.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('among colleagues’ events', () => {
+  beforeEach(async () => {
+    await addEvent(timekeeper, { title: 'Own meeting', allDay: true });
+    await addColleaguesEvent('Colleague’s hearing');
+  });
+
+  async function addColleaguesEvent(title) {
+    const onItsCase = { caseId: (await addCase(admin)).id };
+    await addEvent(admin, { title, allDay: true, ...onItsCase });
+    return onItsCase;
+  }
+
+  test('“Mine” holds one’s own events, and those of cases with one’s work or task', async () => {
+    await logTime(timekeeper, await addColleaguesEvent('On a case with my time'));
+    await addTask(timekeeper, await addColleaguesEvent('On a case with my task'));
+    await openAt(timekeeper, '/(calendar)/calendar?view=agenda');
+    await tap('Mine');
+
+    await seeNo('Colleague’s hearing');
+    await see('Own meeting');
+    await see('On a case with my time');
+    await see('On a case with my task');
+  });
+
+  test('Home shows a colleague’s hearing in a small firm', async () => {
+    await openAs(timekeeper);
+
+    await see('Colleague’s hearing');
+  });
+
+  test('Home shows only one’s own events in a firm of over ten', async () => {
+    await Promise.all(range(9).map(() => inviteColleague(admin)));
+    await openAs(timekeeper);
+
+    await see('Own meeting');
+    await seeNo('Colleague’s hearing');
   });
 });

@@ -21,18 +21,12 @@ function logRequest(clientId) {
   return accepted(admin.post(`/clients/${clientId}/deletion-request`, { receivedOn }));
 }
 
-function openFromClient() {
-  launch(phone, '/(clients)/clients');
-  return tapThrough('Ines Okafor', 'Data and deletion');
-}
-
-function openFromList() {
-  launch(phone, '/settings');
-  return tapThrough('A client awaits your answer', 'To decide');
+function openDeletion() {
+  launch(phone, `/(clients)/client-deletion/${client.id}`);
 }
 
 test('a request that is logged late is overdue at once', async () => {
-  await openFromClient();
+  openDeletion();
   await pickDay('Request received on', plusDays(today(), -40));
   await tap('Log the request');
 
@@ -40,7 +34,7 @@ test('a request that is logged late is overdue at once', async () => {
 });
 
 test('a client’s data goes to the share sheet', async () => {
-  await openFromClient();
+  openDeletion();
   await tap('Download their data');
 
   const zip = expect.objectContaining({ type: 'application/zip' });
@@ -51,14 +45,15 @@ test('the services that also hold the client are named', async () => {
   const url = `/clients/${client.id}/deletion`;
   const outlook = await accepted(admin.get(url));
   phone.signal.befall(`GET ${url}`, answerOf({ ...outlook, alsoHeldBy: ['Xero', 'Stripe'] }));
-  await openFromClient();
+  openDeletion();
 
   await see('Also held by Xero and Stripe');
 });
 
 test('a client with no records is erased whole, and their screen closes', async () => {
   await logRequest(client.id);
-  await openFromClient();
+  launch(phone, '/(clients)/clients');
+  await tapThrough('Ines Okafor', 'Data and deletion');
   await see('The whole client');
   await tap('Approve and erase');
 
@@ -68,7 +63,8 @@ test('a client with no records is erased whole, and their screen closes', async 
 
 test('a billed client’s request is approved from the list', async () => {
   await logRequest((await finalInvoice(admin)).clientId);
-  await openFromList();
+  launch(phone, '/(more)/settings');
+  await tapThrough('A client awaits your answer', 'To decide');
   await see('1 invoice');
   await tap('Approve and erase');
 
@@ -77,7 +73,7 @@ test('a billed client’s request is approved from the list', async () => {
 
 test('declining needs a reason', async () => {
   await logRequest(client.id);
-  await openFromList();
+  openDeletion();
   await tapThrough('Decline', 'Decline the request');
 
   await see('Tell the client why.');
@@ -85,8 +81,8 @@ test('declining needs a reason', async () => {
 
 test('the reason for declining is mailed to the client', async () => {
   await logRequest(client.id);
-  await openFromList();
-  await tap('Decline');
+  launch(phone, '/(more)/settings/requests');
+  await tapThrough('To decide', 'Decline');
   await fill('Reason for declining', 'The appeal is still open.');
   await tap('Decline the request');
   await see('Declined');

@@ -3,7 +3,7 @@ import { accepted } from '@feenote/dev/testing/people';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
-import { openAs, openAt } from '../support/app';
+import { openAt } from '../support/app';
 import { fill, goOffline, see, seeNo, tap, tapThrough } from '../support/gestures';
 import { newFirm } from '../support/server';
 
@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 test('the client list shows what each one owes', async () => {
   await finalInvoice(admin, { total: 19_800 });
-  await openAt(admin, '/clients');
+  await openAt(admin, '/(clients)/clients');
 
   await see('$198.00');
 });
@@ -22,7 +22,8 @@ test('the client list shows what each one owes', async () => {
 test('searching clients ignores case and accents', async () => {
   await addClient(admin, { name: 'Müller GmbH' });
   await addClient(admin, { name: 'Norvik Marine' });
-  await openAt(admin, '/clients');
+  await openAt(admin, '/(clients)/clients');
+  await see('Norvik Marine');
   await fill('Search name or code', 'MULLER ');
 
   await seeNo('Norvik Marine');
@@ -30,9 +31,8 @@ test('searching clients ignores case and accents', async () => {
 });
 
 test('saving again after a lost reply makes one client, as last typed', async () => {
-  const phone = await openAs(admin);
-  phone.signal.fate = (call) => (call === 'POST /clients' ? 'loseReply' : 'pass');
-  await tap('Add client');
+  const phone = await openAt(admin, '/client-form');
+  phone.signal.befall('POST /clients', 'loseReply');
   await fill('Name', 'Norvik');
   await tap('Save');
   await see('Online only. Connect and try again.');
@@ -45,7 +45,7 @@ test('saving again after a lost reply makes one client, as last typed', async ()
 });
 
 test('a new client opens in the tab that it was added from', async () => {
-  await openAs(admin);
+  await openAt(admin, '/(more)/more');
   await tapThrough('Clients', 'New');
   await fill('Name', 'Norvik Marine');
   await tap('Save');
@@ -55,9 +55,9 @@ test('a new client opens in the tab that it was added from', async () => {
 });
 
 test('deleting a client returns to the list without it', async () => {
-  await addClient(admin);
-  await openAs(admin);
-  await tapThrough('Clients', 'Norvik Marine', 'Edit', 'Delete client');
+  const { id } = await addClient(admin);
+  await openAt(admin, `/(clients)/clients/${id}`);
+  await tapThrough('Edit', 'Delete client');
 
   await see('No clients yet');
 });
@@ -66,7 +66,7 @@ test('a client’s many cases open as a list of that client’s alone', async ()
   const { id: clientId } = await addClient(admin);
   await Promise.all(range(6).map((index) => addCase(admin, { clientId, title: `Claim ${index}` })));
   await addCase(admin, { title: 'Another client’s case' });
-  await openAt(admin, `/clients/${clientId}`);
+  await openAt(admin, `/(clients)/clients/${clientId}`);
 
   await tap('See all');
 
@@ -76,7 +76,7 @@ test('a client’s many cases open as a list of that client’s alone', async ()
 
 test('a client’s cases show without a signal', async () => {
   await addCase(admin);
-  const phone = await openAt(admin, '/clients');
+  const phone = await openAt(admin, '/(clients)/clients');
   await see('Norvik Marine');
   await goOffline(phone);
 
@@ -96,10 +96,11 @@ test('a new case in a firm with no clients leads to the client form', async () =
 });
 
 test('a case with entries says that it can only be closed', async () => {
-  await logTime(timekeeper, { caseId: (await addCase(admin)).id });
-  await openAt(admin, '/(more)/cases');
+  const { id: caseId } = await addCase(admin);
+  await logTime(timekeeper, { caseId });
+  await openAt(admin, `/case-form?id=${caseId}`);
 
-  await tapThrough('Lease dispute', 'Edit', 'Delete case');
+  await tap('Delete case');
 
   await see('Lease dispute has time or expenses, so it can only be closed.');
 });
@@ -118,7 +119,7 @@ test('giving one person a rate offers to reprice their unbilled time', async () 
 
 test('signs in a client’s address stay part of it in the mail app', async () => {
   const { id } = await addClient(admin, { email: 'smith&cc=jones@firm.example' });
-  const { device } = await openAt(admin, `/clients/${id}`);
+  const { device } = await openAt(admin, `/(clients)/clients/${id}`);
   await tap('Send e-mail');
 
   expect(device.openLink).toHaveBeenCalledWith('mailto:smith%26cc%3Djones@firm.example');

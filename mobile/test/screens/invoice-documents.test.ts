@@ -15,7 +15,7 @@ beforeEach(async () => {
 async function openInvoice(fields) {
   const { id } = await finalInvoice(admin, fields);
   const { warning } = (await admin.get(`/invoices/${id}/preview`)).data;
-  const phone = await openAt(admin, `/invoices/${id}`);
+  const phone = await openAt(admin, `/(invoices)/invoices/${id}`);
   return { ...phone, warning };
 }
 

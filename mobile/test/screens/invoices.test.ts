@@ -12,12 +12,14 @@ import { range } from 'es-toolkit/math';
 
 import { openAt } from '../support/app';
 import { fill, pickDay, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { newFirm } from '../support/server';
+import { newFirm, withRestorableServer } from '../support/server';
 
 let admin;
 beforeEach(async () => {
   ({ admin } = await newFirm());
 });
+
+const openInvoice = ({ id }) => openAt(admin, `/(invoices)/invoices/${id}`);
 
 describe('the builder', () => {
   let caseId, entry;
@@ -98,11 +100,11 @@ test('finalizing a draft whose entry was deleted shows the corrected draft', asy
   const { id: caseId } = await addCase(admin);
   await logTime(admin, { caseId });
   const second = await logTime(admin, { caseId });
-  await draftInvoice(admin, { caseId });
+  const draft = await draftInvoice(admin, { caseId });
   await editEntry(admin, second, null);
-  await openAt(admin, '/invoices');
+  await openInvoice(draft);
 
-  await tapThrough('Norvik Marine', 'Finalize');
+  await tap('Finalize');
 
   await see(/Check it again/);
   await see('$100.00');
@@ -111,7 +113,8 @@ test('finalizing a draft whose entry was deleted shows the corrected draft', asy
 test('the list filters by status', async () => {
   await finalInvoice(admin);
   await pay(admin, await finalInvoice(admin));
-  await openAt(admin, '/invoices');
+  await openAt(admin, '/(invoices)/invoices');
+  await see(/^INV-2/);
 
   await tap('Unpaid');
 
@@ -120,10 +123,31 @@ test('the list filters by status', async () => {
 });
 
 test('voiding a partly paid invoice flags the money received', async () => {
-  await pay(admin, await finalInvoice(admin), { amount: 10_000 });
-  await openAt(admin, '/invoices');
+  const invoice = await finalInvoice(admin);
+  await pay(admin, invoice, { amount: 10_000 });
+  await openInvoice(invoice);
 
-  await tapThrough('Norvik Marine', 'More actions', 'Void invoice');
+  await tapThrough('More actions', 'Void invoice');
 
   await see('$100.00 is not owed');
+});
+
+describe('after a restore', () => {
+  const { backUp, restore } = withRestorableServer();
+
+  test('an admin confirms the next number, and then finalizes under it', async () => {
+    const draft = await draftInvoice(admin);
+    await restore(await backUp());
+    await openInvoice(draft);
+    await tap('Finalize');
+    await see('Confirm the next invoice number first.');
+
+    await tap('Confirm the next number');
+    await fill('Next number', '12');
+    await tap(/^Confirm$/);
+    await see('The next invoice is INV-12');
+    await tap('Finalize');
+
+    await see('INV-12 is final');
+  });
 });

@@ -3,7 +3,7 @@ import { setUpLedes } from '@feenote/dev/testing/ledes';
 import { accepted } from '@feenote/dev/testing/people';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openAs, openAt } from '../support/app';
+import { openAt } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
 import { newFirm } from '../support/server';
 
@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 async function tryToExport() {
   const { id } = await finalInvoice(admin, { caseId });
-  const phone = await openAt(admin, `/invoices/${id}`);
+  const phone = await openAt(admin, `/(invoices)/invoices/${id}`);
   await tapThrough('Export', 'LEDES');
   await see('Not ready for LEDES');
   return phone;
@@ -61,7 +61,7 @@ test('every gap of a final invoice is mended on one screen, which then exports',
 
 test('a code’s button is busy while the code is saved', async () => {
   const { id } = await finalInvoice(admin);
-  const phone = await openAt(admin, `/invoices/${id}/ledes`);
+  const phone = await openAt(admin, `/(invoices)/invoices/${id}/ledes`);
   const held = phone.signal.hold(`PATCH /invoices/${id}/line-codes`);
   await tapThrough('Set task code for 1 line', /^L120/);
   await held;
@@ -70,8 +70,7 @@ test('a code’s button is busy while the code is saved', async () => {
 });
 
 test('a firm without a LEDES ID is asked for no codes', async () => {
-  await openAs(admin);
-  await tap('Add time');
+  await openAt(admin, '/time-form');
 
   await see('Billable');
   await seeNo('Task code');
@@ -84,8 +83,8 @@ describe('in a firm with a LEDES ID', () => {
     ['dispositive', 'L240 Dispositive Motions', 'L240'],
     [' nm-7 ', 'Use “NM-7”', 'NM-7'],
   ])('a search for %j offers %s, which time is saved with', async (search, choice, taskCode) => {
-    await openAs(admin);
-    await tapThrough('Add time', '+1 h', 'Task code');
+    await openAt(admin, '/time-form');
+    await tapThrough('+1 h', 'Task code');
     await fill('Search', search);
     await tapThrough(choice, 'Activity code', 'A102 Research');
     await fill('Description', 'Draft reply');
@@ -101,8 +100,7 @@ describe('in a firm with a LEDES ID', () => {
     const other = await addCase(admin, { title: 'Estate plan' });
     await logTime(admin, { caseId: other.id, taskCode: 'C300' });
     await logTime(admin, { caseId, taskCode: 'L330' });
-    await openAs(admin);
-    await tap('Add time');
+    await openAt(admin, '/time-form');
     await see('L330 Depositions');
     await tapThrough('Case', 'Estate plan');
 
@@ -110,8 +108,8 @@ describe('in a firm with a LEDES ID', () => {
   });
 
   test('a category suggests its code, until another is chosen', async () => {
-    await openAs(admin);
-    await tapThrough('Add expense', 'Category', 'Meals', 'E111 Meals', 'E101 Copying');
+    await openAt(admin, '/expense-form');
+    await tapThrough('Category', 'Meals', 'E111 Meals', 'E101 Copying');
     await tapThrough('Category', 'Travel');
 
     await see('E101 Copying');

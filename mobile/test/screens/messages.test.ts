@@ -17,8 +17,7 @@ beforeEach(async () => {
 });
 
 async function typeReply(body) {
-  const phone = await openAt(admin, '/messages');
-  await tap('Norvik Marine');
+  const phone = await openAt(admin, `/thread?clientId=${client.id}`);
   await see('Is the hearing still on?');
   await fill('Message', body);
   return phone;
@@ -38,8 +37,8 @@ async function repliesOnceSent() {
 }
 
 test('a message counts as unread until its thread is opened', async () => {
-  await openAt(admin, '/more');
-  await tapThrough('More', '1 unread', 'Norvik Marine');
+  await openAt(admin, '/(more)/more');
+  await tapThrough('1 unread', 'Norvik Marine');
   await see('Today');
   await tap('Back');
 
@@ -74,7 +73,9 @@ test('what is typed while a message is on its way stays in the box', async () =>
 });
 
 test('a message left unsent shows in the inbox as a draft', async () => {
-  await typeReply('Yes, at');
+  await openAt(admin, '/(more)/messages');
+  await tap('Norvik Marine');
+  await fill('Message', 'Yes, at');
 
   await tap('Back');
 
@@ -106,7 +107,7 @@ test('a long thread loads its oldest messages once it is scrolled to the top', a
 
 test('the thread says when the client cannot read it', async () => {
   await admin.patch(`/clients/${client.id}`, { portalEnabled: false });
-  await openAt(admin, `/clients/${client.id}`);
+  await openAt(admin, `/(clients)/clients/${client.id}`);
 
   await tap('Messages');
 

@@ -67,8 +67,10 @@ test('a refused edit gives its reason, and can be tried again', async () => {
 
 test('a refused refresh returns to Sign in, and the edit goes up afterwards', async () => {
   await tapThrough('Draft brief', '+15 min');
-  await setSwitches({ expireTokens: true, rejectRefresh: true });
-  await tap('Save');
+  await phone.signal.holdAllDuring(async () => {
+    await setSwitches({ expireTokens: true, rejectRefresh: true });
+    await tap('Save');
+  });
   await see('Sign in again to send the 1 change saved on this phone.');
 
   await signInAs(admin);

@@ -14,8 +14,7 @@ beforeEach(async () => {
 });
 
 async function openInvoice() {
-  const phone = await openAt(admin, '/invoices');
-  await tap('Norvik Marine');
+  const phone = await openAt(admin, `/(invoices)/invoices/${invoice.id}`);
   await see('Export');
   return phone;
 }
@@ -43,15 +42,12 @@ describe('an open invoice', () => {
 });
 
 describe('an online payment', () => {
+  let payment;
   beforeEach(async () => {
-    await payOnline(admin, invoice);
+    payment = await payOnline(admin, invoice);
   });
 
-  async function openRefund() {
-    const phone = await openInvoice();
-    await tapThrough('Paid online', 'Refund payment');
-    return phone;
-  }
+  const openRefund = () => openAt(admin, `/refund-form?id=${payment.id}&invoiceId=${invoice.id}`);
 
   test('cannot be deleted', async () => {
     await openInvoice();
@@ -62,8 +58,8 @@ describe('an online payment', () => {
   });
 
   test('is refunded in full after a question that names what will be due', async () => {
-    const { device } = await openRefund();
-    await tap('Send refund');
+    const { device } = await openInvoice();
+    await tapThrough('Paid online', 'Refund payment', 'Send refund');
 
     await see('−$198.00');
     expect(device.confirm.mock.lastCall[0].message).toContain('will have $198.00 due');
@@ -103,7 +99,6 @@ describe('an online payment', () => {
   });
 
   test('that is left on a void invoice leads from its notice to the refund', async () => {
-    const [payment] = (await admin.get('/payments')).data.items;
     await admin.post(`/payments/${payment.id}/refund`, { amount: 5_000 });
     await admin.post(`/invoices/${invoice.id}/void`);
     await openInvoice();

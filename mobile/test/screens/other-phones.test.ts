@@ -15,20 +15,21 @@ describe('an admin who is demoted elsewhere', () => {
   const demote = async () => editMember(await addAdmin(admin), admin, { role: 'timekeeper' });
 
   async function openCaseWithColleaguesEntry() {
-    await logTime(timekeeper, { caseId: (await addCase(admin)).id, description: 'Toni’s memo' });
-    const phone = await openAs(admin);
-    await tapThrough('More', 'Cases', 'Lease dispute');
+    const { id: caseId } = await addCase(admin);
+    await logTime(timekeeper, { caseId, description: 'Toni’s memo' });
+    const phone = await openAt(admin, `/(more)/cases/${caseId}`);
     await see('Toni’s memo');
     return phone;
   }
 
   test('loses the invoices and their tab at the next request', async () => {
     await finalInvoice(admin);
-    await openAs(admin);
-    await tap('Invoices');
+    const { signal } = await openAt(admin, '/(invoices)/invoices');
     await see(/INV-1/);
-    await demote();
-    await tap('Norvik Marine');
+    await signal.holdAllDuring(async () => {
+      await demote();
+      await tap('Norvik Marine');
+    });
 
     await see('Calendar');
     await seeNo('Invoices');
@@ -61,9 +62,11 @@ describe('an admin who is demoted elsewhere', () => {
 });
 
 test('a promoted timekeeper gets the admin’s tabs at the next request', async () => {
-  await openAs(timekeeper);
-  await editMember(admin, timekeeper, { role: 'admin' });
-  await tap('Cases');
+  const { signal } = await openAs(timekeeper);
+  await signal.holdAllDuring(async () => {
+    await editMember(admin, timekeeper, { role: 'admin' });
+    await tap('Cases');
+  });
 
   await see('You are now an admin');
   await see('Invoices');
@@ -80,9 +83,11 @@ test.each([
       }),
   ],
 ])('%s signs a phone out at its next request', async (_name, change) => {
-  await openAs(timekeeper);
-  await change();
-  await tap('Cases');
+  const { signal } = await openAs(timekeeper);
+  await signal.holdAllDuring(async () => {
+    await change();
+    await tap('Cases');
+  });
 
   await see('You were signed out');
 });

@@ -21,9 +21,12 @@ beforeEach(async () => {
 
 const outlookOf = (person) => accepted(person.get('/me/deletion'));
 
-async function open(person, row) {
-  phone = await openAt(person, '/settings');
-  await tap(row);
+async function openDeletion(person) {
+  phone = await openAt(person, '/delete-my-data');
+}
+
+async function openClosing() {
+  phone = await openAt(admin, '/(more)/settings/close-firm');
 }
 
 async function requestWith(password) {
@@ -38,20 +41,20 @@ async function eraseNowAs({ password }) {
 
 test('a person sees that their tasks and events with no case are erased', async () => {
   await Promise.all([addTask(timekeeper), addEvent(timekeeper), addTask(timekeeper, { caseId })]);
-  await open(timekeeper, 'Delete my data');
+  await openDeletion(timekeeper);
 
   await see('2 tasks and events');
 });
 
 test('a person sees what the firm keeps of their work', async () => {
   await Promise.all([logTime(timekeeper, { caseId }), addExpense(timekeeper, { caseId })]);
-  await open(timekeeper, 'Delete my data');
+  await openDeletion(timekeeper);
 
   await see('1 time entry, 1 expense');
 });
 
 test('a person’s data goes to the share sheet', async () => {
-  await open(timekeeper, 'Delete my data');
+  await openDeletion(timekeeper);
   await tap('Download my data first');
 
   const zip = expect.objectContaining({ name: 'my-feenote-data.zip', type: 'application/zip' });
@@ -72,7 +75,7 @@ test('unsent work and a running timer are warned of', async () => {
 });
 
 test('a wrong password requests nothing', async () => {
-  await open(timekeeper, 'Delete my data');
+  await openDeletion(timekeeper);
   await requestWith('not the password');
 
   await see('That is not your password.');
@@ -80,7 +83,7 @@ test('a wrong password requests nothing', async () => {
 });
 
 test('a request that fails is tried again, and confirmed with its date', async () => {
-  await open(timekeeper, 'Delete my data');
+  await openDeletion(timekeeper);
   phone.signal.befall('POST /me/deletion-request', 'serverError');
   await requestWith(timekeeper.password);
   await see(/^The server is not answering/);
@@ -94,8 +97,8 @@ test('a request that fails is tried again, and confirmed with its date', async (
 
 test('a person changes their mind', async () => {
   await requestErasure(timekeeper);
-  await open(timekeeper, /^To be erased on/);
-  await tap('Keep my account');
+  await openAt(timekeeper, '/(more)/settings');
+  await tapThrough(/^To be erased on/, 'Keep my account');
   await see('Deletion canceled');
 
   expect((await outlookOf(timekeeper)).request).toBeNull();
@@ -103,7 +106,7 @@ test('a person changes their mind', async () => {
 
 test.each(['pass', 'loseReply'])('erasing now wipes the phone (%s)', async (fate) => {
   await requestErasure(timekeeper);
-  await open(timekeeper, 'Delete my data');
+  await openDeletion(timekeeper);
   phone.signal.befall('POST /me/deletion-request/erase-now', fate);
   await eraseNowAs(timekeeper);
 
@@ -115,7 +118,7 @@ test.each([
   ['Choose another admin', () => timekeeper.name],
   ['Close the firm', () => 'Export everything first'],
 ])('the last admin is led on by “%s”', async (button, sight) => {
-  await open(admin, 'Delete my data');
+  await openDeletion(admin);
   await see('You are the last admin');
   await tap(button);
 
@@ -124,15 +127,15 @@ test.each([
 
 describe('closing the firm', () => {
   test('the whole export opens in the browser', async () => {
-    await open(admin, 'Close the firm');
-    await tap('Export everything first');
+    phone = await openAt(admin, '/(more)/settings');
+    await tapThrough('Close the firm', 'Export everything first');
 
     const link = expect.stringContaining('export');
     await waitFor(() => expect(phone.device.openLink).toHaveBeenCalledWith(link));
   });
 
   test('an admin closes it, and then keeps it open', async () => {
-    await open(admin, 'Close the firm');
+    await openClosing();
     await fill('Confirm with your password', admin.password);
     await tapThrough('Close the firm', 'Keep the firm open');
     await see('The firm stays open');
@@ -149,7 +152,7 @@ describe('closing the firm', () => {
 
   test('erasing it now wipes the admin’s phone', async () => {
     await requestErasure(admin, '/firm');
-    await open(admin, 'Close the firm');
+    await openClosing();
     await eraseNowAs(admin);
 
     await see('Your account has been erased');

@@ -17,16 +17,16 @@ async function amountsRecorded() {
 }
 
 test('a payment is recorded from the list, by choosing its invoice', async () => {
-  await openAt(admin, '/payments');
+  await openAt(admin, '/(more)/more');
 
-  await tapThrough('New', 'Norvik Marine', 'Save');
+  await tapThrough('Payments', 'New', 'Norvik Marine', 'Save');
 
   await see('INV-1 · Check');
 });
 
 test('deleting a payment reopens the balance', async () => {
   await pay(admin, invoice);
-  await openAt(admin, '/payments');
+  await openAt(admin, '/(more)/payments');
 
   await tapThrough('Norvik Marine', 'Check', 'Delete payment');
 

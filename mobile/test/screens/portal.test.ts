@@ -19,7 +19,7 @@ describe('a client’s access', () => {
   });
 
   function openClient() {
-    return openAt(admin, `/clients/${client.id}`);
+    return openAt(admin, `/(clients)/clients/${client.id}`);
   }
 
   test('an invitation offers its link to the share sheet', async () => {
@@ -39,8 +39,7 @@ describe('a client’s access', () => {
 
   test('the form warns once the e-mail really changes', async () => {
     await invite(admin, client.id);
-    await openClient();
-    await tap('Edit');
+    await openAt(admin, `/client-form?id=${client.id}`);
     await fill('E-mail', ' Billing@Norvik.example');
     await seeNo(/ends this client’s portal access/);
     await fill('E-mail', 'accounts@norvik.example');

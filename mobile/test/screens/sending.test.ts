@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { openAt } from '../support/app';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
-import { advanceServerClock, newFirm, server } from '../support/server';
+import { newFirm, runServerJobs, server } from '../support/server';
 
 let admin, email, invoice;
 beforeEach(async () => {
@@ -13,21 +13,23 @@ beforeEach(async () => {
   invoice = await finalInvoice(admin, { clientId: (await addClient(admin, { email })).id });
 });
 
+const openInvoice = () => openAt(admin, `/(invoices)/invoices/${invoice.id}`);
+
 async function openForm() {
-  const phone = await openAt(admin, `/invoices/${invoice.id}`);
-  await tapThrough('Send', 'Send by e-mail');
+  const phone = await openAt(admin, `/send-form?invoiceId=${invoice.id}`);
   await see('Attach');
   return phone;
 }
 
 async function openAfterSendingTo(to) {
   await admin.post(`/invoices/${invoice.id}/send`, { to });
-  await advanceServerClock(0);
-  await openAt(admin, `/invoices/${invoice.id}`);
+  await runServerJobs();
+  await openInvoice();
 }
 
 test('the form mails the admin’s own words to the client', async () => {
-  await openForm();
+  await openInvoice();
+  await tapThrough('Send', 'Send by e-mail');
   await fill('Message', 'As discussed today.');
   await tap('Send');
   await see(`${email} · INV-1.pdf`);

@@ -10,7 +10,7 @@ import { newFirm } from '../support/server';
 let admin, phone;
 beforeEach(async () => {
   ({ admin } = await newFirm());
-  phone = await openAt(admin, '/settings');
+  phone = await openAt(admin, '/(more)/settings');
 });
 
 test('an admin changes their default rate', async () => {

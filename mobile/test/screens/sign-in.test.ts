@@ -2,9 +2,10 @@ import { addCase } from '@feenote/dev/testing/builders';
 import { screen } from '@testing-library/react-native';
 
 import { killAndReopen, launch, openAs, phoneOf, seeHome, signInAs } from '../support/app';
-import { fill, goOffline, see, tap, tapThrough } from '../support/gestures';
+import { see, tap, tapThrough } from '../support/gestures';
 import { newPhone } from '../support/phone';
 import { newFirm } from '../support/server';
+import { capture, signInOn } from '../support/services';
 
 let admin, timekeeper;
 beforeEach(async () => {
@@ -77,13 +78,15 @@ test('after signing out, the app reopens on Sign in', async () => {
 });
 
 test('signing out warns with the count of unsent changes', async () => {
-  await addCase(admin);
-  const phone = await openAs(admin);
-  await goOffline(phone);
-  await tapThrough('Add time', '+1 h');
-  await fill('Description', 'Hearing');
-  await tap('Save');
-  await tapThrough('Settings', 'Sign out');
+  const { id: caseId } = await addCase(admin);
+  const phone = await newPhone();
+  const { session, account } = await signInOn(phone, admin);
+  phone.setConnected(false);
+  capture(account, { caseId });
+  session.close();
+  launch(phone, '/(more)/settings');
+  await tap('Sign out');
+  await see('Sign in');
 
   expect(phone.device.confirm.mock.lastCall[0].message).toMatch(/^1 change has not reached/);
 });

@@ -24,7 +24,7 @@ beforeEach(async () => {
   await timekeeper.patch('/me', { name: 'Omar Haddad' });
 });
 
-async function open(location = '/tasks') {
+async function open(location = '/(more)/tasks') {
   const phone = await openAt(admin, location);
   await see('Tasks');
   return phone;
@@ -65,8 +65,8 @@ test('a task made offline is Pending, and arrives whole', async () => {
 });
 
 test('a task needs a title', async () => {
-  await open();
-  await tapThrough('Add task', 'Save');
+  await open('/(more)/more');
+  await tapThrough('Tasks', 'Add task', 'Save');
 
   await see('Say what needs doing.');
 });
@@ -135,7 +135,7 @@ test('a refused task for a colleague stays in sight, with its reason', async () 
 });
 
 test('a task added on a case is listed there', async () => {
-  await open(`/cases/${matter.id}`);
+  await open(`/(more)/cases/${matter.id}`);
   await tapThrough('Tasks', 'Add task');
   await fill('Title', 'Serve notice');
   await tap('Save');

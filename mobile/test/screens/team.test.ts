@@ -12,8 +12,10 @@ beforeEach(async () => {
   ({ admin, timekeeper } = await newFirm());
 });
 
-async function openTeam(...taps) {
-  const phone = await openAt(admin, '/settings/team');
+const openTeam = () => openAt(admin, '/(more)/settings/team');
+
+async function openMember({ id }, ...taps) {
+  const phone = await openAt(admin, `/(more)/settings/team/${id}`);
   await tapThrough(...taps);
   return phone;
 }
@@ -28,14 +30,15 @@ test('a search narrows the team', async () => {
 });
 
 test('an invitation needs a rate to be typed', async () => {
-  await openTeam('Invite', 'Send invitation');
+  await openTeam();
+  await tapThrough('Invite', 'Send invitation');
 
   await see('Enter an amount.');
 });
 
 test('an invitation’s link goes to the share sheet', async () => {
   const invitee = await inviteColleague(admin);
-  const { device } = await openTeam(invitee.name, 'Share link');
+  const { device } = await openMember(invitee, 'Share link');
 
   await waitFor(() =>
     expect(device.shareText).toHaveBeenCalledWith(expect.stringContaining('/set-password/')),
@@ -44,7 +47,7 @@ test('an invitation’s link goes to the share sheet', async () => {
 
 test('a mistyped address can be mended', async () => {
   const invitee = await inviteColleague(admin);
-  await openTeam(invitee.name, 'Edit');
+  await openMember(invitee, 'Edit');
   await fill('E-mail', `noor.${admin.email}`);
   await tap('Save');
 
@@ -53,7 +56,7 @@ test('a mistyped address can be mended', async () => {
 });
 
 test('a new rate does not undo another admin’s change of role', async () => {
-  await openTeam(timekeeper.name, 'Edit');
+  await openMember(timekeeper, 'Edit');
   await fill('Default rate', '175');
   await editMember(admin, timekeeper, { role: 'admin' });
   await tap('Save');
@@ -63,7 +66,8 @@ test('a new rate does not undo another admin’s change of role', async () => {
 });
 
 test('a colleague can be deactivated, and reactivated', async () => {
-  await openTeam(timekeeper.name, 'Deactivate');
+  await openTeam();
+  await tapThrough(timekeeper.name, 'Deactivate');
   await see('Deactivated');
   await tap('Reactivate');
 
@@ -71,21 +75,21 @@ test('a colleague can be deactivated, and reactivated', async () => {
 });
 
 test('the last admin is told to hand over first', async () => {
-  await openTeam(admin.name, 'Edit', 'Timekeeper', 'Save');
+  await openMember(admin, 'Edit', 'Timekeeper', 'Save');
 
   await see(/Make someone else an admin first/);
 });
 
 test('an admin who steps down gets a timekeeper’s tabs', async () => {
   await addAdmin(admin);
-  await openTeam(admin.name, 'Edit', 'Timekeeper', 'Save');
+  await openMember(admin, 'Edit', 'Timekeeper', 'Save');
 
   await see('Calendar');
   await seeNo('Team member');
 });
 
 test('offline, the team says that it is online only', async () => {
-  await goOffline(await openAt(admin, '/settings'));
+  await goOffline(await openAt(admin, '/(more)/settings'));
   await tap('Team');
 
   await see('Online only');

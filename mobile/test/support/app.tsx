@@ -39,9 +39,12 @@ export async function openAs(person, deviceOverrides) {
   return phone;
 }
 
-/** Opens the app straight on one screen, signed in as this person. */
-export async function openAt(person, location) {
-  const phone = await phoneOf(person);
+/**
+ * Opens the app straight on one screen, signed in as this person. Name its tab, as in
+ * `/(more)/tasks`, or the router takes the one in which the previous test ended.
+ */
+export async function openAt(person, location, deviceOverrides) {
+  const phone = await phoneOf(person, deviceOverrides);
   launch(phone, location);
   return phone;
 }

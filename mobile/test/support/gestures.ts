@@ -2,10 +2,14 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 /** Taps the control with this label or text. Where several match, the one drawn on top. */
 export async function tap(name) {
-  const control = await waitFor(
-    () => screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1),
-  );
-  await fireEventAsync.press(control);
+  await fireEventAsync.press(await waitFor(() => controlNamed(name)));
+}
+
+// Not `getAllByText`, which would print the whole screen into its error at every try.
+function controlNamed(name) {
+  const control = screen.queryAllByLabelText(name).at(-1) ?? screen.queryAllByText(name).at(-1);
+  if (!control) throw new Error(`Nothing on the screen has the label or text: ${name}`);
+  return control;
 }
 
 /** Taps each in turn, as on the way to a screen. */

@@ -36,6 +36,11 @@ export function advanceServerClock(advanceDays) {
   return accepted(visitor(server.url).post('/dev/clock', { advanceDays }));
 }
 
+/** Does what is due now, and not at the server's next tick. */
+export function runServerJobs() {
+  return advanceServerClock(0);
+}
+
 export function newFirm() {
   return newFirmAt(server.url);
 }

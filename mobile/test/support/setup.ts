@@ -11,6 +11,9 @@ setMaxListeners(100);
 // React reads this clock for every component, and the preset's mock would record each call.
 performance.now = Date.now;
 
+// React records a stack for every element. This is Node's own depth, which Jest raises to 100.
+Error.stackTraceLimit = 10;
+
 // The server is real, so its replies arrive whenever they like, and not inside `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -34,6 +37,8 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => {
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// Home lies under every form, and its chart is slow to draw. The acceptance tests draw the real one.
+jest.mock('react-native-gifted-charts', () => ({ BarChart: 'BarChart' }));
 
 // The chart never clears its timeout, which would fire inside the next test file.
 const timeouts = [];

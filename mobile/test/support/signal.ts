@@ -22,7 +22,16 @@ export function answerOf(body) {
  * `loseReply` or one of the stray answers. A fate that returns a promise holds the request until then.
  */
 export async function startSignal(serverUrl) {
-  const signal = { url: '', fate: () => 'pass', requests: [], befall, hold, count, stop };
+  const signal = {
+    url: '',
+    fate: () => 'pass',
+    requests: [],
+    befall,
+    hold,
+    holdAllDuring,
+    count,
+    stop,
+  };
 
   const proxy = http.createServer(async (request, response) => {
     const call = `${request.method} ${request.url.split('?')[0]}`;
@@ -58,6 +67,13 @@ export async function startSignal(serverUrl) {
         return new Promise((decide) => onHeld(() => decide('pass')));
       };
     });
+  }
+
+  /** Keeps a request in the background from bringing news before these steps are done. */
+  async function holdAllDuring(steps) {
+    const done = steps();
+    signal.fate = () => done.then(() => 'pass');
+    await done;
   }
 
   function count(call) {
