@@ -6,20 +6,19 @@ import { secondsInDay } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
-import { test as serverTest } from './fixtures.ts';
+import { test as ownServerTest } from './fixtures.ts';
+import { test as sharedServerTest } from './shared-server.ts';
 
 export const PATH = '/integrations/accounting';
 
 /** `company` is the firm's connected books, and `invoice` is one of 198.00 that is in them. */
-export function booksTest(provider) {
+export function booksTest(provider, serverTest = ownServerTest) {
   return serverTest
     .extend('provider', () => provider)
-    .extend('standIn', ({ server }) => server.books[provider])
-    .extend('company', async ({ server, standIn, admin }) => {
-      // Setting up takes more calls than one second allows.
-      standIn.fate = () => takingTime(server, 'pass');
+    .extend('standIn', ({ server }) => paceStandIn(server, provider))
+    .extend('company', async ({ standIn, admin }) => {
       await connectBooks(admin, provider);
-      return standIn.companies()[0];
+      return standIn.companies().at(-1);
     })
     .extend('sync', ({ server, admin }) => () => {
       passSeconds(server, 1);
@@ -37,10 +36,15 @@ export function booksTest(provider) {
     });
 }
 
-export function withEachProvider(defineTests) {
+export function withEachProvider(defineTests, serverTest) {
   for (const provider of booksProviderSchema.options) {
-    describe(provider, () => defineTests(booksTest(provider)));
+    describe(provider, () => defineTests(booksTest(provider, serverTest)));
   }
+}
+
+/** Quicker, for tests that sync their own firm alone. Each gets a company of its own. */
+export function withEachProviderOnOneServer(defineTests) {
+  withEachProvider(defineTests, sharedServerTest);
 }
 
 export function passSeconds(server, seconds) {
@@ -51,6 +55,13 @@ export function passSeconds(server, seconds) {
 export function takingTime(server, fate) {
   passSeconds(server, 0.25);
   return fate;
+}
+
+/** Lets every call pass and move the clock on, so that the sync never sleeps to keep its pace. */
+export function paceStandIn(server, provider) {
+  const standIn = server.books[provider];
+  standIn.fate = () => takingTime(server, 'pass');
+  return standIn;
 }
 
 /** Gives the next write of a kind of record this fate. */

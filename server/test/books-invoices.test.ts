@@ -18,7 +18,7 @@ import {
   reread,
   saying,
   statusOf,
-  withEachProvider,
+  withEachProviderOnOneServer,
 } from './books-fixtures.ts';
 
 function enterByHand(company, total) {
@@ -26,7 +26,7 @@ function enterByHand(company, total) {
   return company.addInvoice({ customerId, number: 'INV-1', total });
 }
 
-withEachProvider((test) => {
+withEachProviderOnOneServer((test) => {
   test('a final invoice is in the books, under its accountingRef', async ({
     admin,
     company,
@@ -67,12 +67,13 @@ withEachProvider((test) => {
     sync,
   }) => {
     await admin.patch('/firm', { currency: 'CAD' });
-    standIn.nextConsent = [standIn.addCompany({ currency: 'CAD' })];
+    const company = standIn.addCompany({ currency: 'CAD' });
+    standIn.nextConsent = [company];
     await connectBooks(admin, provider, { taxCodeId: null });
     await finalInvoice(admin);
     await sync();
 
-    expect(standIn.companies()[0].invoices()).toMatchObject([{ tax: 0, total: 19_800 }]);
+    expect(company.invoices()).toMatchObject([{ tax: 0, total: 19_800 }]);
   });
 
   test('a discount comes off before tax', async ({ admin, company, sync }) => {

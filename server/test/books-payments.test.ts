@@ -10,6 +10,7 @@ import {
   reread,
   saying,
   withEachProvider,
+  withEachProviderOnOneServer,
 } from './books-fixtures.ts';
 
 async function payThenDeleteThere({ admin, company, invoice, sync }) {
@@ -32,7 +33,9 @@ withEachProvider((test) => {
       },
     ]);
   });
+});
 
+withEachProviderOnOneServer((test) => {
   test('our own payment is never imported back', async ({ admin, invoice, sync }) => {
     const { id } = await pay(admin, invoice, { amount: 5_000 });
     await sync();

@@ -12,11 +12,11 @@ import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
 import { accepted } from '@feenote/dev/testing/people';
 import { writeAsFirm } from '@feenote/dev/testing/portal';
 
-import { takingTime } from './books-fixtures.ts';
+import { paceStandIn } from './books-fixtures.ts';
 
 /** Has an admin use every feature, so that an erasure meets every kind of row. */
 export async function useEveryFeature(server, admin, clientFields) {
-  server.books.xero.fate = () => takingTime(server, 'pass');
+  paceStandIn(server, 'xero');
   await connectBooks(admin, 'xero');
   await connectStripe(admin);
 

@@ -14,9 +14,12 @@ import {
   OWN,
   requestsSeenBy,
   statusOf,
-  test,
+  test as ownServerTest,
   waitDays,
 } from './erasure-fixtures.ts';
+import { sharingServer } from './shared-server.ts';
+
+const test = sharingServer(ownServerTest);
 
 const outlookOf = (person) => accepted(person.get('/me/deletion'));
 
@@ -52,14 +55,17 @@ test('a request is set for seven days on', async ({ timekeeper }) => {
   });
 });
 
-test('a repeated request is the same one, with one mail', async ({ timekeeper, subjectsTo }) => {
-  const [first, second] = await Promise.all([ask(timekeeper), ask(timekeeper)]);
+ownServerTest(
+  'a repeated request is the same one, with one mail',
+  async ({ timekeeper, subjectsTo }) => {
+    const [first, second] = await Promise.all([ask(timekeeper), ask(timekeeper)]);
 
-  expect(second).toEqual(first);
-  expect(await subjectsTo(timekeeper)).toEqual([expect.stringContaining('will be erased on')]);
-});
+    expect(second).toEqual(first);
+    expect(await subjectsTo(timekeeper)).toEqual([expect.stringContaining('will be erased on')]);
+  },
+);
 
-test('the admins are told of a request', async ({ admin, timekeeper, subjectsTo }) => {
+ownServerTest('the admins are told of a request', async ({ admin, timekeeper, subjectsTo }) => {
   await ask(timekeeper);
 
   expect(await subjectsTo(admin)).toEqual(['A member of your team asked to be deleted']);
@@ -79,7 +85,7 @@ test('erasing now takes an open request', async ({ timekeeper }) => {
   await expect(ask(timekeeper, `${OWN}/erase-now`)).rejects.toThrow('answered 409');
 });
 
-test('nothing is erased before the day', async ({ server, timekeeper }) => {
+ownServerTest('nothing is erased before the day', async ({ server, timekeeper }) => {
   const request = await ask(timekeeper);
   server.clock.moveTo(new Date(`${plusDays(request.eraseOn, -1)}T23:59`));
   await server.runJobs();
@@ -87,7 +93,7 @@ test('nothing is erased before the day', async ({ server, timekeeper }) => {
   expect(statusOf(server, request)).toBe('received');
 });
 
-test('a cancelled request erases nothing', async ({ server, admin, timekeeper }) => {
+ownServerTest('a cancelled request erases nothing', async ({ server, admin, timekeeper }) => {
   await ask(timekeeper);
   await timekeeper.delete(OWN);
   await waitDays(server, 40);
@@ -110,7 +116,7 @@ describe('the last admin', () => {
     await expect(ask(admin)).rejects.toThrow('last_admin');
   });
 
-  test('can leave after handing over', async ({ server, admin, timekeeper }) => {
+  ownServerTest('can leave after handing over', async ({ server, admin, timekeeper }) => {
     await makeAdmin(admin, timekeeper);
 
     expect(statusOf(server, await eraseNow(admin))).toBe('erased');
@@ -130,36 +136,37 @@ describe('the last admin', () => {
     await expect(ask(admin)).rejects.toThrow('last_admin');
   });
 
-  test('is not erased if the successor has gone since', async ({ server, admin, timekeeper }) => {
-    await makeAdmin(admin, timekeeper);
-    const request = await ask(admin);
-    server.parts.database.run('UPDATE users SET active = 0 WHERE id = :id', timekeeper);
-    await waitDays(server, 8);
+  ownServerTest(
+    'is not erased if the successor has gone since',
+    async ({ server, admin, timekeeper }) => {
+      await makeAdmin(admin, timekeeper);
+      const request = await ask(admin);
+      server.parts.database.run('UPDATE users SET active = 0 WHERE id = :id', timekeeper);
+      await waitDays(server, 8);
 
-    expect(statusOf(server, request)).toBe('received');
-  });
+      expect(statusOf(server, request)).toBe('received');
+    },
+  );
 });
 
 describe('the list', () => {
-  test('has the overdue first and the closed last', async ({
-    server,
-    admin,
-    timekeeper,
-    client,
-  }) => {
-    await ask(timekeeper);
-    await timekeeper.delete(OWN);
-    await ask(timekeeper);
-    await logRequest(admin, client, plusDays(today(), -40));
+  ownServerTest(
+    'has the overdue first and the closed last',
+    async ({ server, admin, timekeeper, client }) => {
+      await ask(timekeeper);
+      await timekeeper.delete(OWN);
+      await ask(timekeeper);
+      await logRequest(admin, client, plusDays(today(), -40));
 
-    expect(await requestsSeenBy(server, admin)).toMatchObject([
-      { kind: 'client', isOverdue: true },
-      { status: 'received', isOverdue: false },
-      { status: 'cancelled' },
-    ]);
-  });
+      expect(await requestsSeenBy(server, admin)).toMatchObject([
+        { kind: 'client', isOverdue: true },
+        { status: 'received', isOverdue: false },
+        { status: 'cancelled' },
+      ]);
+    },
+  );
 
-  test('names nobody who was erased', async ({ server, admin, timekeeper }) => {
+  ownServerTest('names nobody who was erased', async ({ server, admin, timekeeper }) => {
     await eraseNow(timekeeper);
 
     expect(await requestsSeenBy(server, admin)).toMatchObject([{ subjectName: null }]);

@@ -2,7 +2,10 @@ import { finalInvoice } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './portal-fixtures.ts';
+import { test as ownServerTest } from './portal-fixtures.ts';
+import { sharingServer } from './shared-server.ts';
+
+const test = sharingServer(ownServerTest);
 
 const requestsOf = async (admin) => (await accepted(admin.get('/deletion-requests'))).items;
 

@@ -18,5 +18,5 @@ export async function productionFirm() {
     const server = await startProductionProcess({ DATA_DIR: dataFolder });
     return { ...server, admin: visitor(server.url, headers) };
   }
-  return { dataFolder, caseId: matter.id, headers, start };
+  return { dataFolder, adminEmail: admin.email, caseId: matter.id, headers, start };
 }

@@ -3,21 +3,33 @@ import { DEMO_EMAILS, TEST_PASSWORD } from '@feenote/dev/server/test-logins';
 import { accepted } from '@feenote/dev/testing/people';
 import { expect, test as baseTest } from 'vitest';
 
+import { productionFirm } from './production-firm.ts';
 import { runScript, startProduction } from './scripts.ts';
 import { temporaryFolder } from './temporary-folder.ts';
+import { openDatabaseIn } from '../src/database/data-folder.ts';
 
 const LOGIN = { email: 'avery@tate.example', password: 'four plain words here' };
-const FIRM = [
-  '--name=Tate LLP',
-  '--time-zone=America/Chicago',
-  '--admin-name=Avery Ashby',
-  `--admin-email=${LOGIN.email}`,
-];
 
 const test = baseTest.extend('settings', () => ({
   DATA_DIR: temporaryFolder(),
   BACKUP_DIR: temporaryFolder(),
 }));
+
+function createFirm(settings, adminEmail) {
+  return runScript('create-firm', settings, [
+    '--name=Tate LLP',
+    '--time-zone=America/Chicago',
+    '--admin-name=Avery Ashby',
+    `--admin-email=${adminEmail}`,
+  ]);
+}
+
+function readAdminEmails(dataFolder) {
+  const database = openDatabaseIn(dataFolder);
+  const admins = database.all(`SELECT email FROM users WHERE role = 'admin'`);
+  database.close();
+  return admins.map(({ email }) => email);
+}
 
 async function backUp(settings) {
   const { output } = await runScript('backup', settings);
@@ -59,15 +71,15 @@ test('restore refuses while the server runs, which backup does not', async ({ se
 });
 
 test('restore brings a firm back onto an empty disk', async ({ settings }) => {
-  const newDisk = { ...settings, DATA_DIR: temporaryFolder() };
-  await runScript('create-firm', settings, FIRM);
-  await runScript('restore', newDisk, [await backUp(settings)]);
+  const { dataFolder, adminEmail } = await productionFirm();
+  const backup = await backUp({ ...settings, DATA_DIR: dataFolder });
+  await runScript('restore', settings, [backup]);
 
-  expect((await runScript('create-firm', newDisk, FIRM)).errors).toContain('already has');
+  expect(readAdminEmails(settings.DATA_DIR)).toEqual([adminEmail]);
 });
 
 test('create-firm prints a link that lets the first admin in', async ({ settings }) => {
-  const { output } = await runScript('create-firm', settings, FIRM);
+  const { output } = await createFirm(settings, LOGIN.email);
   const guest = await startProduction(settings);
   const [, linkPath] = /https:\/\/billing\.example(\/\S+)/.exec(output);
   await guest.post(linkPath, new URLSearchParams(LOGIN));
@@ -76,11 +88,10 @@ test('create-firm prints a link that lets the first admin in', async ({ settings
 });
 
 test('create-firm refuses an address that has an account', async ({ settings }) => {
-  await runScript('create-firm', settings, FIRM);
+  const { dataFolder, adminEmail } = await productionFirm();
+  const { errors } = await createFirm({ ...settings, DATA_DIR: dataFolder }, adminEmail);
 
-  expect((await runScript('create-firm', settings, FIRM)).errors).toContain(
-    'already has an account',
-  );
+  expect(errors).toContain('already has an account');
 });
 
 test('create-firm names the options that are mistyped or missing', async ({ settings }) => {

@@ -1,22 +1,28 @@
-import { answerConsent } from '@feenote/dev/testing/accounting';
+import { createDevClock } from '@feenote/dev/server/clock';
+import { startQuickBooksStandIn } from '@feenote/dev/server/stand-ins/books/quickbooks/stand-in';
+import { redirectOf, visitor } from '@feenote/dev/testing/people';
 import { secondsInDay } from 'date-fns/constants';
 import { v7 as newId } from 'uuid';
+import { test as baseTest } from 'vitest';
 
-import { test as baseTest } from './fixtures.ts';
+import { createQuickBooks } from '../src/accounting/providers/quickbooks/quickbooks.ts';
 
+const PUBLIC_URL = 'https://feenote.example';
 export const DAY = '2026-03-10';
 
-/** The connector alone, without the sync: `books` is opened on the stand-in's `company`. */
+/** The connector alone, without the server: `books` is opened on the stand-in's `company`. */
 export const test = baseTest
   .extend('currency', () => 'USD')
-  .extend('standIn', ({ server }) => server.books.quickbooks)
-  .extend('company', ({ standIn, currency }) => {
-    standIn.nextConsent = [standIn.addCompany({ currency })];
-    return standIn.nextConsent[0];
+  .extend('clock', () => createDevClock())
+  .extend('standIn', async ({ clock }, { onCleanup }) => {
+    const standIn = await startQuickBooksStandIn({ publicUrl: PUBLIC_URL, now: clock.now });
+    onCleanup(standIn.stop);
+    return standIn;
   })
-  .extend('call', ({ server, company }) => authorize(server, company))
-  .extend('books', ({ server, call, company, currency }) =>
-    server.parts.books.quickbooks.open(call, company.id, currency),
+  .extend('company', ({ standIn, currency }) => standIn.addCompany({ currency }))
+  .extend('call', ({ standIn, clock, company }) => authorize(standIn, clock, company))
+  .extend('books', ({ standIn, call, company, currency }) =>
+    createQuickBooks(standIn.app).open(call, company.id, currency),
   );
 
 export function ourCustomer(fields = {}) {
@@ -66,17 +72,25 @@ export function enterCheck(company, invoiceId, amount, date = DAY) {
   return company.addPayment({ date, reference: '1001', applied: [{ invoiceId, amount }] });
 }
 
+/** Presses Allow, and returns the code that the browser would come back with. */
+async function allow({ app, url }, client) {
+  const { scope } = createQuickBooks(app);
+  const params = { ...client, response_type: 'code', scope, state: 'any' };
+  const form = new URLSearchParams({ answer: 'allow' });
+  const { pathname } = new URL(app.authorizeUrl);
+  const reply = await visitor(url).post(pathname, form, { params, maxRedirects: 0 });
+  return new URL(redirectOf(reply)).searchParams.get('code');
+}
+
 /** A `Call` that moves the clock on, to stay within the rate limits without waiting. */
-async function authorize({ url, parts, clock }, company) {
-  const { app, scope } = parts.books.quickbooks;
+async function authorize(standIn, clock, company) {
+  const { app } = standIn;
   const client = {
     client_id: app.clientId,
-    redirect_uri: `${url}/integrations/accounting/callback`,
+    redirect_uri: `${PUBLIC_URL}/integrations/accounting/callback`,
   };
-  const query = new URLSearchParams({ ...client, response_type: 'code', scope, state: company.id });
-  const code = new URL(await answerConsent(`${app.authorizeUrl}?${query}`)).searchParams.get(
-    'code',
-  );
+  standIn.nextConsent = [company];
+  const code = await allow(standIn, client);
   const response = await fetch(app.tokenUrl, {
     method: 'POST',
     headers: { authorization: `Basic ${btoa(`${app.clientId}:${app.clientSecret}`)}` },

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { expect, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 
 import { setUp, test as baseTest } from './quickbooks-fixtures.ts';
 
@@ -58,9 +58,9 @@ test('a repeated request id gets the first reply and does no work', async ({ sen
   expect(company.customers()).toHaveLength(1);
 });
 
-test('the eleventh call in a second is throttled', async ({ server, send }) => {
-  vi.useFakeTimers({ toFake: ['Date'], now: server.clock.now() });
+test('the eleventh call in a second is throttled', async ({ clock, send }) => {
+  vi.useFakeTimers({ toFake: ['Date'], now: clock.now() });
+  onTestFinished(() => vi.useRealTimers());
   const replies = await Promise.all(range(11).map(() => send('preferences', undefined, 0)));
-  vi.useRealTimers();
   expect(replies.map(codeOf).filter(Boolean)).toEqual(['3001']);
 });

@@ -3,9 +3,13 @@ import { addClient, finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { describe, expect } from 'vitest';
 
-import { test } from './quickbooks-fixtures.ts';
+import { booksTest, PATH } from './books-fixtures.ts';
 
-const PATH = '/integrations/accounting';
+/** `company` is not connected yet, so that a test can change its settings first. */
+const test = booksTest('quickbooks').extend('company', ({ standIn }) => {
+  standIn.nextConsent = [standIn.addCompany()];
+  return standIn.nextConsent[0];
+});
 
 async function sync(server, admin) {
   await accepted(admin.post(`${PATH}/sync`));

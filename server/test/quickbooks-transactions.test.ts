@@ -93,19 +93,19 @@ describe('a payment', () => {
 });
 
 describe('the list of changes', () => {
-  test('names a deleted payment and its invoice', async ({ server, books, company }) => {
+  test('names a deleted payment and its invoice', async ({ clock, books, company }) => {
     const { id } = await sendInvoice(books);
     const paymentId = enterCheck(company, id, 100);
     await sendInvoice(books);
-    server.clock.advanceDays(0.01);
-    const since = server.clock.now();
+    clock.advanceDays(0.01);
+    const since = clock.now();
     company.deletePayment(paymentId);
     const changes = await books.listChanges(since, since);
     expect(changes).toEqual({ invoiceIds: [id], paymentIds: [paymentId] });
   });
 
-  test('is not trusted once it is full', async ({ server, books, company }) => {
-    const since = server.clock.now();
+  test('is not trusted once it is full', async ({ clock, books, company }) => {
+    const since = clock.now();
     const customerId = company.addCustomer({ name: 'Acme' });
     for (const number of range(1_001))
       company.addInvoice({ customerId, number: `${number}`, total: 1 });

@@ -8,11 +8,11 @@ import { expect } from 'vitest';
 import {
   amountsPaidIn,
   consentTo,
+  paceStandIn,
   PATH,
   problemsOf,
   reread,
   statusOf,
-  takingTime,
   withEachProvider,
 } from './books-fixtures.ts';
 import { signInAgain } from './restore-fixtures.ts';
@@ -22,8 +22,7 @@ async function restoreWithBooks(server, { provider, admin: before, backup, nextI
   const now = server.clock.now();
   await server.restore(backup);
   server.clock.moveTo(now);
-  const standIn = server.books[provider];
-  standIn.fate = () => takingTime(server, 'pass');
+  const standIn = paceStandIn(server, provider);
   const admin = await signInAgain(server, before);
   await accepted(admin.post('/firm/numbering', { nextInvoiceNo }));
 

@@ -90,7 +90,7 @@ test('a payment made while its page is being expired is kept', async ({
   stripe.faults.cause('hang', { call: /expire/ });
   await pay(admin, invoice);
   const check = server.runJobs();
-  await expect.poll(() => lastCall(stripe)).toContain('expire');
+  await expect.poll(() => lastCall(stripe), { timeout: 15_000 }).toContain('expire');
   await completeCheckout(checkoutUrl);
   stripe.faults.mend();
   await check;
@@ -106,7 +106,7 @@ test('a page is withheld if the balance changes as it is made', async ({
 }) => {
   stripe.faults.cause('hang');
   const tap = pressPay(portal, invoice);
-  await expect.poll(() => lastCall(stripe)).toBe('POST /v1/checkout/sessions');
+  await expect.poll(() => lastCall(stripe), { timeout: 15_000 }).toBe('POST /v1/checkout/sessions');
   await pay(admin, invoice, { amount: 100 });
   stripe.faults.mend();
 

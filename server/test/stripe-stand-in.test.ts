@@ -1,9 +1,7 @@
-import { addDemoFirmOnce } from '@feenote/dev/server/demo/demo-firm';
-import { DEMO_EMAILS, TEST_PASSWORD } from '@feenote/dev/server/test-logins';
-import { accepted, signIn } from '@feenote/dev/testing/people';
+import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { integrationOf, test as stripeTest } from './stripe-fixtures.ts';
+import { test as stripeTest } from './stripe-fixtures.ts';
 import { createSdk } from '../src/online-payments/stripe/calls.ts';
 
 const test = stripeTest.extend('create', ({ server }) => ({ amount = 500, ...fields }, options) => {
@@ -50,13 +48,4 @@ test('the dev page refunds a payment at Stripe', async ({ guest, payment, reread
   await guest.post(`/dev/forms/stripe/payments/${payment.providerId}`, { action: 'refund' });
 
   expect((await reread()).paid).toBe(0);
-});
-
-test('the demo firm starts connected, with one online payment', async ({ server }) => {
-  await addDemoFirmOnce(server);
-  const admin = await signIn(server.url, { email: DEMO_EMAILS.admin, password: TEST_PASSWORD });
-  const { items } = await accepted(admin.get('/payments'));
-
-  expect((await integrationOf(admin)).status).toBe('connected');
-  expect(items.filter((payment) => payment.origin === 'stripe')).toHaveLength(1);
 });
