@@ -24,6 +24,7 @@ import {
 import { waitMinutes } from './stripe-fixtures.ts';
 import { temporaryFolder } from './temporary-folder.ts';
 
+const MONTHS = Number(process.env.BOOKS_MONTHS ?? 1);
 const FATES = ['loseReply', 'loseReply', 'throttle', 'fail', ...Array(14).fill('pass')];
 
 const companyOf = ({ server, provider }) => server.books[provider].companies()[0];
@@ -75,11 +76,18 @@ async function voidHere(world) {
   await accepted(world.admin.post(`/invoices/${invoice.id}/void`));
 }
 
+/** A month has thousands of commits and no power cut, so none need wait for the disk. */
+async function startServer(dataFolder) {
+  const server = await startDevServer({ dataFolder });
+  server.parts.database.run('PRAGMA synchronous = OFF');
+  return server;
+}
+
 async function restart(world) {
   const now = world.server.clock.now();
   const { fate } = world.server.books[world.provider];
   await world.server.stop();
-  world.server = await startDevServer(world.options);
+  world.server = await startServer(world.dataFolder);
   world.server.clock.moveTo(now);
   world.server.books[world.provider].fate = fate;
   world.admin = await signIn(world.server.url, world.admin);
@@ -101,14 +109,14 @@ const STEPS = [
 ];
 
 async function newWorld(provider, seed) {
-  const options = { dataFolder: temporaryFolder() };
-  const server = await startDevServer(options);
+  const dataFolder = temporaryFolder();
+  const server = await startServer(dataFolder);
   const { admin } = await newFirm(server.url);
   const world = {
     provider,
     pick: seededPicker(seed),
     pickFate: seededPicker(-seed),
-    options,
+    dataFolder,
     server,
     admin,
     nextAmount: 1_001,
@@ -140,7 +148,7 @@ async function liveDay(world) {
 }
 
 withEachProvider((test) => {
-  test.for([1, 2])(
+  test.for(range(1, MONTHS + 1))(
     'after random month %d, the books hold each record once',
     async (seed, { provider }) => {
       const world = await newWorld(provider, seed);

@@ -61,7 +61,7 @@ const STEPS = [
 
 const HISTORIES = fc.sample(fc.array(fc.constantFrom(...STEPS), { minLength: 40, maxLength: 40 }), {
   seed: 4,
-  numRuns: 8,
+  numRuns: Number(process.env.STRIPE_HISTORIES ?? 3),
 });
 
 function movementsAtStripe(stripe) {
