@@ -1,5 +1,6 @@
 import { addEvent, addTask } from '@feenote/dev/testing/agenda';
-import { addCase, editEntry, today } from '@feenote/dev/testing/builders';
+import { addCase, changeOf, editEntry, push, today } from '@feenote/dev/testing/builders';
+import { accepted, signIn } from '@feenote/dev/testing/people';
 import { taskFieldsSchema } from '@feenote/domain/api/tasks';
 import { plusDays } from '@feenote/domain/days';
 import { addDays } from 'date-fns/addDays';
@@ -9,7 +10,7 @@ import { serverRecord } from '@/storage/local-record';
 import { listUnsent } from '@/storage/records';
 
 import { newPhone } from '../support/phone';
-import { newFirm, withRestorableServer } from '../support/server';
+import { newFirm, server, withRestorableServer } from '../support/server';
 import { relaunch, signInOn } from '../support/services';
 import { stopTimers } from '../support/timers';
 
@@ -75,17 +76,42 @@ describe('after a restore', () => {
   const { backUp, restore } = withRestorableServer();
   beforeEach(signInTimekeeper);
 
+  async function restoreAndSignIn(backup) {
+    await restore(backup);
+    await (await relaunch(phone)).catchUp();
+    ({ account } = await signInOn(phone, timekeeper));
+    admin = await signIn(server.url, { email: admin.email, password: admin.password });
+  }
+
   test('a phone sends back the tasks and events that were lost', async () => {
     const backup = await backUp();
     const event = await addEvent(timekeeper);
     await tickOff(await addTask(admin, { caseId }));
 
-    await restore(backup);
-    await (await relaunch(phone)).catchUp();
-    ({ account } = await signInOn(phone, timekeeper));
+    await restoreAndSignIn(backup);
 
     expect(listUnsent(account.records)).toEqual([]);
     expect(held('task')).toMatchObject([{ userId: admin.id, done: true }]);
     expect(held('event')).toMatchObject([{ id: event.id }]);
+  });
+
+  test('an old copy that is refused and retried gives way to a colleague’s later one', async () => {
+    const setStatus = (status) => accepted(admin.patch(`/cases/${caseId}`, { status }));
+    await setStatus('closed');
+    const backup = await backUp();
+    await setStatus('open');
+    const task = await addTask(admin, { caseId });
+    await account.sync.now();
+    const later = await editEntry(admin, task, { title: 'Later title' });
+    const lostEpoch = account.records.epoch.get();
+
+    await restoreAndSignIn(backup);
+    await setStatus('open');
+    await push(admin, { ...changeOf(later, {}), lostEpoch });
+    account.editor.keepMine(account.records.editable.task.get(task.id));
+    await account.sync.now();
+
+    expect(listUnsent(account.records)).toEqual([]);
+    expect(held('task')).toMatchObject([{ title: 'Later title' }]);
   });
 });

@@ -73,7 +73,9 @@ export function withResend<Kind extends EditableKind>(
 ): LocalRecord<Kind> {
   const { change, server, setback } = local;
   if (!change || !setback) return local;
-  const base = setback.outcome === 'conflict' && server ? server.updatedAt : change.base;
+  // The same change, so that a version which a restore lost still gives way to a later one.
+  if (setback.outcome === 'refused') return withChange(local, { ...change, changeId });
+  const base = server?.updatedAt ?? change.base;
   return withChange(local, { changeId, fields: change.fields, base });
 }
 
