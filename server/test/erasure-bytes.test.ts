@@ -17,8 +17,9 @@ import {
   waitDays,
 } from './erasure-fixtures.ts';
 import { addUser } from '../src/accounts/add-user.ts';
-import { editProfile } from '../src/accounts/edit-profile.ts';
-import { addClient as saveClient, editClient } from '../src/clients/save-client.ts';
+import { updateUser } from '../src/accounts/queries.ts';
+import { upsertClient } from '../src/clients/queries.ts';
+import { addClient as saveClient } from '../src/clients/save-client.ts';
 import { FATES } from '../src/deletion/fates.ts';
 
 /** 4,000 edits that change rows' sizes, which moves rows between pages and leaves copies behind. */
@@ -37,8 +38,8 @@ function wearIn({ parts }, admin) {
     for (const edit of range(2_000)) {
       const { client, user } = rows[(edit * 37) % rows.length];
       const name = `${edit} `.repeat(1 + (edit % 23));
-      editClient(context, client.id, { name });
-      editProfile({ ...context, user }, { name });
+      upsertClient(context, client.id, { ...client, name });
+      updateUser(context, { ...user, name });
     }
     // Or each of them would be mailed when the firm closes.
     parts.database.run('UPDATE users SET active = 0 WHERE passwordHash IS NULL');
