@@ -33,7 +33,7 @@ export const diskTest = test
   .extend('tracesOf', ({ serverOptions, log }) => (texts) => {
     const files = readdirSync(serverOptions.dataFolder, { recursive: true, withFileTypes: true })
       .filter((entry) => entry.isFile() && !entry.name.endsWith('-stand-in.json'))
-      .map((file) => readFileSync(path.join(file.parentPath, file.name), 'latin1'));
+      .map((file) => readFileSync(path.join(file.parentPath, file.name), 'utf8'));
     const bytes = [...files, ...log].join().toLowerCase();
     return texts.filter((text) => bytes.includes(text.toLowerCase()));
   });
@@ -78,7 +78,10 @@ export function statusOf({ parts }, { id }) {
 
 /** Every row of the database, by table. */
 export function tablesOf({ parts: { database } }) {
-  const tables = database.all(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
+  const tables = database.all(
+    `SELECT name FROM pragma_table_list
+     WHERE type IN ('table', 'virtual') AND name NOT LIKE 'sqlite%'`,
+  );
   return Object.fromEntries(
     tables.map(({ name }) => [name, database.all(`SELECT * FROM ${name}`)]),
   );

@@ -6,6 +6,7 @@ import { accepted } from '@feenote/dev/testing/people';
 import { writeAsFirm } from '@feenote/dev/testing/portal';
 import { describe, expect } from 'vitest';
 
+import { tablesOf } from './erasure-fixtures.ts';
 import { test as ownServerTest } from './portal-fixtures.ts';
 import { readZip } from './read-zip.ts';
 import { sharingServer } from './shared-server.ts';
@@ -21,10 +22,10 @@ const TABLES_LEFT_OUT = {
     record_shares, loose_receipts`,
   'keep connected services in step': `checkouts, books_setups, books_queue, books_attempts,
     books_payments, books_problems`,
-  'repeat what is exported': 'message_threads, invoice_days',
+  'repeat what is exported': 'message_threads, search_entries, search_index',
 };
 const COLUMNS_LEFT_OUT = `firmId, passwordHash, searchText, receiptId, announced, accountingDigest,
-  nextStepAt, failures, privateToId, sharedWithId, caseSearchText, invoiceSearchText`;
+  nextStepAt, failures, privateToId, sharedWithId`;
 
 const exportLink = async (admin) => (await accepted(admin.post('/firm/export-link'))).url;
 const firmExport = async (admin) => readZip(admin, await exportLink(admin));
@@ -38,7 +39,7 @@ async function addRecords(admin) {
 }
 
 test('every table is exported or declared as left out', ({ server }) => {
-  const tables = namesFrom(server, `SELECT name FROM sqlite_schema WHERE type = 'table'`);
+  const tables = Object.keys(tablesOf(server));
   const exported = ['firms', ...FIRM_TABLES.map(({ table }) => table)];
 
   expect(tables.sort()).toEqual(

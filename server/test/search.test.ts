@@ -1,4 +1,4 @@
-import { addCase, addClient, draftInvoice, finalInvoice } from '@feenote/dev/testing/builders';
+import { addCase, addClient, draftInvoice, finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
@@ -27,6 +27,31 @@ test.for(['%', '_', '"', "' OR 1=1 --", '\\'])(
     expect(await find(admin, '/clients', search)).toEqual([]);
   },
 );
+
+test.for(['*', '"', 'a OR z', 'NEAR(a e)', '^le', 'terms:le', '-z'])(
+  '%j is no operator in a search of cases',
+  async (search, { admin }) => {
+    await addCase(admin);
+
+    expect(await find(admin, '/cases', search)).toEqual([]);
+  },
+);
+
+test.for(['"a"', '&', "o'b", '(50%)', 'a\\b', '𠮷', '田商', '𠮷田商事'])(
+  '%j finds the case whose title holds it',
+  async (search, { admin }) => {
+    const { id } = await addCase(admin, { title: `"A" & O’Brien (50%) a\\b 𠮷田商事` });
+    await addCase(admin);
+
+    expect(await find(admin, '/cases', search)).toMatchObject([{ id }]);
+  },
+);
+
+test('does not find a word whose parts stand apart', async ({ admin }) => {
+  await addCase(admin, { title: 'Pet in a car' });
+
+  expect(await find(admin, '/cases', 'carpet')).toEqual([]);
+});
 
 test.for([' ', '\u0301'])(
   'a search of %j, with no word, lists all',
@@ -88,6 +113,43 @@ test('finds a draft by its client’s present name', async ({ admin }) => {
   await admin.patch(`/clients/${clientId}`, { name: 'Okafor' });
 
   expect(await find(admin, '/invoices', 'okafor')).toMatchObject([{ id }]);
+});
+
+test('searches among one client’s cases', async ({ admin, matter }) => {
+  await addCase(admin);
+
+  expect(await find(admin, `/cases?clientId=${matter.clientId}`, 'lease')).toEqual([matter]);
+});
+
+test.for(['clientId', 'caseId'])(
+  'searches among the invoices of one %s',
+  async (key, { admin }) => {
+    const invoice = await finalInvoice(admin);
+    await finalInvoice(admin);
+
+    const found = await find(admin, `/invoices?${key}=${invoice[key]}`, 'inv');
+
+    expect(found).toMatchObject([{ id: invoice.id }]);
+  },
+);
+
+test('finds an invoice under the status that a payment gave it', async ({ admin }) => {
+  const invoice = await finalInvoice(admin);
+  await finalInvoice(admin);
+  await pay(admin, invoice, { amount: 1 });
+
+  const found = await find(admin, '/invoices?status=partially_paid', 'inv');
+
+  expect(found).toMatchObject([{ id: invoice.id }]);
+});
+
+test('finds an invoice that holds an excess', async ({ admin }) => {
+  const invoice = await finalInvoice(admin);
+  await pay(admin, invoice, { amount: 1 });
+  await pay(admin, await finalInvoice(admin));
+  await admin.post(`/invoices/${invoice.id}/void`);
+
+  expect(await find(admin, '/invoices?status=excess', 'inv')).toMatchObject([{ id: invoice.id }]);
 });
 
 test('answers a search that spells out to hundreds of words', async ({ admin }) => {

@@ -6,7 +6,7 @@ import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { temporaryFolder } from './temporary-folder.ts';
-import { listCaseBasics } from '../src/cases/queries.ts';
+import { listCases } from '../src/cases/list-queries.ts';
 import { openDatabase } from '../src/database/database.ts';
 import { listInvoices } from '../src/invoices/list-queries.ts';
 
@@ -70,7 +70,7 @@ test('an upgrade breaks no constraint', () => {
 });
 
 test.for([
-  ['lease', listCaseBasics, ['case']],
+  ['lease', listCases, ['case']],
   ['inv-1', listInvoices, ['invoice']],
   ['müller', listInvoices, ['draft', 'invoice']],
 ])('after an upgrade, %j finds what was stored', ([search, list, ids]) => {

@@ -5,7 +5,8 @@ import { groupBy } from 'es-toolkit';
 
 import type { FirmContext, UserContext } from '../context.ts';
 import { withBilling } from './billing-queries.ts';
-import { getCaseBasics, listCaseBasics } from './queries.ts';
+import { listCases } from './list-queries.ts';
+import { getCaseBasics } from './queries.ts';
 import { mapPage } from '../database/paging.ts';
 import { listUnbilledExpenses } from '../entries/expense-queries.ts';
 import { listUnbilledTime } from '../entries/time-queries.ts';
@@ -27,7 +28,7 @@ export function viewCases(context: UserContext, query: CaseQuery): Page<Case | C
   if (query.unbilled && context.user.role !== 'admin') {
     throw notAllowed('Only an admin can see which cases have work to invoice.');
   }
-  return mapPage(listCaseBasics(context, query), (basics) => viewCase(context, basics));
+  return mapPage(listCases(context, query), (basics) => viewCase(context, basics));
 }
 
 /** A timekeeper sees their own entries, and nothing of drafts. */

@@ -1,31 +1,22 @@
-import type { CaseBasics, CaseFields, CaseQuery } from '@feenote/domain/api/cases';
-import type { Page } from '@feenote/domain/api/pages';
+import type { CaseBasics, CaseFields } from '@feenote/domain/api/cases';
 import { searchable } from '@feenote/domain/search';
 
 import type { FirmContext } from '../context.ts';
-import { HAS_UNBILLED_WORK } from './billing-queries.ts';
-import { allOf } from '../database/conditions.ts';
-import { cursorParameters, PAGE_LIMIT, toPage } from '../database/paging.ts';
-import { planSearch } from '../database/search.ts';
 import { notFound, wrongState } from '../http/refusal.ts';
-
-type CaseRow = CaseBasics & { searchText: string };
 
 const SELECT_CASES = `
   SELECT cases.id, clientId, clients.name AS clientName, title, matterNo, billingType, status,
-    coalesce(case_rates.rate, hourlyRate) AS myRate, cases.searchText, closedAt
+    coalesce(case_rates.rate, hourlyRate) AS myRate, closedAt
   FROM cases
   JOIN clients ON clients.id = clientId
   LEFT JOIN case_rates ON caseId = cases.id AND userId = :userId`;
 
-const BY_TITLE = 'ORDER BY cases.searchText, cases.id';
-
 export function findCaseBasics(
   { database, firmId, user }: FirmContext,
   id: string,
-): CaseRow | null {
+): CaseBasics | null {
   const sql = `${SELECT_CASES} WHERE cases.firmId = :firmId AND cases.id = :id`;
-  return database.get<CaseRow>(sql, { firmId, id, userId: user?.id }) ?? null;
+  return database.get<CaseBasics>(sql, { firmId, id, userId: user?.id }) ?? null;
 }
 
 export function getCaseBasics(context: FirmContext, id: string): CaseBasics {
@@ -40,27 +31,17 @@ export function checkCaseIsOpen(context: FirmContext, id: string): void {
   }
 }
 
-export function listCaseBasics(context: FirmContext, query: CaseQuery): Page<CaseBasics> {
-  const { database, firmId, user } = context;
-  const plan = planSearch(context, 'cases', query.search);
-  const where = allOf(
-    'cases.firmId = :firmId',
-    // The `+` keeps SQLite from going through all of the firm's cases with that status.
-    query.status && (query.clientId ? '+status = :status' : 'status = :status'),
-    query.clientId && 'clientId = :clientId',
-    plan.condition,
-    query.unbilled && HAS_UNBILLED_WORK,
-    query.cursor && '(cases.searchText, cases.id) > (:cursorKey, :cursorId)',
+/** In the order of the ids. */
+export function listCaseBasics(
+  { database, firmId, user }: FirmContext,
+  ids: string[],
+): CaseBasics[] {
+  // The `+` keeps SQLite from going through all of the firm's cases by an index on `firmId`.
+  return database.all<CaseBasics>(
+    `${SELECT_CASES} JOIN json_each(:ids) AS wanted ON wanted.value = cases.id
+     WHERE +cases.firmId = :firmId ORDER BY wanted.key`,
+    { firmId, userId: user?.id, ids: JSON.stringify(ids) },
   );
-  const page = `SELECT cases.rowid FROM ${plan.source} WHERE ${where} ${BY_TITLE} ${PAGE_LIMIT}`;
-  const rows = database.all<CaseRow>(`${SELECT_CASES} WHERE cases.rowid IN (${page}) ${BY_TITLE}`, {
-    ...query,
-    ...plan.parameters,
-    ...cursorParameters(query.cursor),
-    firmId,
-    userId: user?.id,
-  });
-  return toPage(rows, 'searchText');
 }
 
 export function listCaseIdsOfClient({ database, firmId }: FirmContext, clientId: string): string[] {

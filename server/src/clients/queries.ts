@@ -5,7 +5,7 @@ import { searchable } from '@feenote/domain/search';
 import type { FirmContext } from '../context.ts';
 import { allOf } from '../database/conditions.ts';
 import { cursorParameters, mapPage, PAGE_LIMIT, toPage } from '../database/paging.ts';
-import { everyWord, wordsParameter } from '../database/search.ts';
+import { holdsEveryWord, wordsParameter } from '../database/search.ts';
 import { notFound } from '../http/refusal.ts';
 import { IS_UNPAID } from '../invoices/conditions.ts';
 
@@ -41,7 +41,7 @@ export function listClients(
 ): Page<Client> {
   const where = allOf(
     'firmId = :firmId',
-    everyWord(search, (word) => `instr(searchText, ${word})`),
+    holdsEveryWord('searchText', search),
     cursor && '(searchText, id) > (:cursorKey, :cursorId)',
   );
   const rows = database.all<ClientRow>(

@@ -9,6 +9,8 @@ export default function scrubFile(file: string): void {
   try {
     // First too, or a backup under way would have each try add the whole database to the log.
     emptyLog(connection);
+    // Until it is merged, the search index only marks what was deleted.
+    connection.exec(`INSERT INTO search_index (search_index) VALUES ('optimize')`);
     // A copy renamed over the file takes half as long, but a program that has it open corrupts it.
     connection.exec('VACUUM');
     emptyLog(connection);

@@ -1,36 +1,53 @@
+import type { Page, SearchQuery } from '@feenote/domain/api/pages';
 import { searchWords } from '@feenote/domain/search';
-import { uniq } from 'es-toolkit';
+import { chunk, compact, uniq } from 'es-toolkit';
 
 import type { FirmContext } from '../context.ts';
 import { allOf } from './conditions.ts';
+import { cursorParameters, mapPage, pageLimit, toPage } from './paging.ts';
 
-/** The column of `clients` that joins the `searchText` of all the client's rows in each table. */
-const CLIENT_SUMMARIES = { cases: 'caseSearchText', invoices: 'invoiceSearchText' };
-type ClientTable = keyof typeof CLIENT_SUMMARIES;
+// Shorter than a list's page, since the next keystroke replaces it.
+const PAGE_SIZE = 25;
 
-// Where more clients have a match, walking the list in order fills a page sooner.
-const FEW_CLIENTS = 300;
+// The longest run of characters that `search_index` holds.
+const PIECE_LENGTH = 3;
 
-interface SearchPlan {
-  /** What to select from. */
-  source: string;
-  condition: string;
-  parameters?: object;
-  /** Whether the search has to try the list's rows in order, until it has a page. */
-  walksList?: boolean;
+interface Search extends SearchQuery {
+  list: 'cases' | 'invoices';
+  /** The values to filter by, as `search_sources` lists them. */
+  tags: (string | undefined)[];
+  /** On `recordId`, for a filter that has no tag. */
+  condition?: string | false;
 }
 
-/** Finds the rows where each word is the row's own or its client's. With no word, finds all. */
-export function planSearch(context: FirmContext, table: ClientTable, search = ''): SearchPlan {
-  if (searchWords(search).length === 0) return { source: table, condition: 'TRUE' };
-  const clientIds = listMatchingClientIds(context, table, search);
-  if (clientIds.length > FEW_CLIENTS) return walkList(table, search);
-  return searchAmongClients(table, search, clientIds);
+export function hasSearch({ search = '' }: SearchQuery): boolean {
+  return wordsOf(search).length > 0;
 }
 
-/** A condition that every word of the search must meet. It takes `wordsParameter`. */
-export function everyWord(search: string, condition: (word: string) => string): string {
-  return allOf(...wordsOf(search).map((_, index) => `(${condition(`:words ->> ${index}`)})`));
+/** The records that hold each word, in their own text or their client's, newest first. */
+export function searchIds(
+  { database, firmId }: FirmContext,
+  { list, tags, condition, search = '', cursor }: Search,
+): Page<string> {
+  const terms = [`${list}:${firmId}`, ...compact(tags), ...wordsOf(search).flatMap(piecesOf)];
+  const where = allOf(
+    // The index finds a word's pieces wherever they stand.
+    holdsEveryWord('words', search),
+    condition,
+    cursor && 'search_index.rowid < CAST(:cursorKey AS INTEGER)',
+  );
+  const rows = database.all<{ id: string; position: string }>(
+    `SELECT recordId AS id, CAST(position AS TEXT) AS position
+     FROM search_index(:terms) CROSS JOIN search_entries ON position = search_index.rowid
+     WHERE ${where} ORDER BY search_index.rowid DESC ${pageLimit(PAGE_SIZE)}`,
+    { terms: matchingAll(terms), ...wordsParameter(search), ...cursorParameters(cursor) },
+  );
+  return mapPage(toPage(rows, 'position', PAGE_SIZE), (row) => row.id);
+}
+
+/** A condition, which takes `wordsParameter`. */
+export function holdsEveryWord(column: string, search: string): string {
+  return allOf(...wordsOf(search).map((_, index) => `instr(${column}, :words ->> ${index})`));
 }
 
 export function wordsParameter(search: string): { words: string } {
@@ -42,47 +59,13 @@ function wordsOf(search: string): string[] {
   return uniq(searchWords(search));
 }
 
-/** A subquery, which SQLite runs only once. */
-export function clientsHolding(word: string): string {
-  return `SELECT id FROM clients WHERE firmId = :firmId AND instr(searchText, ${word})`;
+function piecesOf(word: string): string[] {
+  return chunk([...word], PIECE_LENGTH).map((characters) => characters.join(''));
 }
 
-/** The clients that could have a matching row. It stops once they are more than a few. */
-function listMatchingClientIds(
-  { database, firmId }: FirmContext,
-  table: ClientTable,
-  search: string,
-): string[] {
-  const couldMatch = everyWord(
-    search,
-    (word) => `instr(searchText, ${word}) OR instr(${CLIENT_SUMMARIES[table]}, ${word})`,
-  );
-  const clients = database.all<{ id: string }>(
-    `SELECT id FROM clients WHERE firmId = :firmId AND ${couldMatch} LIMIT ${FEW_CLIENTS + 1}`,
-    { firmId, ...wordsParameter(search) },
-  );
-  return clients.map((client) => client.id);
-}
-
-function searchAmongClients(table: ClientTable, search: string, clientIds: string[]): SearchPlan {
-  return {
-    source: `json_each(:clientIds) AS few
-      CROSS JOIN clients AS owners ON owners.id = few.value
-      CROSS JOIN ${table} INDEXED BY ${table}_by_client ON clientId = owners.id`,
-    condition: everyWord(
-      search,
-      (word) => `instr(owners.searchText, ${word}) OR instr(${table}.searchText, ${word})`,
-    ),
-    parameters: { ...wordsParameter(search), clientIds: JSON.stringify(clientIds) },
-  };
-}
-
-function walkList(table: ClientTable, search: string): SearchPlan {
-  // EXISTS saves each row a look-up where no client holds the word.
-  const condition = everyWord(
-    search,
-    (word) => `instr(${table}.searchText, ${word})
-      OR (EXISTS (${clientsHolding(word)}) AND clientId IN (${clientsHolding(word)}))`,
-  );
-  return { source: table, condition, parameters: wordsParameter(search), walksList: true };
+/** An FTS5 query. Inside quotes, nothing that a person types is an operator. */
+function matchingAll(terms: string[]): string {
+  return uniq(terms)
+    .map((term) => `"${term.replaceAll('"', '""')}"`)
+    .join(' AND ');
 }

@@ -31,6 +31,8 @@ const CLIENTS_OWN = { user: kept, client: withClient, firm: withFirm };
 const TEAMS_WORK = { ...FIRM_RECORD, firm: withTeam };
 const PRIVATE_WITHOUT_CASE = { ...TEAMS_WORK, user: erased('userId = :id AND caseId IS NULL') };
 const NAMELESS = { user: kept, client: kept, firm: kept };
+// A trigger deletes the row with its case or invoice.
+const FOLLOWS_ITS_RECORD = { user: kept, client: kept, firm: kept };
 
 /**
  * What erasing a user, a client or a firm, whose id is `:id`, does to each table. Erasing goes
@@ -39,6 +41,8 @@ const NAMELESS = { user: kept, client: kept, firm: kept };
 export const FATES: Record<string, Record<SubjectKind, Fate>> = {
   server_state: NAMELESS,
   erased_tokens: NAMELESS,
+  search_entries: FOLLOWS_ITS_RECORD,
+  search_index: FOLLOWS_ITS_RECORD,
   mail_queue: { user: withUser, client: withClient, firm: withFirm },
   deletion_requests: NAMELESS,
 
@@ -88,7 +92,6 @@ export const FATES: Record<string, Record<SubjectKind, Fate>> = {
   payments: FIRM_RECORD,
   // A line that names nobody goes with its invoice.
   invoice_lines: TEAMS_WORK,
-  invoice_days: FIRM_RECORD,
   invoices: FIRM_RECORD,
   case_rates: TEAMS_WORK,
   cases: FIRM_RECORD,

@@ -6,20 +6,12 @@ import { HAS_EXCESS, IS_UNPAID } from './conditions.ts';
 import { listInvoiceSummaries } from './queries.ts';
 import { allOf } from '../database/conditions.ts';
 import { cursorParameters, mapPage, PAGE_LIMIT, toPage } from '../database/paging.ts';
-import { clientsHolding, everyWord, planSearch } from '../database/search.ts';
+import { hasSearch, searchIds } from '../database/search.ts';
 import { firmToday } from '../firm/today.ts';
 
-interface Reading {
-  source: string;
-  order: string;
-  afterCursor: string;
-}
-
-const NEWEST_FIRST = 'invoices.createdAt DESC, invoices.id DESC';
-const AFTER_CURSOR = '(invoices.createdAt, invoices.id) < (:cursorKey, :cursorId)';
-
 export function listInvoices(context: FirmContext, query: InvoiceQuery): Page<InvoiceSummary> {
-  const { items, nextCursor } = listInvoiceIds(context, query);
+  const findIds = hasSearch(query) ? searchInvoiceIds : listInvoiceIds;
+  const { items, nextCursor } = findIds(context, query);
   return { items: listInvoiceSummaries(context, items), nextCursor };
 }
 
@@ -34,24 +26,23 @@ export function getReceivables(context: FirmContext): Receivables {
   );
 }
 
-function listInvoiceIds(context: FirmContext, query: InvoiceQuery): Page<string> {
-  const plan = planSearch(context, 'invoices', query.search);
-  const walksWholeFirm = plan.walksList && !query.clientId && !query.caseId;
-  const { source, order, afterCursor } = walksWholeFirm
-    ? dayByDay(query)
-    : { source: plan.source, order: NEWEST_FIRST, afterCursor: AFTER_CURSOR };
+function listInvoiceIds({ database, firmId }: FirmContext, query: InvoiceQuery): Page<string> {
   const where = allOf(
-    'invoices.firmId = :firmId',
+    'firmId = :firmId',
     filtersOf(query),
-    query.cursor && afterCursor,
-    plan.condition,
+    query.cursor && '(createdAt, id) < (:cursorKey, :cursorId)',
   );
-  const rows = context.database.all<{ id: string; createdAt: string }>(
-    `SELECT invoices.id, invoices.createdAt FROM ${source}
-     WHERE ${where} ORDER BY ${order} ${PAGE_LIMIT}`,
-    { ...query, ...plan.parameters, ...cursorParameters(query.cursor), firmId: context.firmId },
+  const rows = database.all<{ id: string; createdAt: string }>(
+    `SELECT id, createdAt FROM invoices
+     WHERE ${where} ORDER BY createdAt DESC, id DESC ${PAGE_LIMIT}`,
+    { ...query, ...cursorParameters(query.cursor), firmId },
   );
   return mapPage(toPage(rows, 'createdAt'), (row) => row.id);
+}
+
+function searchInvoiceIds(context: FirmContext, query: InvoiceQuery): Page<string> {
+  const { search, cursor, status, clientId, caseId } = query;
+  return searchIds(context, { list: 'invoices', search, cursor, tags: [status, clientId, caseId] });
 }
 
 function filtersOf({ clientId, caseId, status }: InvoiceQuery): string {
@@ -66,20 +57,4 @@ function statusCondition(status: InvoiceQuery['status']): string {
   if (status === 'unpaid') return IS_UNPAID;
   if (status === 'excess') return HAS_EXCESS;
   return 'status = :status';
-}
-
-/** Numbers that start alike, as with last year's prefix, are many and yet far down the list. */
-function dayByDay({ search = '', cursor }: InvoiceQuery): Reading {
-  const couldMatch = allOf(
-    'firmId = :firmId',
-    cursor && 'day <= :cursorKey',
-    everyWord(search, (word) => `EXISTS (${clientsHolding(word)}) OR instr(searchText, ${word})`),
-  );
-  return {
-    source: `(SELECT day FROM invoice_days WHERE ${couldMatch})
-      CROSS JOIN invoices ON createdAt >= day AND createdAt < date(day, '+1 day')`,
-    order: `day DESC, ${NEWEST_FIRST}`,
-    // The `+` has SQLite start at the end of each day, and not at the cursor each time.
-    afterCursor: `+(${AFTER_CURSOR})`,
-  };
 }
