@@ -31,9 +31,9 @@ export function createRowSearch<Row extends object>(
   textsOf: (row: Row) => string[],
 ): RowSearch<Row> {
   const withText = memoizeWeakly((row: Row) => ({ row, text: searchable(...textsOf(row)) }));
-  const sorted = memoizeWeakly((rows: Rows<Row>) =>
-    sortBy([...rows.values()].map(withText), ['text']),
-  );
+  const sort = (rows: Row[]): Entry<Row>[] => sortBy(rows.map(withText), ['text']);
+  const prepared = new WeakMap<Rows<Row>, Entry<Row>[]>();
+  const sorted = memoizeWeakly((rows: Rows<Row>) => prepared.get(rows) ?? sort([...rows.values()]));
 
   return {
     among: (rows, search) => matching(rows.map(withText), search),
@@ -41,14 +41,30 @@ export function createRowSearch<Row extends object>(
 
     async prepare(store) {
       const rows = store.getState();
+      let entries: Entry<Row>[] = [];
       for (const step of chunk([...rows.values()], ROWS_IN_STEP)) {
-        for (const row of step) withText(row);
+        entries = mergeSorted(entries, sort(step));
         await delay(0);
         if (store.getState() !== rows) return;
       }
-      sorted(rows);
+      prepared.set(rows, entries);
     },
   };
+}
+
+function mergeSorted<Row>(held: Entry<Row>[], added: Entry<Row>[]): Entry<Row>[] {
+  const merged = [];
+  let heldCount = 0;
+  for (const entry of added) {
+    let next = held[heldCount];
+    while (next && next.text <= entry.text) {
+      merged.push(next);
+      heldCount += 1;
+      next = held[heldCount];
+    }
+    merged.push(entry);
+  }
+  return merged.concat(held.slice(heldCount));
 }
 
 function matching<Row>(

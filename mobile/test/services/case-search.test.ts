@@ -1,4 +1,7 @@
-import { offerCases } from '@/features/cases/case-search';
+import { range } from 'es-toolkit/math';
+import { createStore } from 'zustand/vanilla';
+
+import { caseSearch, listCases, offerCases } from '@/features/cases/case-search';
 
 const caseOf = (title, status = 'open') => ({ title, status, matterNo: '', clientName: 'Müller' });
 const [appeal, lease, zoning] = ['appeal', 'Lease', 'Zoning'].map((title) => caseOf(title));
@@ -18,4 +21,26 @@ test('a recent case is offered however many come before it by title', () => {
   const others = Array.from({ length: 1_001 }, () => caseOf('Estate'));
 
   expect(offerCases(rowsOf([...others, zoning]), [zoning], '')[0]).toBe(zoning);
+});
+
+test('cases that were sorted ahead, in steps, are in order of title', async () => {
+  const byTitle = range(1_000, 2_300).map((number) => caseOf(`Estate ${number}`));
+  const mixed = rowsOf(byTitle.map((_, index) => byTitle[(index * 7) % byTitle.length]));
+
+  await caseSearch.prepare(createStore(() => mixed));
+
+  expect(listCases(mixed, {})).toEqual(byTitle);
+});
+
+test('a search of the list puts the newest case first, as the server does', () => {
+  const oldestFirst = [lease, zoning, appeal].map((matter, index) => ({
+    ...matter,
+    id: `${index}`,
+  }));
+
+  expect(listCases(rowsOf(oldestFirst), { search: 'muller' })).toMatchObject([
+    appeal,
+    zoning,
+    lease,
+  ]);
 });

@@ -1,5 +1,5 @@
-import type { CaseBasics } from '@feenote/domain/api/cases';
-import { union } from 'es-toolkit/array';
+import type { CaseBasics, CaseQuery } from '@feenote/domain/api/cases';
+import { orderBy, union } from 'es-toolkit/array';
 
 import { createRowSearch } from '@/storage/search-rows';
 import type { Rows } from '@/storage/table';
@@ -12,6 +12,20 @@ export const caseSearch = createRowSearch<CaseBasics>(({ title, matterNo, client
   matterNo,
   clientName,
 ]);
+
+export type CaseFilter = Pick<CaseQuery, 'search' | 'status' | 'clientId'>;
+
+/** In the order of the server's list: by title, or newest first for a search. Ids sort by age. */
+export function listCases(
+  cases: Rows<CaseBasics>,
+  { search = '', status, clientId }: CaseFilter,
+): CaseBasics[] {
+  function isWanted(matter: CaseBasics): boolean {
+    return (!status || matter.status === status) && (!clientId || matter.clientId === clientId);
+  }
+  const matches = caseSearch.find(cases, search, { isWanted });
+  return search.trim() === '' ? matches : orderBy(matches, ['id'], ['desc']);
+}
 
 /** What a picker offers: the recent cases that match, and then the other open ones. */
 export function offerCases(

@@ -12,7 +12,7 @@ import { type OnlineList, useOnlineList, withOfflineCopy } from '@/services/quer
 import { useOnlineRecord } from '@/services/queries/useOnlineRecord';
 import { useAccount } from '@/services/session/useAccount';
 
-import { caseSearch } from './case-search';
+import { type CaseFilter, listCases } from './case-search';
 
 /** Only an admin who is online gets a case's billing. */
 export function hasBilling(matter: Case | CaseBasics): matter is Case {
@@ -23,17 +23,9 @@ export function useCases(filter: CaseQuery): OnlineList<Case | CaseBasics> {
   return useOnlineList('/cases', caseOrBasicsSchema, filter);
 }
 
-export function useCasesOrCopy(
-  filter: Pick<CaseQuery, 'search' | 'status' | 'clientId'>,
-): OnlineList<Case | CaseBasics> {
-  const { search = '', status, clientId } = filter;
+export function useCasesOrCopy(filter: CaseFilter): OnlineList<Case | CaseBasics> {
   const copy = useStore(useAccount().records.cases.store);
-
-  function isWanted(matter: CaseBasics): boolean {
-    return (!status || matter.status === status) && (!clientId || matter.clientId === clientId);
-  }
-
-  return withOfflineCopy(useCases(filter), () => caseSearch.find(copy, search, { isWanted }));
+  return withOfflineCopy(useCases(filter), () => listCases(copy, filter));
 }
 
 export function useCase(id: string): UseQueryResult<Case | CaseBasics> {
