@@ -21,6 +21,6 @@ export function useBrokenConnections(): Integration[] {
 }
 
 /** A first try at connecting can fail too, but then nothing depends on it yet. */
-function isBroken({ status, provider }: Integration): boolean {
+export function isBroken({ status, provider }: Integration): boolean {
   return status === 'error' && provider !== null;
 }

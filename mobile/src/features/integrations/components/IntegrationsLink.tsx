@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { LinkRow } from '@/components/layout/LinkRow';
 
-import { useIntegrations } from '../queries';
+import { isBroken, useIntegrations } from '../queries';
 
 export function IntegrationsLink(): ReactNode {
-  const isFailing = useIntegrations().data?.items.some(({ status }) => status === 'error');
+  const isFailing = useIntegrations().data?.items.some(isBroken);
 
   return (
     <LinkRow
