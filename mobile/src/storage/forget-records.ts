@@ -47,7 +47,7 @@ export function forgetOldRecords(records: Records): void {
   forgetOldVersions(records);
 }
 
-/** Whether a copy that reaches back to `oldestDay` holds the record. An open task never ages. */
+/** The server's `IS_RECENT`, for records that age on the phone. An open task never ages. */
 function isKeptOnPhone(record: RecordByKind[EditableKind], oldestDay: Day): boolean {
   if ('date' in record) return record.date >= oldestDay;
   if ('end' in record) return record.end >= oldestDay;
