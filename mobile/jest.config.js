@@ -12,10 +12,36 @@ const ALSO_COMPILED = 'uuid|gifted-charts-core|@gorhom';
 // The journeys through the whole app, and the parts that differ between the platforms.
 const ALSO_ON_ANDROID = 'acceptance,few-taps,date-picker,portal,toasts,web-view';
 
-const babel = (caller) => [
-  'babel-jest',
-  { caller: { name: 'metro', engine: 'hermes', ...caller } },
-];
+const FLOW = { syntax: 'flow', jsx: true, all: true, enums: true, components: true };
+const TYPESCRIPT = { syntax: 'typescript', tsx: true };
+
+// Each test file loads the libraries afresh, so it loads only the parts that it uses.
+const ON_FIRST_USE = { lazy: { patterns: ['.*'] } };
+
+/** SWC, since with an empty cache Babel takes half a minute for each platform in each worker. */
+function transformsFor(platform) {
+  const swc = ({ parser, module, reactCompiler }) => {
+    const transform = {
+      react: { runtime: 'automatic' },
+      reactCompiler,
+      useDefineForClassFields: false,
+      optimizer: { simplify: false, globals: { envs: { EXPO_OS: `'${platform}'` } } },
+    };
+    return ['@swc/jest', { jsc: { parser, transform }, module }];
+  };
+
+  return {
+    // Only Babel compiles the bottom sheet's worklets.
+    '/node_modules/@gorhom/.+\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', engine: 'hermes', platform } },
+    ],
+    '/node_modules/.+\\.js$': swc({ parser: FLOW, module: ON_FIRST_USE }),
+    '/node_modules/.+\\.tsx?$': swc({ parser: TYPESCRIPT, module: ON_FIRST_USE }),
+    '/mobile/src/.+\\.tsx?$': swc({ parser: TYPESCRIPT, reactCompiler: true }),
+    '\\.[jt]sx?$': swc({ parser: TYPESCRIPT }),
+  };
+}
 
 const project = (platform, files) => ({
   displayName: platform,
@@ -25,11 +51,7 @@ const project = (platform, files) => ({
   clearMocks: true,
   // A global is slow to look up in Jest's sandbox, and React looks these up for every element.
   sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Math'],
-  transform: {
-    // The app's own code goes through the React Compiler, as it does for the phone.
-    '/mobile/src/.+\\.tsx?$': babel({ platform, bundler: 'metro', supportsReactCompiler: true }),
-    '\\.[jt]sx?$': babel({ platform, bundler: 'jest' }),
-  },
+  transform: transformsFor(platform),
   transformIgnorePatterns: [
     packagesLeftAlone.replace('(?!(', `(?!(${ALSO_COMPILED}|`),
     ...otherPatterns,

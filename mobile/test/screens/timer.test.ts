@@ -1,14 +1,23 @@
 import { addCase, today } from '@feenote/dev/testing/builders';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import * as textModule from '@/components/Text';
-import * as accountModule from '@/services/session/useAccount';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/services/session/useAccount';
 
 import { killAndReopen, launch, openAs, signInAs } from '../support/app';
 import { passMinutes, stopClock } from '../support/clock';
 import { fill, see, seeNo, tap, tapThrough } from '../support/gestures';
 import { newFirm } from '../support/server';
 import { entriesOnServer } from '../support/services';
+
+// The real ones, with their calls recorded.
+jest.mock('@/components/Text', () => ({
+  Text: jest.fn(jest.requireActual('@/components/Text').Text),
+}));
+jest.mock('@/services/session/useAccount', () => {
+  const actual = jest.requireActual('@/services/session/useAccount');
+  return { ...actual, useAccount: jest.fn(actual.useAccount) };
+});
 
 let admin, timekeeper, caseId, phone, startDay;
 
@@ -132,8 +141,6 @@ test('a timer outlasts signing out, and shows only to its owner', async () => {
 
 test('ticking redraws only the digits', async () => {
   // Every part that shows a record, the timer's card too, calls `useAccount` each time it draws.
-  const useAccount = jest.spyOn(accountModule, 'useAccount');
-  const Text = jest.spyOn(textModule, 'Text');
   await tapThrough('Pause timer', 'Resume timer');
   await useAccount.mock.results[0].value.catchUp();
   await see('0:10:00');

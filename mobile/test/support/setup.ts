@@ -2,7 +2,7 @@ import { setMaxListeners } from 'node:events';
 
 import { configure } from '@testing-library/react-native';
 
-// Generous, because Babel compiles each screen the first time that a test opens it.
+// Generous, because a screen loads when a test first opens it, while other tests share the cores.
 configure({ asyncUtilTimeout: 20_000 });
 
 // Each request under way listens for its account's end, and Node takes over ten for a leak.
