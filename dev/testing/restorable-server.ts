@@ -12,11 +12,13 @@ import {
 } from '@feenote/server/database/data-folder';
 
 import { startDevServer } from '../server/dev-server.ts';
+import { putEmptyDatabaseIn } from '../server/empty-database.ts';
 
 /** A dev server on a data folder, which a restore stops and starts again at the same address. */
 export async function startRestorableServer() {
   const root = mkdtempSync(path.join(tmpdir(), 'feenote-restore-'));
   const folders = { data: path.join(root, 'data'), backups: path.join(root, 'backups') };
+  putEmptyDatabaseIn(folders.data);
   let running = await startDevServer({ dataFolder: folders.data });
   const server = { ...running, folders, backUp: backUpNow, restore: restoreFrom, stop };
 

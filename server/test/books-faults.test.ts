@@ -17,11 +17,11 @@ import {
   wrapBooks,
 } from './books-fixtures.ts';
 import { waitMinutes } from './stripe-fixtures.ts';
-import { temporaryFolder } from './temporary-folder.ts';
+import { temporaryDataFolder } from './temporary-folder.ts';
 import { BooksError } from '../src/accounting/providers/books-error.ts';
 
 withEachProvider((test) => {
-  const onDisk = test.extend('serverOptions', () => ({ dataFolder: temporaryFolder() }));
+  const onDisk = test.extend('serverOptions', () => ({ dataFolder: temporaryDataFolder() }));
 
   onDisk(
     'a lost reply, a restart, two days and two taps make one invoice',

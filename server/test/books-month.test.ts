@@ -22,7 +22,7 @@ import {
   withEachProvider,
 } from './books-fixtures.ts';
 import { waitMinutes } from './stripe-fixtures.ts';
-import { temporaryFolder } from './temporary-folder.ts';
+import { temporaryDataFolder } from './temporary-folder.ts';
 
 const MONTHS = Number(process.env.BOOKS_MONTHS ?? 1);
 const FATES = ['loseReply', 'loseReply', 'throttle', 'fail', ...Array(14).fill('pass')];
@@ -109,7 +109,7 @@ const STEPS = [
 ];
 
 async function newWorld(provider, seed) {
-  const dataFolder = temporaryFolder();
+  const dataFolder = temporaryDataFolder();
   const server = await startServer(dataFolder);
   const { admin } = await newFirm(server.url);
   const world = {

@@ -6,7 +6,7 @@ import { accepted, signIn } from '@feenote/dev/testing/people';
 import { mailTo } from '@feenote/dev/testing/portal';
 
 import { logInto, test as serverTest } from './fixtures.ts';
-import { temporaryFolder } from './temporary-folder.ts';
+import { temporaryDataFolder } from './temporary-folder.ts';
 
 export const OWN = '/me/deletion-request';
 export const FIRM = '/firm/deletion-request';
@@ -27,7 +27,7 @@ export const test = serverTest
 /** A server on real files. `tracesOf` tells which texts are in their bytes, or in its log. */
 export const diskTest = test
   .extend('serverOptions', ({ log }) => ({
-    dataFolder: temporaryFolder(),
+    dataFolder: temporaryDataFolder(),
     log: logInto(log),
   }))
   .extend('tracesOf', ({ serverOptions, log }) => (texts) => {

@@ -3,11 +3,11 @@ import { addCase } from '@feenote/dev/testing/builders';
 import { newFirm, visitor } from '@feenote/dev/testing/people';
 
 import { startProductionProcess, THROUGH_PROXY } from './scripts.ts';
-import { temporaryFolder } from './temporary-folder.ts';
+import { temporaryDataFolder } from './temporary-folder.ts';
 
 /** A firm with one case, in a folder of its own. `start` runs the production server on it. */
 export async function productionFirm() {
-  const dataFolder = temporaryFolder();
+  const dataFolder = temporaryDataFolder();
   const devServer = await startDevServer({ dataFolder });
   const { admin } = await newFirm(devServer.url);
   const matter = await addCase(admin);

@@ -14,10 +14,10 @@ import { expect, onTestFinished } from 'vitest';
 
 import { logInto } from './fixtures.ts';
 import { syncNow, test, waitMinutes } from './stripe-fixtures.ts';
-import { temporaryFolder } from './temporary-folder.ts';
+import { temporaryDataFolder } from './temporary-folder.ts';
 
 const onDisk = test.extend('serverOptions', ({ log }) => ({
-  dataFolder: temporaryFolder(),
+  dataFolder: temporaryDataFolder(),
   log: logInto(log),
 }));
 

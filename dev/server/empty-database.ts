@@ -1,3 +1,7 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { DATABASE, makeFolder } from '@feenote/server/database/data-folder';
 import { type Database, openDatabase } from '@feenote/server/database/database';
 import { migrate } from '@feenote/server/database/migrate';
 import Sqlite from 'better-sqlite3';
@@ -14,4 +18,9 @@ const getEmptyDatabase = once(() => {
 
 export function openDatabaseInMemory(): Database {
   return openDatabase(getEmptyDatabase());
+}
+
+export function putEmptyDatabaseIn(folder: string): void {
+  makeFolder(folder);
+  writeFileSync(path.join(folder, DATABASE), getEmptyDatabase());
 }
