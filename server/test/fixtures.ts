@@ -13,7 +13,7 @@ export const test = baseTest
   .extend('serverOptions', ({ log }) => ({ log: logInto(log, 'error') }))
   .extend('server', async ({ serverOptions }, { onCleanup }) => {
     const server = await startDevServer(serverOptions);
-    onCleanup(server.stop);
+    onCleanup(() => discard(server));
     return server;
   })
   .extend('firm', ({ server }) => newFirm(server.url))
@@ -23,6 +23,12 @@ export const test = baseTest
   .extend('caseId', ({ matter }) => matter.id)
   .extend('otherFirm', ({ server }) => newFirm(server.url))
   .extend('guest', ({ server }) => visitor(server.url));
+
+/** Vitest keeps every finished test's fixtures, and hundreds of whole servers fill the heap. */
+export async function discard(server) {
+  await server.stop();
+  for (const key of Object.keys(server)) delete server[key];
+}
 
 export function logInto(lines, level = 'info') {
   return { level, stream: { write: (line) => lines.push(line) } };

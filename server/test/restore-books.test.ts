@@ -2,7 +2,6 @@ import { addClient, draftInvoice, finalInvoice, pay } from '@feenote/dev/testing
 import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
 import { accepted } from '@feenote/dev/testing/people';
 import { mailTo } from '@feenote/dev/testing/portal';
-import { startRestorableServer } from '@feenote/dev/testing/restorable-server';
 import { expect } from 'vitest';
 
 import {
@@ -15,7 +14,7 @@ import {
   statusOf,
   withEachProvider,
 } from './books-fixtures.ts';
-import { signInAgain } from './restore-fixtures.ts';
+import { restorableServer, signInAgain } from './restore-fixtures.ts';
 
 /** The stand-ins restart with the server, so this returns all that a test needs afresh. */
 async function restoreWithBooks(server, { provider, admin: before, backup, nextInvoiceNo = 10 }) {
@@ -38,11 +37,7 @@ async function restoreWithBooks(server, { provider, admin: before, backup, nextI
 
 withEachProvider((booksTest) => {
   const test = booksTest
-    .extend('server', async ({ task: _task }, { onCleanup }) => {
-      const server = await startRestorableServer();
-      onCleanup(server.stop);
-      return server;
-    })
+    .extend('server', restorableServer)
     // Backs up, lets the work reach the books, and restores the backup.
     .extend(
       'lose',

@@ -5,19 +5,22 @@ import { changeOf } from '@feenote/dev/testing/builders';
 import { signIn } from '@feenote/dev/testing/people';
 import { startRestorableServer } from '@feenote/dev/testing/restorable-server';
 
+import { discard } from './fixtures.ts';
 import { test as stripeTest } from './stripe-fixtures.ts';
 
 export const test = stripeTest
-  .extend('server', async ({ task: _task }, { onCleanup }) => {
-    const server = await startRestorableServer();
-    onCleanup(server.stop);
-    return server;
-  })
+  .extend('server', restorableServer)
   // Restores the backup, and returns the admin, signed in again.
   .extend('restore', ({ server, admin }) => async (backup, whileStopped) => {
     await server.restore(backup, whileStopped);
     return signInAgain(server, admin);
   });
+
+export async function restorableServer({ task: _task }, { onCleanup }) {
+  const server = await startRestorableServer();
+  onCleanup(() => discard(server));
+  return server;
+}
 
 export function signInAgain(server, { email, password }) {
   return signIn(server.url, { email, password });
