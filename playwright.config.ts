@@ -17,6 +17,10 @@ export default defineConfig({
   reporter: 'list',
   timeout: 60_000,
   workers: 1,
+  projects: [
+    { name: 'pages', testIgnore: 'preview.spec.ts' },
+    { name: 'preview', testMatch: 'preview.spec.ts' },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     launchOptions: {
