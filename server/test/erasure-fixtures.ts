@@ -33,7 +33,7 @@ export const diskTest = test
   .extend('tracesOf', ({ serverOptions, log }) => (texts) => {
     const files = readdirSync(serverOptions.dataFolder, { recursive: true, withFileTypes: true })
       .filter((entry) => entry.isFile() && !entry.name.endsWith('-stand-in.json'))
-      .map((file) => readFileSync(path.join(file.parentPath, file.name), 'utf8'));
+      .map((file) => readFileSync(path.join(file.parentPath, file.name), 'latin1'));
     const bytes = [...files, ...log].join().toLowerCase();
     return texts.filter((text) => bytes.includes(text.toLowerCase()));
   });

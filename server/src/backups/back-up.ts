@@ -59,7 +59,10 @@ async function copyInStep(from: string, to: string, missedBefore: string[]): Pro
   return difference(missing, missedBefore).length > 0 ? copyInStep(from, to, missing) : missing;
 }
 
-/** SQLite's backup API would copy the freed pages too, which can hold what was erased. */
+/**
+ * SQLite's backup API would copy the freed pages too, which can hold whole erased rows. Until the
+ * scrub, this copy's search index can still hold pieces of an erased name or title.
+ */
 async function copyDatabase(from: string, to: string): Promise<void> {
   const copy = path.join(to, DATABASE);
   await rm(copy, { force: true });

@@ -9,14 +9,21 @@ export default function scrubFile(file: string): void {
   try {
     // First too, or a backup under way would have each try add the whole database to the log.
     emptyLog(connection);
-    // Until it is merged, the search index only marks what was deleted.
-    connection.exec(`INSERT INTO search_index (search_index) VALUES ('optimize')`);
+    connection.transaction(rebuildSearchIndex).immediate(connection);
     // A copy renamed over the file takes half as long, but a program that has it open corrupts it.
     connection.exec('VACUUM');
     emptyLog(connection);
   } finally {
     connection.close();
   }
+}
+
+/** The index only marks what was deleted, and even `optimize` can keep some of that. */
+function rebuildSearchIndex(connection: Sqlite.Database): void {
+  connection.exec(`
+    INSERT INTO search_index (search_index) VALUES ('delete-all');
+    INSERT INTO search_index (rowid, terms) SELECT position, terms FROM search_terms;
+    INSERT INTO search_index (search_index) VALUES ('optimize')`);
 }
 
 function emptyLog(connection: Sqlite.Database): void {
