@@ -30,12 +30,15 @@ DROP INDEX payments_by_invoice;
 CREATE INDEX payments_by_invoice ON payments (invoiceId, firmId, date, id, amount);
 
 -- A person searches `words`. `tags` name the record's list, and each filter that it passes.
+-- 700 is past any real name. Ligatures can spell out to thousands of letters, too slow to index.
 CREATE VIEW search_sources (id, createdAt, words, tags) AS
-SELECT cases.id, cases.createdAt, concat_ws(' ', cases.searchText, clients.searchText),
+SELECT cases.id, cases.createdAt,
+  concat_ws(' ', substr(cases.searchText, 1, 700), substr(clients.searchText, 1, 700)),
   concat_ws(' ', 'cases:' || cases.firmId, clientId, status)
 FROM cases JOIN clients ON clients.id = clientId
 UNION ALL
-SELECT invoices.id, invoices.createdAt, concat_ws(' ', invoices.searchText, clients.searchText),
+SELECT invoices.id, invoices.createdAt,
+  concat_ws(' ', invoices.searchText, substr(clients.searchText, 1, 700)),
   concat_ws(' ', 'invoices:' || invoices.firmId, clientId, caseId, status,
     iif(status IN ('final', 'partially_paid'), 'unpaid', NULL),
     iif(paid > iif(status = 'void', 0, total), 'excess', NULL))
