@@ -16,6 +16,7 @@ import { finalizeInvoice } from '../src/invoices/finalize-invoice.ts';
 import { listInvoices } from '../src/invoices/list-queries.ts';
 import { addDraft, deleteDraft } from '../src/invoices/save-draft.ts';
 import { voidInvoice } from '../src/invoices/void-invoice.ts';
+import { createVault } from '../src/vault.ts';
 
 const FIRM_IDS = ['ours', 'theirs'];
 const NAMES = ['Norvik Marine', 'Müller', 'Okafor Estate'];
@@ -27,7 +28,13 @@ const numbers = fc.sample(fc.noBias(fc.nat()), { seed: 20, numRuns: 5_000 });
 const pick = (options) => options[numbers.pop() % options.length];
 
 const database = openDatabase(':memory:');
-const firmAt = (firmId, hour) => ({ database, firmId, clock: () => addHours('2026-01-01', hour) });
+const vault = createVault('key');
+const firmAt = (firmId, hour) => ({
+  database,
+  vault,
+  firmId,
+  clock: () => addHours('2026-01-01', hour),
+});
 
 /** One of the newest, so that the same records meet many steps. */
 function anyOf(firm, table) {

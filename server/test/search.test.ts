@@ -1,5 +1,6 @@
 import { addCase, addClient, draftInvoice, finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
+import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { tablesHolding } from './erasure-fixtures.ts';
@@ -154,4 +155,16 @@ test('finds an invoice that holds an excess', async ({ admin }) => {
 
 test('answers a search that spells out to hundreds of words', async ({ admin }) => {
   expect(await find(admin, '/cases', '\ufdfa'.repeat(200))).toEqual([]);
+});
+
+test.for([
+  ['a list', 'a search', {}, { search: 'lease' }],
+  ['a search', 'a list', { search: 'lease' }, {}],
+])('the cursor of %s is refused in %s', async ([, , first, second], { admin, matter }) => {
+  await Promise.all(range(50).map(() => addCase(admin, { clientId: matter.clientId })));
+  const { nextCursor: cursor } = await accepted(admin.get('/cases', { params: first }));
+
+  const reply = await admin.get('/cases', { params: { ...second, cursor } });
+
+  expect(reply).toMatchObject({ status: 400, data: { message: 'That cursor is not valid.' } });
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@feenote/domain/api/pages';
 
-import { malformed } from '../http/refusal.ts';
+import { malformed, type Refusal } from '../http/refusal.ts';
 
 const PAGE_SIZE = 50;
 const CURSOR = /^(?<cursorId>[\da-f-]{36})(?<cursorKey>.*)$/s;
@@ -16,8 +16,12 @@ export const PAGE_LIMIT = pageLimit(PAGE_SIZE);
 export function cursorParameters(cursor: string | undefined): object {
   if (!cursor) return {};
   const position = CURSOR.exec(Buffer.from(cursor, 'base64url').toString())?.groups;
-  if (!position) throw malformed('That cursor is not valid.');
+  if (!position) throw invalidCursor();
   return position;
+}
+
+export function invalidCursor(): Refusal {
+  return malformed('That cursor is not valid.');
 }
 
 export function toPage<Key extends string, Row extends Record<Key | 'id', string>>(

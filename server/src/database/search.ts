@@ -1,10 +1,11 @@
 import type { Page, SearchQuery } from '@feenote/domain/api/pages';
 import { searchWords } from '@feenote/domain/search';
-import { chunk, compact, uniq } from 'es-toolkit';
+import { attempt, chunk, compact, uniq } from 'es-toolkit';
 
 import type { FirmContext } from '../context.ts';
 import { allOf } from './conditions.ts';
-import { cursorParameters, mapPage, pageLimit, toPage } from './paging.ts';
+import { invalidCursor, pageLimit } from './paging.ts';
+import type { Vault } from '../vault.ts';
 
 // Shorter than a list's page, since the next keystroke replaces it.
 const PAGE_SIZE = 25;
@@ -26,7 +27,7 @@ export function hasSearch({ search = '' }: SearchQuery): boolean {
 
 /** The records that hold each word, in their own text or their client's, newest first. */
 export function searchIds(
-  { database, firmId }: FirmContext,
+  { database, firmId, vault }: FirmContext,
   { list, tags, condition, search = '', cursor }: Search,
 ): Page<string> {
   const terms = [`${list}:${firmId}`, ...compact(tags), ...wordsOf(search).flatMap(piecesOf)];
@@ -34,15 +35,23 @@ export function searchIds(
     // The index finds a word's pieces wherever they stand.
     holdsEveryWord('words', search),
     condition,
-    cursor && 'search_index.rowid < CAST(:cursorKey AS INTEGER)',
+    cursor && 'search_index.rowid < :before',
   );
-  const rows = database.all<{ id: string; position: string }>(
-    `SELECT recordId AS id, CAST(position AS TEXT) AS position
+  const rows = database.all<{ id: string; position: number }>(
+    `SELECT recordId AS id, position
      FROM search_index(:terms) CROSS JOIN search_entries ON position = search_index.rowid
      WHERE ${where} ORDER BY search_index.rowid DESC ${pageLimit(PAGE_SIZE)}`,
-    { terms: matchingAll(terms), ...wordsParameter(search), ...cursorParameters(cursor) },
+    {
+      terms: matchingAll(terms),
+      before: cursor && openCursor(vault, cursor),
+      ...wordsParameter(search),
+    },
   );
-  return mapPage(toPage(rows, 'position', PAGE_SIZE), (row) => row.id);
+  const lastShown = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: rows.slice(0, PAGE_SIZE).map((row) => row.id),
+    nextCursor: lastShown ? sealCursor(vault, lastShown.position) : null,
+  };
 }
 
 /** A condition, which takes `wordsParameter`. */
@@ -68,4 +77,15 @@ function matchingAll(terms: string[]): string {
   return uniq(terms)
     .map((term) => `"${term.replaceAll('"', '""')}"`)
     .join(' AND ');
+}
+
+/** Positions count every firm's records, so a caller must not read them. */
+function sealCursor(vault: Vault, searchPosition: number): string {
+  return vault.seal({ searchPosition });
+}
+
+function openCursor(vault: Vault, cursor: string): number {
+  const [, opened] = attempt(() => vault.open<{ searchPosition?: number }>(cursor));
+  if (!opened?.searchPosition) throw invalidCursor();
+  return opened.searchPosition;
 }
