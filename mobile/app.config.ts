@@ -19,7 +19,7 @@ if (apiUrl && !isDevelopment && !/^https:\/\//i.test(apiUrl)) {
 const config: ExpoConfig = {
   name: isDevelopment ? 'Feenote Dev' : 'Feenote',
   slug: 'feenote',
-  version: '0.2.0',
+  version: '0.3.0',
   scheme: 'feenote',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
