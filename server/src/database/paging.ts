@@ -29,10 +29,21 @@ export function toPage<Key extends string, Row extends Record<Key | 'id', string
   sortKey: Key,
   size = PAGE_SIZE,
 ): Page<Row> {
+  return cutPage(rows, size, (last) =>
+    Buffer.from(`${last.id}${last[sortKey]}`).toString('base64url'),
+  );
+}
+
+/** Takes rows that were read with `pageLimit`. */
+export function cutPage<Row>(
+  rows: Row[],
+  size: number,
+  cursorAfter: (last: Row) => string,
+): Page<Row> {
   const items = rows.slice(0, size);
   const last = items.at(-1);
   if (!last || rows.length <= size) return { items, nextCursor: null };
-  return { items, nextCursor: Buffer.from(`${last.id}${last[sortKey]}`).toString('base64url') };
+  return { items, nextCursor: cursorAfter(last) };
 }
 
 export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {

@@ -4,7 +4,7 @@ import { attempt, chunk, compact, uniq } from 'es-toolkit';
 
 import type { FirmContext } from '../context.ts';
 import { allOf } from './conditions.ts';
-import { invalidCursor, pageLimit } from './paging.ts';
+import { cutPage, invalidCursor, mapPage, pageLimit } from './paging.ts';
 import type { Vault } from '../vault.ts';
 
 // Shorter than a list's page, since the next keystroke replaces it.
@@ -47,11 +47,8 @@ export function searchIds(
       ...wordsParameter(search),
     },
   );
-  const lastShown = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return {
-    items: rows.slice(0, PAGE_SIZE).map((row) => row.id),
-    nextCursor: lastShown ? sealCursor(vault, lastShown.position) : null,
-  };
+  const page = cutPage(rows, PAGE_SIZE, (last) => sealCursor(vault, last.position));
+  return mapPage(page, (row) => row.id);
 }
 
 /** A condition, which takes `wordsParameter`. */
