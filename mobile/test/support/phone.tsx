@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { inspect } from 'node:util';
 
 import { photo } from '@feenote/dev/testing/builders';
+import axios from 'axios';
 import { TextInput, View } from 'react-native';
 
 import { newSchedule } from './schedule';
@@ -9,6 +10,9 @@ import { server } from './server';
 import { startSignal } from './signal';
 
 const IN_FULL = { depth: null, maxArrayLength: null, maxStringLength: null };
+
+// Nothing redirects the app, and axios is much quicker in Node when it need not follow.
+axios.defaults.maxRedirects = 0;
 
 const signals = [];
 afterAll(() => signals.forEach((signal) => signal.stop()));

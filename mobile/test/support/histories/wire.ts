@@ -13,7 +13,7 @@ export function createWire(onPush) {
   const lostRequests = [];
 
   async function reachServer(request) {
-    const reply = await sendOverHttp({ ...request, signal: undefined, maxRedirects: 0 });
+    const reply = await sendOverHttp({ ...request, signal: undefined });
     const { results } = JSON.parse(reply.data || '{}');
     if (results) onPush(JSON.parse(request.data).changes, results);
     return reply;
