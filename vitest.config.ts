@@ -7,12 +7,13 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{domain,server}/test/**/*.test.ts'],
-    // Each test starts a server of its own, so files can share their loaded modules.
+    // Each test has a database of its own, so files can share their loaded modules.
     isolate: false,
     // The spare worker uses the time that the others spend waiting for a disk or a socket.
     maxWorkers: availableParallelism() + 1,
     // Room for a test's whole server among the young objects, which are the cheap ones to collect.
     execArgv: ['--max-semi-space-size=64'],
     testTimeout: 60_000,
+    hookTimeout: 60_000,
   },
 });

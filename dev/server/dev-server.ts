@@ -1,108 +1,62 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import cors from '@fastify/cors';
-import { createQuickBooks } from '@feenote/server/accounting/providers/quickbooks/quickbooks';
-import { createXero } from '@feenote/server/accounting/providers/xero/xero';
 import { buildApp } from '@feenote/server/app';
-import type { Parts } from '@feenote/server/context';
-import {
-  ledgerFileIn,
-  openDatabaseIn,
-  receiptsFolderIn,
-} from '@feenote/server/database/data-folder';
 import type { LogOptions } from '@feenote/server/http/logging';
-import { JOBS } from '@feenote/server/jobs/jobs';
-import { createJobRunner } from '@feenote/server/jobs/runner';
-import { createMailer } from '@feenote/server/mail/mailer';
-import { createVault } from '@feenote/server/vault';
 import type { FastifyInstance } from 'fastify';
 
-import { createDevClock } from './clock.ts';
-import type { DevControls } from './dev-controls.ts';
+import { createDevControls, type DevControls } from './dev-controls.ts';
+import { startDevParts } from './dev-parts.ts';
 import { addDevRoutes } from './dev-routes.ts';
-import { openDatabaseInMemory } from './empty-database.ts';
 import { holdPort } from './hold-port.ts';
-import { PRODUCTION_SETTINGS } from './production-settings.ts';
-import { startBooks } from './stand-ins/books/start-books.ts';
-import { startMailbox } from './stand-ins/mailbox.ts';
-import { startStripe } from './stand-ins/stripe/stand-in.ts';
 
-interface Options {
+interface PartsOptions {
   /** Without a folder, nothing is kept. */
   dataFolder?: string;
+  /** Otherwise jobs run only on `runJobs`, which keeps a test in charge of their timing. */
+  startsJobs?: boolean;
+}
+
+interface Options extends PartsOptions {
   host?: string;
   port?: number;
   publicUrl?: string;
   log?: LogOptions;
-  /** Otherwise jobs run only on `runJobs`, which keeps a test in charge of their timing. */
-  startsJobs?: boolean;
 }
 
 export interface DevServer extends DevControls {
   url: string;
   app: FastifyInstance;
-  parts: Parts;
+  /** Replaces every part. The routes stay, with their rate counts, since they are slow to build. */
+  restart: (options: PartsOptions) => Promise<void>;
   stop: () => Promise<void>;
 }
 
 /** The real server on stand-in parts, with the `/dev` routes around it. */
 export async function startDevServer(options: Options = {}): Promise<DevServer> {
-  const { dataFolder, host = '127.0.0.1', log = { level: 'error' } } = options;
+  const { host = '127.0.0.1', log = { level: 'error' } } = options;
   const { port, release } = await holdPort(host, options.port);
   const url = options.publicUrl ?? `http://127.0.0.1:${port}`;
-  const clock = createDevClock();
-  const database = dataFolder ? openDatabaseIn(dataFolder) : openDatabaseInMemory();
-  const filesFolder = dataFolder ?? mkdtempSync(path.join(tmpdir(), 'feenote-files-'));
-  const mailbox = await startMailbox();
-  const stripe = await startStripe({ clock: clock.now, dataFolder, publicUrl: url, devPort: port });
-  const books = await startBooks({ now: clock.now, dataFolder, publicUrl: url });
-  const parts: Parts = {
-    database,
-    receiptsFolder: receiptsFolderIn(filesFolder),
-    ledgerFile: ledgerFileIn(filesFolder),
-    clock: clock.now,
-    publicUrl: url,
-    vault: createVault(PRODUCTION_SETTINGS.SECRET_KEY),
-    mailer: createMailer(mailbox.url, PRODUCTION_SETTINGS.MAIL_FROM),
-    stripe: { address: stripe.address, checkoutOrigin: new URL(url).origin, testMode: true },
-    books: { quickbooks: createQuickBooks(books.quickbooks.app), xero: createXero(books.xero.app) },
-  };
+  const address = { publicUrl: url, devPort: port };
+  const devParts = await startDevParts({ ...address, dataFolder: options.dataFolder });
+  const app = buildApp(devParts.parts, log);
+  const controls = createDevControls(devParts, app.log, options.startsJobs);
+  const server: DevServer = { ...controls, url, app, restart, stop: () => app.close() };
 
-  const app = buildApp(parts, log);
-  const jobs = createJobRunner(JOBS, parts, app.log);
-  const controls = { clock, mailbox, stripe, books, runJobs: jobs.runDue };
-  app.addHook('preClose', async () => {
-    stripe.faults.mend();
-    await stripe.webhooks.setMode('drop');
-  });
-  app.addHook('onClose', async () => {
-    await jobs.stop();
-    await stripe.stop();
-    await books.quickbooks.stop();
-    await books.xero.stop();
-    await mailbox.stop();
-    database.close();
-  });
-  if (!dataFolder) eraseAfterwards(app, filesFolder);
+  async function restart({ dataFolder, startsJobs }: PartsOptions): Promise<void> {
+    await server.stopParts();
+    const next = await startDevParts({ ...address, dataFolder });
+    // In place, since the routes hold these two objects.
+    const parts = Object.assign(server.parts, next.parts);
+    Object.assign(server, createDevControls({ ...next, parts }, app.log, startsJobs));
+  }
+
+  app.addHook('preClose', () => server.stripe.letGo());
+  app.addHook('onClose', () => server.stopParts());
   // The browser preview is served from another port.
   app.register(cors, { origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, methods: '*' });
-  addDevRoutes(app, parts, controls);
+  addDevRoutes(app, server);
 
   await app.ready();
   release();
   await app.listen({ host, port });
-  if (options.startsJobs) jobs.start();
-  return { ...controls, url, app, parts, stop: () => app.close() };
-}
-
-/** Erases a folder when the server closes, or when the process ends without closing it. */
-function eraseAfterwards(app: FastifyInstance, folder: string): void {
-  function erase(): void {
-    process.off('exit', erase);
-    rmSync(folder, { recursive: true, force: true });
-  }
-  process.on('exit', erase);
-  app.addHook('onClose', erase);
+  return server;
 }

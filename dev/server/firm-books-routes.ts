@@ -1,20 +1,20 @@
 import { daySchema } from '@feenote/domain/api/values';
 import { findBooksConnection } from '@feenote/server/accounting/connection/queries';
-import type { Parts } from '@feenote/server/context';
 import { notFound } from '@feenote/server/http/refusal';
 import type { Routes } from '@feenote/server/http/routes';
 import { z } from 'zod';
 
+import type { DevControls } from './dev-controls.ts';
 import type { BooksStandIn, Company } from './stand-ins/books/books-stand-in.ts';
-import { type BooksStandIns, revokeUntilAllowed } from './stand-ins/books/start-books.ts';
+import { revokeUntilAllowed } from './stand-ins/books/start-books.ts';
 
 const params = z.object({ firmId: z.string() });
 
 /** Acts in a firm's connected books, for tests that reach the server only over HTTP. */
-export function firmBooksRoutes(app: Routes, parts: Parts, books: BooksStandIns): void {
+export function firmBooksRoutes(app: Routes, controls: DevControls): void {
   function booksOf(firmId: string): { standIn: BooksStandIn; company: Company } {
-    const connection = findBooksConnection({ ...parts, firmId });
-    const standIn = connection && books[connection.provider];
+    const connection = findBooksConnection({ ...controls.parts, firmId });
+    const standIn = connection && controls.books[connection.provider];
     const company = standIn?.companies().find(({ id }) => id === connection?.accountId);
     if (!standIn || !company) throw notFound('company');
     return { standIn, company };

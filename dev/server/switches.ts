@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { pushSchema } from '@feenote/domain/api/sync';
 import type { Parts } from '@feenote/server/context';
 import { notSignedIn } from '@feenote/server/http/refusal';
-import type { Routes } from '@feenote/server/http/routes';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { editElsewhere } from './edit-elsewhere.ts';
@@ -29,15 +29,16 @@ export type Positions = Required<Omit<SwitchChanges, 'expireTokens'>>;
 export interface Switches {
   positions: Readonly<Positions>;
   change: (changes: SwitchChanges) => void;
+  actOn: (request: FastifyRequest) => Promise<void>;
 }
 
 /** Makes the real routes misbehave on demand, for every firm on this server. */
-export function addSwitches(app: Routes, parts: Parts): Switches {
+export function createSwitches(parts: Parts): Switches {
   const positions = { latencyMs: 0, rejectRefresh: false, forceConflict: false };
   // Each record conflicts only once, or "Keep mine" could never win.
   const conflictedIds = new Set<string>();
 
-  app.addHook('preHandler', async (request) => {
+  async function actOn(request: FastifyRequest): Promise<void> {
     const route = `${request.method} ${request.routeOptions.url}`;
     if (positions.latencyMs > 0 && !isForDevPage(request.url)) await sleep(positions.latencyMs);
     if (positions.rejectRefresh && route === 'POST /auth/refresh') throw notSignedIn();
@@ -47,10 +48,11 @@ export function addSwitches(app: Routes, parts: Parts): Switches {
         conflictedIds.add(change.id);
       }
     }
-  });
+  }
 
   return {
     positions,
+    actOn,
     change({ expireTokens, ...moved }) {
       if (expireTokens) expireAccessTokens(parts);
       if (moved.forceConflict) conflictedIds.clear();

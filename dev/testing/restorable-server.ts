@@ -11,47 +11,49 @@ import {
   receiptsFolderIn,
 } from '@feenote/server/database/data-folder';
 
-import { startDevServer } from '../server/dev-server.ts';
 import { putEmptyDatabaseIn } from '../server/empty-database.ts';
 
-/** A dev server on a data folder, which a restore stops and starts again at the same address. */
-export async function startRestorableServer() {
+/** Restarts a dev server on an empty data folder, which it can then back up and restore. */
+export async function makeRestorable(server) {
   const root = mkdtempSync(path.join(tmpdir(), 'feenote-restore-'));
   const folders = { data: path.join(root, 'data'), backups: path.join(root, 'backups') };
   putEmptyDatabaseIn(folders.data);
-  let running = await startDevServer({ dataFolder: folders.data });
-  const server = { ...running, folders, backUp: backUpNow, restore: restoreFrom, stop };
+  await server.restart({ dataFolder: folders.data });
 
   async function backUpNow() {
-    return (await backUp(folders, running.clock.now())).folder;
+    return (await backUp(folders, server.clock.now())).folder;
   }
 
   async function restoreFrom(folder, whileStopped = () => {}) {
     const backup = listBackups(folders).find((each) => each.folder === folder);
-    await running.stop();
+    server.app.server.on('connection', hangUp).closeAllConnections();
+    await server.stopParts();
     try {
       whileStopped();
       return await restore({ folders, backup, openParts });
     } finally {
-      const port = Number(new URL(running.url).port);
-      running = await startDevServer({ dataFolder: folders.data, port });
-      Object.assign(server, running, { stop });
+      await server.restart({ dataFolder: folders.data });
+      server.app.server.off('connection', hangUp);
     }
   }
 
   function openParts(folder) {
     return {
-      ...running.parts,
+      ...server.parts,
       database: openDatabaseIn(folder),
       receiptsFolder: receiptsFolderIn(folder),
       ledgerFile: ledgerFileIn(folder),
     };
   }
 
-  async function stop() {
-    await running.stop();
+  async function eraseFolders() {
+    await server.stopParts();
     rmSync(root, { recursive: true });
   }
 
-  return server;
+  return Object.assign(server, { folders, backUp: backUpNow, restore: restoreFrom, eraseFolders });
+}
+
+function hangUp(socket) {
+  socket.destroy();
 }

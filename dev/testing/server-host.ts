@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 
-import { startRestorableServer } from './restorable-server.ts';
+import { makeRestorable } from './restorable-server.ts';
 import { startDevServer } from '../server/dev-server.ts';
 
 // Runs a server for each of the app's test files. Loading the code takes seconds, so they share it.
@@ -13,11 +13,13 @@ function keep(server) {
 }
 
 host.post('/start', async () => keep(await startDevServer({ startsJobs: true })));
-host.post('/start-restorable', async () => keep(await startRestorableServer()));
+host.post('/start-restorable', async () => keep(await makeRestorable(await startDevServer())));
 host.post('/back-up', ({ body }) => servers.get(body.url).backUp());
 host.post('/restore', ({ body }) => servers.get(body.url).restore(body.backup));
 host.post('/stop', async ({ body }) => {
-  await servers.get(body.url).stop();
+  const server = servers.get(body.url);
+  await server.stop();
+  await server.eraseFolders?.();
   servers.delete(body.url);
 });
 

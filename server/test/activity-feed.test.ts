@@ -4,10 +4,7 @@ import { accepted } from '@feenote/dev/testing/people';
 import { addAdmin, editMember } from '@feenote/dev/testing/team';
 import { expect } from 'vitest';
 
-import { eraseNow, logRequest, test as ownServerTest } from './erasure-fixtures.ts';
-import { sharingServer } from './shared-server.ts';
-
-const test = sharingServer(ownServerTest);
+import { eraseNow, logRequest, test } from './erasure-fixtures.ts';
 
 const feedOf = async (person) => (await accepted(person.get('/activity'))).items;
 const about = async (person, { id }) => (await feedOf(person)).filter((row) => row.entityId === id);

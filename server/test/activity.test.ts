@@ -2,8 +2,8 @@ import { addExpense, editEntry, logTime, newExpense, push } from '@feenote/dev/t
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { requestFor, ROUTES } from './route-table.ts';
-import { test } from './shared-server.ts';
 
 const feedOf = async (person) => (await accepted(person.get('/activity'))).items;
 

@@ -4,9 +4,9 @@ import { accepted } from '@feenote/dev/testing/people';
 import { addAdmin } from '@feenote/dev/testing/team';
 import { describe, expect } from 'vitest';
 
+import { test as serverTest } from './fixtures.ts';
 import { pull, pulledCopy } from './pulls.ts';
 import { readZip } from './read-zip.ts';
-import { test as serverTest } from './shared-server.ts';
 
 const test = serverTest.extend('otherAdmin', ({ admin }) => addAdmin(admin));
 

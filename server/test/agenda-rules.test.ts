@@ -5,10 +5,9 @@ import { editMember } from '@feenote/dev/testing/team';
 import { plusDays } from '@feenote/domain/days';
 import { expect } from 'vitest';
 
-import { test as ownServerTest } from './fixtures.ts';
+import { test } from './fixtures.ts';
 import { pull, pulledCopy } from './pulls.ts';
 import { signInAgain } from './restore-fixtures.ts';
-import { test } from './shared-server.ts';
 
 const close = (admin, caseId) => accepted(admin.patch(`/cases/${caseId}`, { status: 'closed' }));
 
@@ -80,7 +79,7 @@ test.for([
   expect((await admin.delete(`/clients/${matter.clientId}`)).status).toBe(204);
 });
 
-ownServerTest('after 90 days a phone gets a task only if it is open', async ({ server, admin }) => {
+test('after 90 days a phone gets a task only if it is open', async ({ server, admin }) => {
   const open = await addTask(admin, { dueDate: today() });
   const done = await addTask(admin, { done: true });
   const later = await afterDays(server, 92, admin);
@@ -96,28 +95,22 @@ test('a phone gets an event until 90 days after its end', async ({ admin }) => {
   expect([await pulledCopy(admin, ended), await pulledCopy(admin, recent)]).toEqual([null, recent]);
 });
 
-ownServerTest(
-  'a phone gets a long-closed case that has an open task',
-  async ({ server, admin, matter }) => {
-    await addTask(admin, { caseId: matter.id });
-    await close(admin, matter.id);
+test('a phone gets a long-closed case that has an open task', async ({ server, admin, matter }) => {
+  await addTask(admin, { caseId: matter.id });
+  await close(admin, matter.id);
 
-    expect(await pulledCopy(await afterDays(server, 92, admin), matter)).toMatchObject({
-      status: 'closed',
-    });
-  },
-);
+  expect(await pulledCopy(await afterDays(server, 92, admin), matter)).toMatchObject({
+    status: 'closed',
+  });
+});
 
-ownServerTest(
-  'an old event that is moved ahead brings its case back',
-  async ({ server, admin, caseId }) => {
-    const event = await addEvent(admin, { caseId, allDay: true });
-    await close(admin, caseId);
-    const later = await afterDays(server, 92, admin);
-    const { since } = await pull(later);
+test('an old event that is moved ahead brings its case back', async ({ server, admin, caseId }) => {
+  const event = await addEvent(admin, { caseId, allDay: true });
+  await close(admin, caseId);
+  const later = await afterDays(server, 92, admin);
+  const { since } = await pull(later);
 
-    await editEntry(later, event, { end: plusDays(today(), 100) });
+  await editEntry(later, event, { end: plusDays(today(), 100) });
 
-    expect((await pull(later, since)).changes.at(-1).record).toMatchObject({ id: caseId });
-  },
-);
+  expect((await pull(later, since)).changes.at(-1).record).toMatchObject({ id: caseId });
+});

@@ -1,8 +1,8 @@
 import { listServedRoutes } from '@feenote/dev/server/openapi/served-routes';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { requestFor, ROUTES } from './route-table.ts';
-import { test } from './shared-server.ts';
 
 const ODD_VALUES = [null, true, -1, 0.5, 1e300, '', '\u0000', [], [null], {}];
 const ODD_TEXTS = ['', '%00', '%E0', '%22*%25', '-1', '1e300', '9999-99-99', 'x'.repeat(2_000)];

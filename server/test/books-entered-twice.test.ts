@@ -9,12 +9,12 @@ import {
   problemsOf,
   reread,
   saying,
-  withEachProviderOnOneServer,
+  withEachProvider,
 } from './books-fixtures.ts';
 
 const bothOwed = (amount) => ({ owedHere: amount, owedThere: amount, problems: [] });
 
-withEachProviderOnOneServer((booksTest) => {
+withEachProvider((booksTest) => {
   const test = booksTest.extend('outcome', ({ admin, company, invoice }) => async () => ({
     owedHere: (await reread(admin, invoice)).balance,
     owedThere: company.invoices()[0].balance,

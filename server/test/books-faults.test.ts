@@ -1,9 +1,8 @@
-import { startDevServer } from '@feenote/dev/server/dev-server';
 import { finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { connectStripe, payOnline } from '@feenote/dev/testing/online-payments';
 import { signIn } from '@feenote/dev/testing/people';
 import { range } from 'es-toolkit';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 
 import {
   amountsPaidIn,
@@ -29,14 +28,12 @@ withEachProvider((test) => {
       const invoice = await finalInvoice(admin);
       onNextWrite(standIn, 'invoice', 'loseReply');
       await sync();
-      await server.stop();
-      const restarted = await startDevServer(serverOptions);
-      onTestFinished(restarted.stop);
-      restarted.clock.advanceDays(2);
-      const signedIn = await signIn(restarted.url, admin);
+      await server.restart(serverOptions);
+      server.clock.advanceDays(2);
+      const signedIn = await signIn(server.url, admin);
       await Promise.all(range(2).map(() => signedIn.post(`${PATH}/sync`)));
 
-      expect(restarted.books[provider].companies()[0].invoices()).toEqual(company.invoices());
+      expect(server.books[provider].companies()[0].invoices()).toEqual(company.invoices());
       expect((await inBooks(signedIn, invoice)).state).toBe('synced');
     },
   );

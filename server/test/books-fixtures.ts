@@ -6,13 +6,12 @@ import { secondsInDay } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 
-import { test as ownServerTest } from './fixtures.ts';
-import { test as sharedServerTest } from './shared-server.ts';
+import { test as serverTest } from './fixtures.ts';
 
 export const PATH = '/integrations/accounting';
 
 /** `company` is the firm's connected books, and `invoice` is one of 198.00 that is in them. */
-export function booksTest(provider, serverTest = ownServerTest) {
+export function booksTest(provider) {
   return serverTest
     .extend('provider', () => provider)
     .extend('standIn', ({ server }) => paceStandIn(server, provider))
@@ -36,15 +35,10 @@ export function booksTest(provider, serverTest = ownServerTest) {
     });
 }
 
-export function withEachProvider(defineTests, serverTest) {
+export function withEachProvider(defineTests) {
   for (const provider of booksProviderSchema.options) {
-    describe(provider, () => defineTests(booksTest(provider, serverTest)));
+    describe(provider, () => defineTests(booksTest(provider)));
   }
-}
-
-/** Quicker, for tests that sync their own firm alone. Each gets a company of its own. */
-export function withEachProviderOnOneServer(defineTests) {
-  withEachProvider(defineTests, sharedServerTest);
 }
 
 export function passSeconds(server, seconds) {

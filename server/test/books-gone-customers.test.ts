@@ -1,13 +1,7 @@
 import { addClient, finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { expect } from 'vitest';
 
-import {
-  booksTest,
-  inBooks,
-  onNextWrite,
-  problemsOf,
-  withEachProviderOnOneServer,
-} from './books-fixtures.ts';
+import { booksTest, inBooks, onNextWrite, problemsOf, withEachProvider } from './books-fixtures.ts';
 
 function mergeIntoNew(company, name) {
   const survivorId = company.addCustomer({ name });
@@ -15,7 +9,7 @@ function mergeIntoNew(company, name) {
   return survivorId;
 }
 
-withEachProviderOnOneServer((test) => {
+withEachProvider((test) => {
   test('the next invoice follows a merge', async ({ admin, company, invoice, sync }) => {
     const customerId = mergeIntoNew(company, 'Norvik Group');
     await finalInvoice(admin, { clientId: invoice.clientId });

@@ -18,7 +18,7 @@ import {
   reread,
   saying,
   statusOf,
-  withEachProviderOnOneServer,
+  withEachProvider,
 } from './books-fixtures.ts';
 
 function enterByHand(company, total) {
@@ -26,7 +26,7 @@ function enterByHand(company, total) {
   return company.addInvoice({ customerId, number: 'INV-1', total });
 }
 
-withEachProviderOnOneServer((test) => {
+withEachProvider((test) => {
   test('a final invoice is in the books, under its accountingRef', async ({
     admin,
     company,

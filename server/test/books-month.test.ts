@@ -1,4 +1,3 @@
-import { startDevServer } from '@feenote/dev/server/dev-server';
 import { connectBooks } from '@feenote/dev/testing/accounting';
 import {
   addCase,
@@ -23,6 +22,7 @@ import {
 } from './books-fixtures.ts';
 import { waitMinutes } from './stripe-fixtures.ts';
 import { temporaryDataFolder } from './temporary-folder.ts';
+import { restartServer } from './test-server.ts';
 
 const MONTHS = Number(process.env.BOOKS_MONTHS ?? 1);
 const FATES = ['loseReply', 'loseReply', 'throttle', 'fail', ...Array(14).fill('pass')];
@@ -78,7 +78,7 @@ async function voidHere(world) {
 
 /** A month has thousands of commits and no power cut, so none need wait for the disk. */
 async function startServer(dataFolder) {
-  const server = await startDevServer({ dataFolder });
+  const server = await restartServer({ dataFolder });
   server.parts.database.run('PRAGMA synchronous = OFF');
   return server;
 }
@@ -86,8 +86,7 @@ async function startServer(dataFolder) {
 async function restart(world) {
   const now = world.server.clock.now();
   const { fate } = world.server.books[world.provider];
-  await world.server.stop();
-  world.server = await startServer(world.dataFolder);
+  await startServer(world.dataFolder);
   world.server.clock.moveTo(now);
   world.server.books[world.provider].fate = fate;
   world.admin = await signIn(world.server.url, world.admin);
@@ -123,7 +122,7 @@ async function newWorld(provider, seed) {
     checkIds: [],
     paidThere: new Set(),
   };
-  onTestFinished(() => world.server.stop());
+  onTestFinished(() => server.stopParts());
   await connectBooks(admin, provider);
   return world;
 }

@@ -123,7 +123,7 @@ withEachProvider((test) => {
     await addClients(admin, 20);
     const jobs = server.runJobs();
     await expect.poll(() => slowSearch, { timeout: 15_000 }).toHaveBeenCalled();
-    await Promise.all([jobs, server.stop()]);
+    await Promise.all([jobs, server.stopParts()]);
 
     expect(company.customers().length).toBeLessThan(20);
   });

@@ -10,7 +10,6 @@ import {
   reread,
   saying,
   withEachProvider,
-  withEachProviderOnOneServer,
 } from './books-fixtures.ts';
 
 async function payThenDeleteThere({ admin, company, invoice, sync }) {
@@ -35,7 +34,7 @@ withEachProvider((test) => {
   });
 });
 
-withEachProviderOnOneServer((test) => {
+withEachProvider((test) => {
   test('our own payment is never imported back', async ({ admin, invoice, sync }) => {
     const { id } = await pay(admin, invoice, { amount: 5_000 });
     await sync();

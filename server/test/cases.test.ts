@@ -9,7 +9,7 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 test('a flat case needs its fee', async ({ admin, caseId }) => {
   const reply = await admin.patch(`/cases/${caseId}`, { billingType: 'flat' });

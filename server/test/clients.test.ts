@@ -9,7 +9,7 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 test('cleans what was typed', async ({ admin }) => {
   const client = await addClient(admin, {

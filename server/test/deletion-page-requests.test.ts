@@ -3,10 +3,10 @@ import { newDeletionLink } from '@feenote/dev/testing/deletion-page';
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test as portalTest } from './portal-fixtures.ts';
+import { test as pageTest } from './deletion-page-fixtures.ts';
 import { readZip } from './read-zip.ts';
 
-const test = portalTest.extend('follow', ({ server, guest }) => async ({ email }) => {
+const test = pageTest.extend('follow', ({ server, guest }) => async ({ email }) => {
   const link = await newDeletionLink(server.url, email);
   const urlOf = (step) => link.replace('/confirm?', `/${step}?`);
   return {

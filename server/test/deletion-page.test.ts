@@ -2,24 +2,22 @@ import { addClient } from '@feenote/dev/testing/builders';
 import { askForLink, deletionLinks, newDeletionLink } from '@feenote/dev/testing/deletion-page';
 import { expect } from 'vitest';
 
-import { test } from './portal-fixtures.ts';
+import { test } from './deletion-page-fixtures.ts';
 import { LINKED_ROUTES } from './routes/exports.ts';
-
-const STRANGER = 'nobody@elsewhere.example';
 
 async function statusesOf(server, emails) {
   const replies = await Promise.all(emails.map((email) => askForLink(server.url, email)));
   return replies.map(({ status }) => status).sort();
 }
 
-test('a known and an unknown address get the same page', async ({ server, admin }) => {
+test('a known and an unknown address get the same page', async ({ server, admin, stranger }) => {
   const known = await askForLink(server.url, admin.email);
 
-  expect(await askForLink(server.url, STRANGER)).toMatchObject({ status: 200, data: known.data });
+  expect(await askForLink(server.url, stranger)).toMatchObject({ status: 200, data: known.data });
 });
 
-test('an unknown address is sent nothing', async ({ server }) => {
-  expect(await newDeletionLink(server.url, STRANGER)).toBeUndefined();
+test('an unknown address is sent nothing', async ({ server, stranger }) => {
+  expect(await newDeletionLink(server.url, stranger)).toBeUndefined();
 });
 
 test('an address is found whatever its case and stray spaces', async ({ server, admin }) => {
@@ -34,15 +32,19 @@ test('a mistyped address stays in the form, with the cause', async ({ server }) 
   expect(data).toMatch(/value="dana.example".*Enter an e-mail address/);
 });
 
-test('known and unknown addresses alike get five asks an hour', async ({ server, admin }) => {
-  for (const email of [admin.email, STRANGER]) {
+test('known and unknown addresses alike get five asks an hour', async ({
+  server,
+  admin,
+  stranger,
+}) => {
+  for (const email of [admin.email, stranger]) {
     const spellings = [...Array(5).fill(email), email.toUpperCase()];
     expect(await statusesOf(server, spellings)).toEqual([200, 200, 200, 200, 200, 429]);
   }
 });
 
-test('one network gets thirty asks an hour', async ({ server }) => {
-  const emails = Array.from({ length: 31 }, (_, index) => `${index}${STRANGER}`);
+test('one network gets thirty asks an hour', async ({ server, stranger }) => {
+  const emails = Array.from({ length: 31 }, (_, index) => `${index}${stranger}`);
 
   expect((await statusesOf(server, emails)).slice(-2)).toEqual([200, 429]);
 });

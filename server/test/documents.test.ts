@@ -3,9 +3,9 @@ import { accepted } from '@feenote/dev/testing/people';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { readPreview, readWord, textOf } from './read-documents.ts';
 import { readPages, readText } from './read-pdf.ts';
-import { test } from './shared-server.ts';
 
 const READERS = {
   PDF: readText,

@@ -9,7 +9,7 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 const tryDraft = async (admin, fields) => admin.post('/invoices', await draftBody(admin, fields));
 

@@ -9,8 +9,8 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { pulledCopy } from './pulls.ts';
-import { test } from './shared-server.ts';
 
 const raiseRate = (admin, caseId, repriceUnbilled) =>
   accepted(admin.patch(`/cases/${caseId}`, { hourlyRate: 30_000, repriceUnbilled }));

@@ -9,7 +9,7 @@ import {
 } from '@feenote/dev/testing/builders';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 test.for([
   [{ minutes: 0 }, 'Enter at least 1 minute.'],

@@ -1,7 +1,6 @@
 import { appendFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { startDevServer } from '@feenote/dev/server/dev-server';
 import { finalInvoice } from '@feenote/dev/testing/builders';
 import { accepted, newFirm } from '@feenote/dev/testing/people';
 import Sqlite from 'better-sqlite3';
@@ -56,13 +55,11 @@ test('a server that was off on the day catches up at once', async ({
   timekeeper,
 }) => {
   const request = await ask(timekeeper);
-  await server.stop();
-  const restarted = await startDevServer(serverOptions);
-  onTestFinished(restarted.stop);
-  await waitDays(restarted, 12);
+  await server.restart(serverOptions);
+  await waitDays(server, 12);
 
-  expect(statusOf(restarted, request)).toBe('done');
-  expect(restarted.mailbox.received.at(-1).subject).toBe('Your data has been erased');
+  expect(statusOf(server, request)).toBe('done');
+  expect(server.mailbox.received.at(-1).subject).toBe('Your data has been erased');
 });
 
 test('a dead mail server holds a request up for two days at most', async ({

@@ -5,7 +5,7 @@ import { addClient, today } from '@feenote/dev/testing/builders';
 import { accepted, signIn } from '@feenote/dev/testing/people';
 import { mailTo } from '@feenote/dev/testing/portal';
 
-import { logInto, test as serverTest } from './fixtures.ts';
+import { test as serverTest } from './fixtures.ts';
 import { temporaryDataFolder } from './temporary-folder.ts';
 
 export const OWN = '/me/deletion-request';
@@ -26,9 +26,9 @@ export const test = serverTest
 
 /** A server on real files. `tracesOf` tells which texts are in their bytes, or in its log. */
 export const diskTest = test
-  .extend('serverOptions', ({ log }) => ({
+  .extend('serverOptions', () => ({
     dataFolder: temporaryDataFolder(),
-    log: logInto(log),
+    logLevel: 'info',
   }))
   .extend('tracesOf', ({ serverOptions, log }) => (texts) => {
     const files = readdirSync(serverOptions.dataFolder, { recursive: true, withFileTypes: true })

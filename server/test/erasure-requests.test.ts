@@ -14,12 +14,9 @@ import {
   OWN,
   requestsSeenBy,
   statusOf,
-  test as ownServerTest,
+  test,
   waitDays,
 } from './erasure-fixtures.ts';
-import { sharingServer } from './shared-server.ts';
-
-const test = sharingServer(ownServerTest);
 
 const outlookOf = (person) => accepted(person.get('/me/deletion'));
 
@@ -55,17 +52,14 @@ test('a request is set for seven days on', async ({ timekeeper }) => {
   });
 });
 
-ownServerTest(
-  'a repeated request is the same one, with one mail',
-  async ({ timekeeper, subjectsTo }) => {
-    const [first, second] = await Promise.all([ask(timekeeper), ask(timekeeper)]);
+test('a repeated request is the same one, with one mail', async ({ timekeeper, subjectsTo }) => {
+  const [first, second] = await Promise.all([ask(timekeeper), ask(timekeeper)]);
 
-    expect(second).toEqual(first);
-    expect(await subjectsTo(timekeeper)).toEqual([expect.stringContaining('will be erased on')]);
-  },
-);
+  expect(second).toEqual(first);
+  expect(await subjectsTo(timekeeper)).toEqual([expect.stringContaining('will be erased on')]);
+});
 
-ownServerTest('the admins are told of a request', async ({ admin, timekeeper, subjectsTo }) => {
+test('the admins are told of a request', async ({ admin, timekeeper, subjectsTo }) => {
   await ask(timekeeper);
 
   expect(await subjectsTo(admin)).toEqual(['A member of your team asked to be deleted']);
@@ -85,7 +79,7 @@ test('erasing now takes an open request', async ({ timekeeper }) => {
   await expect(ask(timekeeper, `${OWN}/erase-now`)).rejects.toThrow('answered 409');
 });
 
-ownServerTest('nothing is erased before the day', async ({ server, timekeeper }) => {
+test('nothing is erased before the day', async ({ server, timekeeper }) => {
   const request = await ask(timekeeper);
   server.clock.moveTo(new Date(`${plusDays(request.eraseOn, -1)}T23:59`));
   await server.runJobs();
@@ -93,7 +87,7 @@ ownServerTest('nothing is erased before the day', async ({ server, timekeeper })
   expect(statusOf(server, request)).toBe('received');
 });
 
-ownServerTest('a cancelled request erases nothing', async ({ server, admin, timekeeper }) => {
+test('a cancelled request erases nothing', async ({ server, admin, timekeeper }) => {
   await ask(timekeeper);
   await timekeeper.delete(OWN);
   await waitDays(server, 40);
@@ -116,7 +110,7 @@ describe('the last admin', () => {
     await expect(ask(admin)).rejects.toThrow('last_admin');
   });
 
-  ownServerTest('can leave after handing over', async ({ server, admin, timekeeper }) => {
+  test('can leave after handing over', async ({ server, admin, timekeeper }) => {
     await makeAdmin(admin, timekeeper);
 
     expect(statusOf(server, await eraseNow(admin))).toBe('erased');
@@ -136,37 +130,36 @@ describe('the last admin', () => {
     await expect(ask(admin)).rejects.toThrow('last_admin');
   });
 
-  ownServerTest(
-    'is not erased if the successor has gone since',
-    async ({ server, admin, timekeeper }) => {
-      await makeAdmin(admin, timekeeper);
-      const request = await ask(admin);
-      server.parts.database.run('UPDATE users SET active = 0 WHERE id = :id', timekeeper);
-      await waitDays(server, 8);
+  test('is not erased if the successor has gone since', async ({ server, admin, timekeeper }) => {
+    await makeAdmin(admin, timekeeper);
+    const request = await ask(admin);
+    server.parts.database.run('UPDATE users SET active = 0 WHERE id = :id', timekeeper);
+    await waitDays(server, 8);
 
-      expect(statusOf(server, request)).toBe('received');
-    },
-  );
+    expect(statusOf(server, request)).toBe('received');
+  });
 });
 
 describe('the list', () => {
-  ownServerTest(
-    'has the overdue first and the closed last',
-    async ({ server, admin, timekeeper, client }) => {
-      await ask(timekeeper);
-      await timekeeper.delete(OWN);
-      await ask(timekeeper);
-      await logRequest(admin, client, plusDays(today(), -40));
+  test('has the overdue first and the closed last', async ({
+    server,
+    admin,
+    timekeeper,
+    client,
+  }) => {
+    await ask(timekeeper);
+    await timekeeper.delete(OWN);
+    await ask(timekeeper);
+    await logRequest(admin, client, plusDays(today(), -40));
 
-      expect(await requestsSeenBy(server, admin)).toMatchObject([
-        { kind: 'client', isOverdue: true },
-        { status: 'received', isOverdue: false },
-        { status: 'cancelled' },
-      ]);
-    },
-  );
+    expect(await requestsSeenBy(server, admin)).toMatchObject([
+      { kind: 'client', isOverdue: true },
+      { status: 'received', isOverdue: false },
+      { status: 'cancelled' },
+    ]);
+  });
 
-  ownServerTest('names nobody who was erased', async ({ server, admin, timekeeper }) => {
+  test('names nobody who was erased', async ({ server, admin, timekeeper }) => {
     await eraseNow(timekeeper);
 
     expect(await requestsSeenBy(server, admin)).toMatchObject([{ subjectName: null }]);

@@ -3,7 +3,7 @@ import { addCase } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 const MARCH = { from: '2020-03-01', to: '2020-03-31' };
 

@@ -14,11 +14,8 @@ import { accepted } from '@feenote/dev/testing/people';
 import { writeAsClient, writeAsFirm } from '@feenote/dev/testing/portal';
 import { expect } from 'vitest';
 
-import { test as ownServerTest } from './portal-fixtures.ts';
+import { test } from './portal-fixtures.ts';
 import { readZip } from './read-zip.ts';
-import { sharingServer } from './shared-server.ts';
-
-const test = sharingServer(ownServerTest);
 
 const ownExport = (person) => readZip(person, '/me/export');
 const clientExport = (admin, { id }) => readZip(admin, `/clients/${id}/export`);
@@ -69,15 +66,12 @@ test('an admin’s export has the messages that they wrote', async ({ admin, cli
   expect((await ownExport(admin))['messages.json']).toMatchObject([{ body: 'Monday.' }]);
 });
 
-ownServerTest(
-  'a former admin’s export has no invoice or message',
-  async ({ server, admin, invoice }) => {
-    await writeAsFirm(admin, invoice.clientId, 'Monday.');
-    server.parts.database.run(`UPDATE users SET role = 'timekeeper'`);
+test('a former admin’s export has no invoice or message', async ({ server, admin, invoice }) => {
+  await writeAsFirm(admin, invoice.clientId, 'Monday.');
+  server.parts.database.run(`UPDATE users SET role = 'timekeeper'`);
 
-    expect(JSON.stringify(await ownExport(admin))).not.toMatch(/"invoice"|"message"|Monday/);
-  },
-);
+  expect(JSON.stringify(await ownExport(admin))).not.toMatch(/"invoice"|"message"|Monday/);
+});
 
 test('a client’s export holds their details, invoices and messages', async ({
   admin,

@@ -9,8 +9,7 @@ import { accepted, signIn } from '@feenote/dev/testing/people';
 import { plusDays } from '@feenote/domain/days';
 import { expect } from 'vitest';
 
-import { test as ownServerTest } from './fixtures.ts';
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 const finalize = (admin, draft) => admin.post(`/invoices/${draft.id}/finalize`);
 const reread = (admin, invoice) => accepted(admin.get(`/invoices/${invoice.id}`));
@@ -107,7 +106,7 @@ test('a closed case can still be invoiced', async ({ admin, caseId }) => {
   expect((await finalInvoice(admin, { caseId })).status).toBe('final');
 });
 
-ownServerTest('dates an invoice by the firm’s time zone', async ({ server, admin }) => {
+test('dates an invoice by the firm’s time zone', async ({ server, admin }) => {
   await admin.patch('/firm', { timeZone: 'America/Los_Angeles' });
   server.clock.moveTo(new Date('2027-02-01T05:00Z'));
 

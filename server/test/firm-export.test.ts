@@ -7,13 +7,10 @@ import { writeAsFirm } from '@feenote/dev/testing/portal';
 import { describe, expect } from 'vitest';
 
 import { tablesOf } from './erasure-fixtures.ts';
-import { test as ownServerTest } from './portal-fixtures.ts';
+import { test } from './portal-fixtures.ts';
 import { readZip } from './read-zip.ts';
-import { sharingServer } from './shared-server.ts';
 import { FIRM_TABLES } from '../src/exports/firm-tables.ts';
 import { namesIn } from '../src/exports/listing.ts';
-
-const test = sharingServer(ownServerTest);
 
 const TABLES_LEFT_OUT = {
   'hold secrets or their hashes': `sessions, session_tokens, password_links, password_attempts,
@@ -84,7 +81,7 @@ test('the export has nothing of another firm', async ({ admin, otherFirm }) => {
   expect(JSON.stringify(before)).not.toContain(otherFirm.admin.id);
 });
 
-ownServerTest('the export has no secret or hash', async ({ server, admin }) => {
+test('the export has no secret or hash', async ({ server, admin }) => {
   await connectStripe(admin);
   const text = JSON.stringify(await firmExport(admin));
   const secrets = namesFrom(
@@ -96,7 +93,7 @@ ownServerTest('the export has no secret or hash', async ({ server, admin }) => {
   expect(secrets.filter((secret) => text.includes(secret))).toEqual([]);
 });
 
-ownServerTest.for([
+test.for([
   ['after ten minutes', ({ server }) => server.clock.advanceDays(11 / 1440)],
   ['when its admin signs out', ({ admin }) => admin.post('/auth/logout', admin.tokens)],
   [
@@ -121,13 +118,10 @@ test('a link that was cut short says so', async ({ admin, guest }) => {
 });
 
 describe('with a receipt missing from the disk', () => {
-  ownServerTest(
-    'the download fails rather than pass for whole',
-    async ({ server, admin, guest }) => {
-      await addRecords(admin);
-      rmSync(server.parts.receiptsFolder, { recursive: true });
+  test('the download fails rather than pass for whole', async ({ server, admin, guest }) => {
+    await addRecords(admin);
+    rmSync(server.parts.receiptsFolder, { recursive: true });
 
-      await expect(guest.get(await exportLink(admin))).rejects.toThrow('aborted');
-    },
-  );
+    await expect(guest.get(await exportLink(admin))).rejects.toThrow('aborted');
+  });
 });

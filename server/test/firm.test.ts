@@ -2,7 +2,7 @@ import { addCase, addExpense, finalInvoice, logTime } from '@feenote/dev/testing
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 test('saves the settings', async ({ admin }) => {
   const letterhead = {

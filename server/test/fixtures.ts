@@ -1,19 +1,20 @@
-import { startDevServer } from '@feenote/dev/server/dev-server';
 import { addCase } from '@feenote/dev/testing/builders';
 import { newFirm, visitor } from '@feenote/dev/testing/people';
 import { test as baseTest } from 'vitest';
 
+import { logLines, restartServer } from './test-server.ts';
+
 /** Gives each test the real server on a database of its own, and what else it asks for. */
 export const test = baseTest
   .extend('log', ({ onTestFailed }) => {
-    const lines = [];
-    onTestFailed(() => console.error(lines.join('')));
-    return lines;
+    logLines.length = 0;
+    onTestFailed(() => console.error(logLines.join('')));
+    return logLines;
   })
-  .extend('serverOptions', ({ log }) => ({ log: logInto(log, 'error') }))
-  .extend('server', async ({ serverOptions }, { onCleanup }) => {
-    const server = await startDevServer(serverOptions);
-    onCleanup(() => discard(server));
+  .extend('serverOptions', () => ({}))
+  .extend('server', async ({ serverOptions, log: _shownOnFailure }, { onCleanup }) => {
+    const server = await restartServer(serverOptions);
+    onCleanup(() => server.stopParts());
     return server;
   })
   .extend('firm', ({ server }) => newFirm(server.url))
@@ -23,13 +24,3 @@ export const test = baseTest
   .extend('caseId', ({ matter }) => matter.id)
   .extend('otherFirm', ({ server }) => newFirm(server.url))
   .extend('guest', ({ server }) => visitor(server.url));
-
-/** Vitest keeps every finished test's fixtures, and hundreds of whole servers fill the heap. */
-export async function discard(server) {
-  await server.stop();
-  for (const key of Object.keys(server)) delete server[key];
-}
-
-export function logInto(lines, level = 'info') {
-  return { level, stream: { write: (line) => lines.push(line) } };
-}

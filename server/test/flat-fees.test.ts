@@ -7,8 +7,8 @@ import {
 } from '@feenote/dev/testing/builders';
 import { expect } from 'vitest';
 
+import { test as serverTest } from './fixtures.ts';
 import { pulledCopy } from './pulls.ts';
-import { test as serverTest } from './shared-server.ts';
 
 const test = serverTest.extend('caseId', async ({ admin }) => (await addFlatCase(admin)).id);
 

@@ -8,9 +8,9 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { readPreview, textOf } from './read-documents.ts';
 import { pagesOf, readPages } from './read-pdf.ts';
-import { test } from './shared-server.ts';
 
 const previewOf = (admin, body) => accepted(admin.post('/invoice-previews', body));
 const save = (admin, body) => accepted(admin.post('/invoices', body));

@@ -11,8 +11,8 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { setCodes } from './ledes-fixtures.ts';
-import { test } from './shared-server.ts';
 
 const codesOn = ({ lines }) => lines.map((line) => line.taskCode ?? line.expenseCode);
 

@@ -10,11 +10,8 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { exportLedes, readLedes, setCodes, test as ownServerTest } from './ledes-fixtures.ts';
-import { sharingServer } from './shared-server.ts';
+import { exportLedes, readLedes, setCodes, test } from './ledes-fixtures.ts';
 import { plainDescription, surnameFirst } from '../src/ledes/text.ts';
-
-const test = sharingServer(ownServerTest);
 
 const MARCH = { periodStart: '2026-03-01', periodEnd: '2026-03-31' };
 

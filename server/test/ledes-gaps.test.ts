@@ -9,10 +9,7 @@ import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
 import { eraseNow, tablesHolding } from './erasure-fixtures.ts';
-import { exportLedes, readLedes, setCodes, test as ownServerTest } from './ledes-fixtures.ts';
-import { sharingServer } from './shared-server.ts';
-
-const test = sharingServer(ownServerTest);
+import { exportLedes, readLedes, setCodes, test } from './ledes-fixtures.ts';
 
 test('one 422 lists every gap', async ({ admin, timekeeper, caseId }) => {
   await admin.patch('/firm', { ledesFirmId: null });
@@ -70,25 +67,27 @@ test('a void invoice has no file', async ({ admin }) => {
   expect(await exportLedes(admin, invoice)).toMatchObject({ status: 409, data: { code: 'void' } });
 });
 
-ownServerTest(
-  'an erased person’s ID is gone, and their invoice still exports',
-  async ({ server, admin, timekeeper, caseId }) => {
-    await accepted(
-      admin.patch(`/users/${timekeeper.id}`, {
-        timekeeperId: 'TONI-77',
-        timekeeperTitle: 'PARALG',
-      }),
-    );
-    await logTime(timekeeper, { caseId, taskCode: 'L110' });
-    const invoice = await finalInvoice(admin, { caseId });
-    await eraseNow(timekeeper);
+test('an erased person’s ID is gone, and their invoice still exports', async ({
+  server,
+  admin,
+  timekeeper,
+  caseId,
+}) => {
+  await accepted(
+    admin.patch(`/users/${timekeeper.id}`, {
+      timekeeperId: 'TONI-77',
+      timekeeperTitle: 'PARALG',
+    }),
+  );
+  await logTime(timekeeper, { caseId, taskCode: 'L110' });
+  const invoice = await finalInvoice(admin, { caseId });
+  await eraseNow(timekeeper);
 
-    expect(['TONI-77', 'PARALG'].flatMap((text) => tablesHolding(server, text))).toEqual([]);
-    expect(await readLedes(admin, invoice)).toMatchObject([
-      { TIMEKEEPER_ID: expect.stringMatching(/^X\w{7}$/), TIMEKEEPER_NAME: 'Tate, Toni' },
-    ]);
-  },
-);
+  expect(['TONI-77', 'PARALG'].flatMap((text) => tablesHolding(server, text))).toEqual([]);
+  expect(await readLedes(admin, invoice)).toMatchObject([
+    { TIMEKEEPER_ID: expect.stringMatching(/^X\w{7}$/), TIMEKEEPER_NAME: 'Tate, Toni' },
+  ]);
+});
 
 test('an invitation keeps its timekeeper ID and title', async ({ admin }) => {
   const person = { name: 'Kim', email: 'kim@example.com', role: 'timekeeper', defaultRate: 0 };

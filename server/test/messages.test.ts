@@ -6,10 +6,7 @@ import { openPortal, writeAsClient, writeAsFirm } from '@feenote/dev/testing/por
 import { LIMITS } from '@feenote/domain/limits';
 import { expect } from 'vitest';
 
-import { test as ownServerTest } from './portal-fixtures.ts';
-import { sharingServer } from './shared-server.ts';
-
-const test = sharingServer(ownServerTest);
+import { test } from './portal-fixtures.ts';
 
 const unreadOf = async (admin) => (await accepted(admin.get('/messages/unread'))).unreadCount;
 const inboxOf = async (admin) => (await accepted(admin.get('/messages'))).items;
@@ -129,14 +126,11 @@ test('an overlong message comes back whole, with the reason', async ({ portal })
   expect(data).toContain('Use at most 5,000 characters.');
 });
 
-ownServerTest(
-  'a message written as the session ended is shown, to copy',
-  async ({ server, portal }) => {
-    server.clock.advanceDays(31);
+test('a message written as the session ended is shown, to copy', async ({ server, portal }) => {
+  server.clock.advanceDays(31);
 
-    await expect(writeAsClient(portal, 'My long account')).rejects.toThrow('My long account');
-  },
-);
+  await expect(writeAsClient(portal, 'My long account')).rejects.toThrow('My long account');
+});
 
 test('a message sent from an out-of-date page is shown, to copy', async ({ portal }) => {
   const form = { formToken: 'earlier', id: randomUUID(), body: 'My long account' };

@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 
 import { describeApi, OPENAPI_FILE } from '@feenote/dev/server/openapi/describe-api';
-import { expect } from 'vitest';
+import { expect, test as baseTest } from 'vitest';
 
 import { OPEN_ROUTES, ROUTES } from './route-table.ts';
 import { ONE_WAY_ROUTES } from './routes/deletion.ts';
-import { test as baseTest } from './shared-server.ts';
+import { restartServer } from './test-server.ts';
 
 const test = baseTest
-  .extend('api', { scope: 'file' }, ({ serverOfFile }) => describeApi(serverOfFile.parts))
+  .extend('api', { scope: 'file' }, async () => describeApi((await restartServer()).parts))
   .extend('operations', ({ api }) =>
     Object.entries(api.swagger().paths).flatMap(([path, byMethod]) =>
       Object.entries(byMethod).map(([method, operation]) => ({

@@ -12,7 +12,7 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 // The ids that travel in a body or a query. Those in a path are in route-access.test.ts.
 

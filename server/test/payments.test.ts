@@ -3,7 +3,7 @@ import { accepted } from '@feenote/dev/testing/people';
 import { v7 as newId } from 'uuid';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 const reread = (admin, invoice) => accepted(admin.get(`/invoices/${invoice.id}`));
 

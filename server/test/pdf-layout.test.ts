@@ -3,8 +3,8 @@ import { accepted } from '@feenote/dev/testing/people';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { readPages, readText } from './read-pdf.ts';
-import { test } from './shared-server.ts';
 
 const RIGHT_MARGIN = 563;
 

@@ -9,8 +9,8 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { exportAs, readText } from './read-pdf.ts';
-import { test } from './shared-server.ts';
 
 test('downloads under the invoice’s number', async ({ admin }) => {
   await admin.patch('/firm', { invoicePrefix: '2027/' });

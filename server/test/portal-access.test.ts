@@ -5,11 +5,8 @@ import { accepted, visitor } from '@feenote/dev/testing/people';
 import { openPortal } from '@feenote/dev/testing/portal';
 import { expect } from 'vitest';
 
-import { test as ownServerTest } from './portal-fixtures.ts';
+import { test } from './portal-fixtures.ts';
 import { CLIENT_ROUTES } from './routes/portal.ts';
-import { sharingServer } from './shared-server.ts';
-
-const test = sharingServer(ownServerTest);
 
 const ABOUT_AN_INVOICE = CLIENT_ROUTES.filter((route) => route.includes('/invoices/'));
 const FORMS = CLIENT_ROUTES.filter((route) => route.startsWith('POST'));
@@ -76,7 +73,7 @@ test('saving a client with the same address keeps access', async ({ admin, clien
   expect((await portal.get('')).status).toBe(200);
 });
 
-ownServerTest('a session ends after 30 days, and offers a new link', async ({ server, portal }) => {
+test('a session ends after 30 days, and offers a new link', async ({ server, portal }) => {
   server.clock.advanceDays(30.1);
 
   expect((await portal.get('')).data).toContain('Send me a new link');

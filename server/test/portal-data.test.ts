@@ -2,10 +2,7 @@ import { finalInvoice } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test as ownServerTest } from './portal-fixtures.ts';
-import { sharingServer } from './shared-server.ts';
-
-const test = sharingServer(ownServerTest);
+import { test } from './portal-fixtures.ts';
 
 const requestsOf = async (admin) => (await accepted(admin.get('/deletion-requests'))).items;
 

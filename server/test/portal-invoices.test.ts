@@ -5,11 +5,8 @@ import { startPayment } from '@feenote/dev/testing/portal';
 import { LIMITS } from '@feenote/domain/limits';
 import { expect } from 'vitest';
 
-import { test as ownServerTest } from './portal-fixtures.ts';
-import { sharingServer } from './shared-server.ts';
+import { test } from './portal-fixtures.ts';
 import { buildApp } from '../src/app.ts';
-
-const test = sharingServer(ownServerTest);
 
 const numbersOn = (page) => [...page.matchAll(/<h2>(INV-\d+)</g)].map(([, number]) => number);
 

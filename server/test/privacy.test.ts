@@ -1,10 +1,10 @@
 import { addClient } from '@feenote/dev/testing/builders';
 import { expect } from 'vitest';
 
-import { logInto, test as serverTest } from './fixtures.ts';
+import { test as serverTest } from './fixtures.ts';
 import { createPasswordLink } from '../src/accounts/password-links.ts';
 
-const test = serverTest.extend('serverOptions', ({ log }) => ({ log: logInto(log) }));
+const test = serverTest.extend('serverOptions', () => ({ logLevel: 'info' }));
 
 test('logs a sign-in without its address, password or tokens', async ({ admin, log }) => {
   await admin.post('/auth/refresh', admin.tokens);

@@ -1,7 +1,7 @@
 import { accepted, signIn } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 const NEW_PASSWORD = 'crème brûlée for two';
 

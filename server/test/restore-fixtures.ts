@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { changeOf } from '@feenote/dev/testing/builders';
 import { signIn } from '@feenote/dev/testing/people';
-import { startRestorableServer } from '@feenote/dev/testing/restorable-server';
+import { makeRestorable } from '@feenote/dev/testing/restorable-server';
 
-import { discard } from './fixtures.ts';
 import { test as stripeTest } from './stripe-fixtures.ts';
+import { restartServer } from './test-server.ts';
 
 export const test = stripeTest
   .extend('server', restorableServer)
@@ -16,9 +16,9 @@ export const test = stripeTest
     return signInAgain(server, admin);
   });
 
-export async function restorableServer({ task: _task }, { onCleanup }) {
-  const server = await startRestorableServer();
-  onCleanup(() => discard(server));
+export async function restorableServer({ log: _shownOnFailure }, { onCleanup }) {
+  const server = await makeRestorable(await restartServer());
+  onCleanup(server.eraseFolders);
   return server;
 }
 

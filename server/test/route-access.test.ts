@@ -2,9 +2,9 @@ import { finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { OPEN_ROUTES, requestFor, ROUTES } from './route-table.ts';
 import { ONE_WAY_ROUTES } from './routes/deletion.ts';
-import { test } from './shared-server.ts';
 import { buildApp } from '../src/app.ts';
 
 const ABOUT_A_RECORD = ROUTES.filter((row) => row.record);

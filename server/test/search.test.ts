@@ -4,8 +4,7 @@ import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { tablesHolding } from './erasure-fixtures.ts';
-import { test as ownServerTest } from './fixtures.ts';
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 const find = async (admin, path, search) =>
   (await accepted(admin.get(path, { params: { search } }))).items;
@@ -94,7 +93,7 @@ test('finds a case that has moved to another client', async ({ admin, caseId }) 
   expect(await find(admin, '/cases', 'lease')).toMatchObject([{ id: caseId }]);
 });
 
-ownServerTest('keeps no word of a deleted case', async ({ server, admin, caseId }) => {
+test('keeps no word of a deleted case', async ({ server, admin, caseId }) => {
   await admin.delete(`/cases/${caseId}`);
 
   expect(tablesHolding(server, 'lease dispute')).toEqual([]);

@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { startDevServer } from '@feenote/dev/server/dev-server';
 import { finalInvoice } from '@feenote/dev/testing/builders';
 import {
   completeCheckout,
@@ -10,15 +9,14 @@ import {
   stripeKeyOf,
 } from '@feenote/dev/testing/online-payments';
 import { accepted, signIn } from '@feenote/dev/testing/people';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 
-import { logInto } from './fixtures.ts';
 import { syncNow, test, waitMinutes } from './stripe-fixtures.ts';
 import { temporaryDataFolder } from './temporary-folder.ts';
 
-const onDisk = test.extend('serverOptions', ({ log }) => ({
+const onDisk = test.extend('serverOptions', () => ({
   dataFolder: temporaryDataFolder(),
-  log: logInto(log),
+  logLevel: 'info',
 }));
 
 const ticking = test.extend('serverOptions', () => ({ startsJobs: true }));
@@ -70,12 +68,10 @@ onDisk(
   async ({ server, serverOptions, admin, checkoutUrl }) => {
     await server.stripe.webhooks.setMode('drop');
     await completeCheckout(checkoutUrl);
-    await server.stop();
-    const restarted = await startDevServer(serverOptions);
-    onTestFinished(restarted.stop);
-    await waitMinutes(restarted, 1);
+    await server.restart(serverOptions);
+    await waitMinutes(server, 1);
 
-    expect(await paymentsOf(await signIn(restarted.url, admin))).toHaveLength(1);
+    expect(await paymentsOf(await signIn(server.url, admin))).toHaveLength(1);
   },
 );
 

@@ -10,9 +10,8 @@ import { accepted, signIn } from '@feenote/dev/testing/people';
 import { plusDays } from '@feenote/domain/days';
 import { expect } from 'vitest';
 
-import { test as ownServerTest } from './fixtures.ts';
+import { test } from './fixtures.ts';
 import { pull, pulledCopy } from './pulls.ts';
-import { test } from './shared-server.ts';
 
 test('a first pull brings all that the phone holds', async ({ timekeeper, caseId }) => {
   await logTime(timekeeper, { caseId });
@@ -83,15 +82,12 @@ test('`latestStamp` tells nothing of a colleague’s work', async ({ admin, time
   expect(await pull(timekeeper)).toMatchObject({ latestStamp });
 });
 
-ownServerTest(
-  'stamps rise when the server’s clock is set back',
-  async ({ server, admin, caseId }) => {
-    const earlier = await logTime(admin, { caseId });
-    server.clock.advanceDays(-1);
+test('stamps rise when the server’s clock is set back', async ({ server, admin, caseId }) => {
+  const earlier = await logTime(admin, { caseId });
+  server.clock.advanceDays(-1);
 
-    expect((await logTime(admin, { caseId })).updatedAt).toBeGreaterThan(earlier.updatedAt);
-  },
-);
+  expect((await logTime(admin, { caseId })).updatedAt).toBeGreaterThan(earlier.updatedAt);
+});
 
 test('rows that change together get a stamp each', async ({ admin, caseId }) => {
   await Promise.all([logTime(admin, { caseId }), logTime(admin, { caseId })]);
@@ -110,15 +106,12 @@ test('the phone’s copy reaches back 90 days', async ({ admin, caseId }) => {
   expect(await pulledCopy(admin, older)).toBeNull();
 });
 
-ownServerTest(
-  'a case that closed long ago is pulled as a delete',
-  async ({ server, admin, matter }) => {
-    await admin.patch(`/cases/${matter.id}`, { status: 'closed' });
-    server.clock.advanceDays(92);
+test('a case that closed long ago is pulled as a delete', async ({ server, admin, matter }) => {
+  await admin.patch(`/cases/${matter.id}`, { status: 'closed' });
+  server.clock.advanceDays(92);
 
-    expect(await pulledCopy(await signIn(server.url, admin), matter)).toBeNull();
-  },
-);
+  expect(await pulledCopy(await signIn(server.url, admin), matter)).toBeNull();
+});
 
 test('a renamed client’s cases are pulled again', async ({ admin, matter }) => {
   const { since } = await pull(admin);

@@ -10,7 +10,7 @@ import {
 } from '@feenote/dev/testing/builders';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 const outcomesOf = (reply) => reply.data.results.map((result) => result.outcome);
 

@@ -12,8 +12,8 @@ import {
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { ROUTES } from './route-table.ts';
-import { test } from './shared-server.ts';
 
 const READS = ROUTES.filter((row) => row.role === 'anyone' && row.route.startsWith('GET'));
 const SECRET_AMOUNT = 77_777;

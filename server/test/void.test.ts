@@ -2,7 +2,7 @@ import { draftInvoice, finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { accepted } from '@feenote/dev/testing/people';
 import { expect } from 'vitest';
 
-import { test } from './shared-server.ts';
+import { test } from './fixtures.ts';
 
 const voidInvoice = (admin, invoice) => admin.post(`/invoices/${invoice.id}/void`);
 

@@ -2,9 +2,9 @@ import { addClient, draftInvoice, finalInvoice, logTime } from '@feenote/dev/tes
 import { difference } from 'es-toolkit';
 import { expect } from 'vitest';
 
+import { test } from './fixtures.ts';
 import { readWord, textOf } from './read-documents.ts';
 import { exportAs } from './read-pdf.ts';
-import { test } from './shared-server.ts';
 
 const rowWith = (body, text) => body.match(/<w:tr>.*?<\/w:tr>/gs).find((row) => row.includes(text));
 

@@ -1,7 +1,7 @@
 import { BOOKS_NAMES, booksProviderSchema } from '@feenote/domain/api/accounting';
 import type { ComponentChildren, VNode } from 'preact';
 
-import type { Fates } from './books-form-routes.ts';
+import type { Fates } from '../dev-controls.ts';
 import { BooksForms } from './BooksForms.tsx';
 import { ClockForm } from './ClockForm.tsx';
 import { MailList } from './MailList.tsx';

@@ -1,4 +1,4 @@
-import { type BooksProviderId, booksProviderSchema } from '@feenote/domain/api/accounting';
+import { booksProviderSchema } from '@feenote/domain/api/accounting';
 import { daySchema } from '@feenote/domain/api/values';
 import { toMinorUnits } from '@feenote/domain/currency';
 import { localDay } from '@feenote/domain/days';
@@ -7,13 +7,10 @@ import type { Routes } from '@feenote/server/http/routes';
 import { z } from 'zod';
 
 import type { DevControls } from '../dev-controls.ts';
-import type { BooksStandIn, Company, Fate } from '../stand-ins/books/books-stand-in.ts';
+import type { BooksStandIn, Company } from '../stand-ins/books/books-stand-in.ts';
 import { revokeUntilAllowed } from '../stand-ins/books/start-books.ts';
 
 const fateSchema = z.enum(['pass', 'loseReply', 'throttle', 'fail', 'hang']);
-
-/** What the page has last set for each stand-in. */
-export type Fates = Record<BooksProviderId, Fate>;
 
 const providerParams = z.object({ provider: booksProviderSchema });
 const companyParams = providerParams.extend({ id: z.string() });
@@ -23,20 +20,19 @@ const paymentSchema = z.object({
   dollars: z.coerce.number().positive().multipleOf(0.01),
 });
 
-export function fateFormRoutes(routes: Routes, { books }: DevControls): Readonly<Fates> {
-  const fates: Fates = { quickbooks: 'pass', xero: 'pass' };
+export function fateFormRoutes(routes: Routes, controls: DevControls): void {
   routes.post('/forms/books/:provider/fate', {
     schema: { params: providerParams, body: z.object({ fate: fateSchema }) },
     handler: ({ params: { provider }, body: { fate } }, reply) => {
+      const { fates, books } = controls;
       fates[provider] = fate;
       books[provider].fate = ({ isWrite }) => (fate === 'loseReply' && !isWrite ? 'pass' : fate);
       return reply.redirect(`/dev#${provider}`, 303);
     },
   });
-  return fates;
 }
 
-export function companyFormRoutes(routes: Routes, { books, clock }: DevControls): void {
+export function companyFormRoutes(routes: Routes, controls: DevControls): void {
   function post<Form>(
     action: string,
     formSchema: z.ZodType<Form>,
@@ -45,10 +41,11 @@ export function companyFormRoutes(routes: Routes, { books, clock }: DevControls)
     routes.post(`/forms/books/:provider/:id/${action}`, {
       schema: { params: companyParams },
       handler: ({ params: { provider, id }, body }, reply) => {
-        const company = books[provider].companies().find((known) => known.id === id);
+        const standIn = controls.books[provider];
+        const company = standIn.companies().find((known) => known.id === id);
         if (!company) throw notFound('company');
         try {
-          act(company, formSchema.parse(body), books[provider]);
+          act(company, formSchema.parse(body), standIn);
         } catch (error) {
           return reply.code(400).send(`The books refused that. ${String(error)}`);
         }
@@ -59,7 +56,7 @@ export function companyFormRoutes(routes: Routes, { books, clock }: DevControls)
 
   post('payments', paymentSchema, (company, { invoiceId, dollars }) =>
     company.addPayment({
-      date: localDay(clock.now()),
+      date: localDay(controls.clock.now()),
       reference: String(1_001 + company.payments().length),
       applied: [{ invoiceId, amount: toMinorUnits(dollars, 'USD') }],
     }),

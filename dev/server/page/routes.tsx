@@ -12,31 +12,26 @@ import { hostPages } from '../../../server/src/pages/host-pages.tsx';
 import { clockMoveSchema } from '../clock.ts';
 import type { DevControls } from '../dev-controls.ts';
 import { checkoutRoutes } from '../stand-ins/stripe/checkout-routes.tsx';
-import { switchChangesSchema, type Switches } from '../switches.ts';
+import { switchChangesSchema } from '../switches.ts';
 
-interface Controls extends DevControls {
-  switches: Switches;
-}
-
-export function devPageRoutes(routes: Routes, controls: Controls): void {
-  const { switches, clock, mailbox, stripe, books, runJobs } = controls;
+export function devPageRoutes(routes: Routes, { controls }: { controls: DevControls }): void {
   hostPages(routes);
-  checkoutRoutes(routes, stripe);
-  stripeFormRoutes(routes, stripe);
-  consentPages(routes, books);
+  checkoutRoutes(routes, () => controls.stripe);
+  stripeFormRoutes(routes, controls);
+  consentPages(routes, controls);
   companyFormRoutes(routes, controls);
-  const fates = fateFormRoutes(routes, controls);
+  fateFormRoutes(routes, controls);
 
   routes.get('/', (_request, reply) =>
     sendPage(
       reply,
       <DevPage
-        positions={switches.positions}
-        now={clock.now()}
-        mail={mailbox.received}
-        stripe={stripe}
-        books={books}
-        fates={fates}
+        positions={controls.switches.positions}
+        now={controls.clock.now()}
+        mail={controls.mailbox.received}
+        stripe={controls.stripe}
+        books={controls.books}
+        fates={controls.fates}
       />,
     ),
   );
@@ -46,7 +41,7 @@ export function devPageRoutes(routes: Routes, controls: Controls): void {
   routes.get('/mail/:position', {
     schema: { params: z.object({ position: z.coerce.number() }) },
     handler: ({ params }, reply) => {
-      const mail = mailbox.received[params.position];
+      const mail = controls.mailbox.received[params.position];
       if (!mail) throw notFound('mail');
       return reply.type('text/html; charset=utf-8').send(mail.html);
     },
@@ -55,7 +50,7 @@ export function devPageRoutes(routes: Routes, controls: Controls): void {
   routes.get('/mail/:position/:name', {
     schema: { params: z.object({ position: z.coerce.number(), name: z.string() }) },
     handler: ({ params: { position, name } }, reply) => {
-      const file = mailbox.received[position]?.attachments.find(
+      const file = controls.mailbox.received[position]?.attachments.find(
         ({ filename }) => filename === name,
       );
       if (!file) throw notFound('file');
@@ -66,7 +61,7 @@ export function devPageRoutes(routes: Routes, controls: Controls): void {
   routes.post('/forms/switches', {
     schema: { body: switchChangesSchema },
     handler: ({ body }, reply) => {
-      switches.change(body);
+      controls.switches.change(body);
       return reply.redirect(body.expireTokens ? '/dev#expired' : '/dev#switches', 303);
     },
   });
@@ -74,8 +69,8 @@ export function devPageRoutes(routes: Routes, controls: Controls): void {
   routes.post('/forms/clock', {
     schema: { body: clockMoveSchema },
     handler: async ({ body }, reply) => {
-      clock.advanceDays(body.advanceDays);
-      await runJobs();
+      controls.clock.advanceDays(body.advanceDays);
+      await controls.runJobs();
       return reply.redirect('/dev#clock', 303);
     },
   });

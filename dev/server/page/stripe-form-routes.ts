@@ -1,18 +1,18 @@
 import type { Routes } from '@feenote/server/http/routes';
 import { z } from 'zod';
 
+import type { DevControls } from '../dev-controls.ts';
 import { refundCharge, setDispute } from '../stand-ins/stripe/charges.ts';
-import type { StripeStandIn } from '../stand-ins/stripe/stand-in.ts';
 import { DELIVERY_MODES } from '../stand-ins/stripe/webhooks.ts';
 
 const actionSchema = z.enum(['refund', 'needs_response', 'won', 'lost']);
 export type PaymentAction = z.infer<typeof actionSchema>;
 
-export function stripeFormRoutes(routes: Routes, stripe: StripeStandIn): void {
+export function stripeFormRoutes(routes: Routes, controls: DevControls): void {
   routes.post('/forms/stripe/webhooks', {
     schema: { body: z.object({ mode: z.enum(DELIVERY_MODES) }) },
     handler: async ({ body }, reply) => {
-      await stripe.webhooks.setMode(body.mode);
+      await controls.stripe.webhooks.setMode(body.mode);
       return reply.redirect('/dev#stripe', 303);
     },
   });
@@ -20,6 +20,7 @@ export function stripeFormRoutes(routes: Routes, stripe: StripeStandIn): void {
   routes.post('/forms/stripe/payments/:id', {
     schema: { params: z.object({ id: z.string() }), body: z.object({ action: actionSchema }) },
     handler: async ({ params, body }, reply) => {
+      const { stripe } = controls;
       if (body.action === 'refund') refundCharge(stripe, { payment_intent: params.id });
       else setDispute(stripe, params.id, body.action);
       await stripe.webhooks.delivered();

@@ -1,8 +1,10 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 
+import { once } from 'es-toolkit';
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+
+import { listenOnLoopback } from './loopback.ts';
 
 export interface ReceivedMail extends Omit<ParsedMail, 'to'> {
   to: string;
@@ -18,7 +20,20 @@ export interface Mailbox {
 }
 
 export async function startMailbox(): Promise<Mailbox> {
-  const smtp = new SMTPServer({
+  // Made for the first mail, which most tests never send.
+  const getSmtp = once(() => createSmtp(mailbox));
+  const server = createServer((socket) => getSmtp().server.emit('connection', socket));
+  const mailbox: Mailbox = {
+    url: `smtp://${await listenOnLoopback(server)}`,
+    received: [],
+    refuseWith: null,
+    stop: () => new Promise((resolve) => server.close(() => resolve())),
+  };
+  return mailbox;
+}
+
+function createSmtp(mailbox: Mailbox): SMTPServer {
+  return new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
@@ -34,13 +49,4 @@ export async function startMailbox(): Promise<Mailbox> {
       }, done);
     },
   });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-
-  const mailbox: Mailbox = {
-    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
-    received: [],
-    refuseWith: null,
-    stop: () => new Promise((resolve) => smtp.close(resolve)),
-  };
-  return mailbox;
 }

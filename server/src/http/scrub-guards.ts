@@ -21,12 +21,12 @@ export function refusePagesDuringScrub(parts: Parts): preValidationHookHandler {
 }
 
 /** It follows the handler and not the reply, since work goes on after its caller has hung up. */
-export function delayScrubForHandlers({ database }: Parts): onRouteHookHandler {
+export function delayScrubForHandlers(parts: Parts): onRouteHookHandler {
   return (route) => {
     const { handler } = route;
     route.handler = function (request, reply) {
       const answer = handler.call(this, request, reply);
-      if (answer instanceof Promise) database.delayScrubFor(answer);
+      if (answer instanceof Promise) parts.database.delayScrubFor(answer);
       return answer;
     };
   };

@@ -9,16 +9,17 @@ import type { World } from './world.ts';
 const params = z.object({ id: z.string() });
 
 /** Served by the dev server, so that the page opens on a phone too. */
-export function checkoutRoutes(routes: Routes, world: World): void {
+export function checkoutRoutes(routes: Routes, getWorld: () => World): void {
   routes.get('/checkout/:id', {
     schema: { params },
     handler: (request, reply) =>
-      sendPage(reply, <CheckoutPage session={getSession(world, request.params.id)} />),
+      sendPage(reply, <CheckoutPage session={getSession(getWorld(), request.params.id)} />),
   });
 
   routes.post('/checkout/:id', {
     schema: { params, body: z.object({ outcome: z.enum(['pay', 'decline']) }) },
     handler: async (request, reply) => {
+      const world = getWorld();
       const session = getSession(world, request.params.id);
       if (session.status !== 'open') {
         return sendPage(reply.code(410), <CheckoutPage session={session} />);

@@ -30,9 +30,10 @@ export interface Faults {
   mend: () => void;
   /** Every call that has arrived. */
   calls: { call: string; body: unknown }[];
+  addTo: (api: FastifyInstance) => void;
 }
 
-export function addFaults(api: FastifyInstance): Faults {
+export function createFaults(): Faults {
   const calls: Faults['calls'] = [];
   const events = new EventEmitter();
   let current: (Scope & { fault: Fault }) | undefined;
@@ -43,22 +44,25 @@ export function addFaults(api: FastifyInstance): Faults {
     return current?.fault;
   }
 
-  api.addHook('preHandler', async (request, reply) => {
-    calls.push({ call: nameOf(request), body: request.body });
-    const fault = faultOf(request);
-    if (!fault || fault === 'lose-reply') return;
-    if (fault === 'hang') return once(events, 'mended');
-    const { statusCode, body } = ERRORS[fault];
-    return reply.code(statusCode).header('stripe-should-retry', 'false').send(body);
-  });
+  function addTo(api: FastifyInstance): void {
+    api.addHook('preHandler', async (request, reply) => {
+      calls.push({ call: nameOf(request), body: request.body });
+      const fault = faultOf(request);
+      if (!fault || fault === 'lose-reply') return;
+      if (fault === 'hang') return once(events, 'mended');
+      const { statusCode, body } = ERRORS[fault];
+      return reply.code(statusCode).header('stripe-should-retry', 'false').send(body);
+    });
 
-  api.addHook('onSend', (request, _reply, _body, done) => {
-    if (faultOf(request) === 'lose-reply') request.socket.destroy();
-    done();
-  });
+    api.addHook('onSend', (request, _reply, _body, done) => {
+      if (faultOf(request) === 'lose-reply') request.socket.destroy();
+      done();
+    });
+  }
 
   return {
     calls,
+    addTo,
     cause(fault, scope) {
       current = { ...scope, fault };
     },

@@ -1,15 +1,16 @@
 import type { Parts } from '@feenote/server/context';
+import type { FastifyInstance } from 'fastify';
 
 import { apiRoutes } from './api-routes.ts';
 import { ApiError } from './errors.ts';
-import { addFaults, type Faults } from './faults.ts';
+import { createFaults, type Faults } from './faults.ts';
 import { replayRepeats } from './idempotency.ts';
 import { requireKey } from './keys.ts';
 import { emptyState, randomId } from './state.ts';
 import { createWebhooks } from './webhooks.ts';
 import type { World } from './world.ts';
 import { keepState } from '../kept-state.ts';
-import { createLoopbackApi, listenOnLoopback } from '../loopback.ts';
+import { serveOnLoopback } from '../loopback.ts';
 
 interface Options extends Pick<World, 'clock' | 'publicUrl'> {
   /** Without a folder, nothing is kept. */
@@ -22,6 +23,8 @@ interface Options extends Pick<World, 'clock' | 'publicUrl'> {
 export interface StripeStandIn extends World {
   address: Parts['stripe']['address'];
   faults: Faults;
+  /** Frees the calls that hang and sends no more webhooks, so that the server can stop. */
+  letGo: () => Promise<void>;
   stop: () => Promise<void>;
 }
 
@@ -34,28 +37,31 @@ export async function startStripe({
   const { state, save } = keepState(dataFolder, 'stripe', emptyState());
   const webhooks = createWebhooks(state, clock, devPort);
   const world = { state, save, clock, webhooks, publicUrl };
+  const faults = createFaults();
+  const { url, stop } = await serveOnLoopback((api) => addRoutes(api, world, faults));
+  const { hostname, port } = new URL(url);
 
-  const api = createLoopbackApi();
+  function letGo(): Promise<void> {
+    faults.mend();
+    return webhooks.setMode('drop');
+  }
+
+  return { ...world, faults, address: { host: hostname, port, protocol: 'http' }, letGo, stop };
+}
+
+function addRoutes(api: FastifyInstance, world: World, faults: Faults): void {
   api.setErrorHandler((error: Error, _request, reply) => {
     const { statusCode, body } =
       error instanceof ApiError ? error : new ApiError(500, error.message, { type: 'api_error' });
     return reply.code(statusCode).send(body);
   });
-  const faults = addFaults(api);
-  requireKey(api, state);
+  faults.addTo(api);
+  requireKey(api, world.state);
   replayRepeats(api, world);
   api.addHook('onSend', (request, reply, _body, done) => {
     reply.header('request-id', randomId('req'));
-    if (request.method !== 'GET') save();
+    if (request.method !== 'GET') world.save();
     done();
   });
   apiRoutes(api, world);
-
-  const { hostname, port } = new URL(await listenOnLoopback(api));
-  return {
-    ...world,
-    faults,
-    address: { host: hostname, port, protocol: 'http' },
-    stop: () => api.close(),
-  };
 }

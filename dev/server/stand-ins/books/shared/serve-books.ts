@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
-import { createLoopbackApi, listenOnLoopback } from '../../loopback.ts';
+import { serveOnLoopback } from '../../loopback.ts';
 import type { ApiCall, BooksStandIn, Fate } from '../books-stand-in.ts';
 
 /** What differs between the providers. */
@@ -20,15 +20,17 @@ interface Particulars extends Pick<BooksStandIn, 'addCompany' | 'companies'> {
 
 export async function serveBooks(particulars: Particulars): Promise<BooksStandIn> {
   const { appAt, addCompany, companies, routes } = particulars;
-  const api = createLoopbackApi();
-  addFates(api, particulars, () => standIn);
-  routes(api, () => {
+  const { url, stop } = await serveOnLoopback((api) => {
+    addFates(api, particulars, standIn);
+    routes(api, consentedIds);
+  });
+
+  function consentedIds(): string[] {
     const consented = standIn.nextConsent ?? [addCompany()];
     standIn.nextConsent = null;
     return consented.map((company) => company.id);
-  });
+  }
 
-  const url = await listenOnLoopback(api);
   const standIn: BooksStandIn = {
     app: appAt(url),
     url,
@@ -37,22 +39,18 @@ export async function serveBooks(particulars: Particulars): Promise<BooksStandIn
     companies,
     fate: () => 'pass',
     calls: [],
-    stop: () => api.close(),
+    stop,
   };
   return standIn;
 }
 
-function addFates(
-  api: FastifyInstance,
-  particulars: Particulars,
-  standIn: () => BooksStandIn,
-): void {
+function addFates(api: FastifyInstance, particulars: Particulars, standIn: BooksStandIn): void {
   const underWay = new WeakMap<FastifyRequest, { call: ApiCall; fate: Fate }>();
 
   api.addHook('preValidation', (request, reply, done) => {
     if (request.url.startsWith('/dev/')) return done();
     const call = describeCall(request, particulars);
-    const fate = standIn().fate(call);
+    const fate = standIn.fate(call);
     underWay.set(request, { call, fate });
     if (fate === 'throttle' || fate === 'fail') particulars[fate](reply);
     else if (fate !== 'hang') done();
@@ -61,7 +59,7 @@ function addFates(
   api.addHook('onSend', (request, reply, _body, done) => {
     const { call, fate } = underWay.get(request) ?? {};
     if (request.method !== 'GET') particulars.save();
-    if (call) standIn().calls.push({ ...call, status: reply.statusCode });
+    if (call) standIn.calls.push({ ...call, status: reply.statusCode });
     if (fate === 'loseReply') request.socket.destroy();
     done();
   });
