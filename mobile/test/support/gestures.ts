@@ -1,13 +1,14 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { matches, shownControl, shownTexts } from './shown';
+
 /** Taps the control with this label or text. Where several match, the one drawn on top. */
 export async function tap(name) {
   await fireEventAsync.press(await waitFor(() => controlNamed(name)));
 }
 
-// Not `getAllByText`, which would print the whole screen into its error at every try.
 function controlNamed(name) {
-  const control = screen.queryAllByLabelText(name).at(-1) ?? screen.queryAllByText(name).at(-1);
+  const control = shownControl(name);
   if (!control) throw new Error(`Nothing on the screen has the label or text: ${name}`);
   return control;
 }
@@ -43,11 +44,15 @@ export function goOnline(phone) {
 }
 
 /** Waits until the text is on the screen, and fails if it never is. */
-export async function see(text) {
-  expect(await screen.findAllByText(text)).not.toHaveLength(0);
+export function see(text) {
+  return waitFor(() => {
+    const shown = shownTexts();
+    if (shown.some((each) => matches(each, text))) return;
+    throw new Error(`Not on the screen: ${text}\nIt shows: ${shown.join(' | ')}`);
+  });
 }
 
 /** Waits until the text has left the screen, and fails if it never does. */
 export function seeNo(text) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+  return waitFor(() => expect(shownTexts().filter((each) => matches(each, text))).toEqual([]));
 }
