@@ -11,8 +11,8 @@ export default defineConfig({
     isolate: false,
     // The spare worker uses the time that the others spend waiting for a disk or a socket.
     maxWorkers: availableParallelism() + 1,
-    // Room for a test's whole server among the young objects, which are the cheap ones to collect.
-    execArgv: ['--max-semi-space-size=64'],
+    // Fewer garbage collections, and less compiling of code that runs only briefly.
+    execArgv: ['--max-semi-space-size=64', '--no-turbo-inlining'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -11,8 +11,8 @@ setMaxListeners(100);
 // React reads this clock for every component, and the preset's mock would record each call.
 performance.now = Date.now;
 
-// React records a stack for every element. This is Node's own depth, which Jest raises to 100.
-Error.stackTraceLimit = 10;
+// React records a stack for every element, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 5;
 
 // The server is real, so its replies arrive whenever they like, and not inside `act`.
 beforeEach(() => {

@@ -6,7 +6,7 @@ const path = require('node:path');
 module.exports = async function startServerHost({ rootDir }) {
   const host = fork('dev/testing/server-host.ts', {
     cwd: path.join(rootDir, '..'),
-    execArgv: ['--import', 'tsx'],
+    execArgv: [...process.execArgv, '--import', 'tsx'],
   });
   [process.env.SERVER_HOST_URL] = await once(host, 'message');
   // The host ends itself when Jest has gone.
