@@ -157,6 +157,24 @@ test('answers a search that spells out to hundreds of words', async ({ admin }) 
 });
 
 test.for([
+  ['finds', 'appeal', 1],
+  ['leaves out', 'zoning', 0],
+])('%s “%s” in a title that spells out past 700 letters', async ([, word, count], { admin }) => {
+  await addCase(admin, { title: `Appeal ${'\ufdfa'.repeat(40)} zoning` });
+
+  expect(await find(admin, '/cases', word)).toHaveLength(count);
+});
+
+test('a short first page is followed by the rest', async ({ admin, matter }) => {
+  await Promise.all(range(40).map(() => addCase(admin, { clientId: matter.clientId })));
+
+  const { items, nextCursor: cursor } = await accepted(admin.get('/cases?search=lease'));
+  const rest = await accepted(admin.get('/cases?search=lease', { params: { cursor } }));
+
+  expect([items.length, rest.items.length]).toEqual([15, 26]);
+});
+
+test.for([
   ['a list', 'a search', {}, { search: 'lease' }],
   ['a search', 'a list', { search: 'lease' }, {}],
 ])('the cursor of %s is refused in %s', async ([, , first, second], { admin, matter }) => {

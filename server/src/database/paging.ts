@@ -2,7 +2,7 @@ import type { Page } from '@feenote/domain/api/pages';
 
 import { malformed, type Refusal } from '../http/refusal.ts';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 const CURSOR = /^(?<cursorId>[\da-f-]{36})(?<cursorKey>.*)$/s;
 
 /** One row more than a page, which shows whether another page follows. */

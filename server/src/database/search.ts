@@ -4,11 +4,11 @@ import { attempt, chunk, compact, uniq } from 'es-toolkit';
 
 import type { FirmContext } from '../context.ts';
 import { allOf } from './conditions.ts';
-import { cutPage, invalidCursor, mapPage, pageLimit } from './paging.ts';
+import { cutPage, invalidCursor, mapPage, PAGE_SIZE, pageLimit } from './paging.ts';
 import type { Vault } from '../vault.ts';
 
-// Shorter than a list's page, since the next keystroke replaces it.
-const PAGE_SIZE = 25;
+// Just enough to fill a screen, since the next keystroke usually replaces it.
+const FIRST_PAGE_SIZE = 15;
 
 // The longest run of characters that `search_index` holds.
 const PIECE_LENGTH = 3;
@@ -30,7 +30,7 @@ export function searchIds(
   { database, firmId, vault }: FirmContext,
   { list, tags, condition, search = '', cursor }: Search,
 ): Page<string> {
-  const terms = [`${list}:${firmId}`, ...compact(tags), ...wordsOf(search).flatMap(piecesOf)];
+  const pageSize = cursor ? PAGE_SIZE : FIRST_PAGE_SIZE;
   const where = allOf(
     // The index finds a word's pieces wherever they stand.
     holdsEveryWord('words', search),
@@ -40,14 +40,14 @@ export function searchIds(
   const rows = database.all<{ id: string; position: number }>(
     `SELECT recordId AS id, position
      FROM search_index(:terms) CROSS JOIN search_entries ON position = search_index.rowid
-     WHERE ${where} ORDER BY search_index.rowid DESC ${pageLimit(PAGE_SIZE)}`,
+     WHERE ${where} ORDER BY search_index.rowid DESC ${pageLimit(pageSize)}`,
     {
-      terms: matchingAll(terms),
+      terms: indexQuery(wordsOf(search), [`${list}:${firmId}`, ...compact(tags)]),
       before: cursor && openCursor(vault, cursor),
       ...wordsParameter(search),
     },
   );
-  const page = cutPage(rows, PAGE_SIZE, (last) => sealCursor(vault, last.position));
+  const page = cutPage(rows, pageSize, (last) => sealCursor(vault, last.position));
   return mapPage(page, (row) => row.id);
 }
 
@@ -65,11 +65,21 @@ function wordsOf(search: string): string[] {
   return uniq(searchWords(search));
 }
 
+/**
+ * FTS5 steps through all the terms of an AND together, and `NOT ""` keeps a group apart. So words
+ * that seldom meet are ruled out by their first pieces alone, in a third of the time.
+ */
+function indexQuery(words: string[], tags: string[]): string {
+  const firstPieces = words.flatMap((word) => piecesOf(word).slice(0, 1));
+  const laterPieces = words.flatMap((word) => piecesOf(word).slice(1));
+  return `((${matchingAll(firstPieces)}) NOT "") AND ${matchingAll([...laterPieces, ...tags])}`;
+}
+
 function piecesOf(word: string): string[] {
   return chunk([...word], PIECE_LENGTH).map((characters) => characters.join(''));
 }
 
-/** An FTS5 query. Inside quotes, nothing that a person types is an operator. */
+/** Inside quotes, nothing that a person types is an operator. */
 function matchingAll(terms: string[]): string {
   return uniq(terms)
     .map((term) => `"${term.replaceAll('"', '""')}"`)
