@@ -17,6 +17,9 @@ const SETTINGS = {
   TRUSTED_PROXY: '127.0.0.1',
 };
 
+// These have 600 files, which load a second sooner before the TypeScript loader than through it.
+const LARGE_LIBRARIES = ['stripe', 'es-toolkit', 'zod', 'nodemailer'];
+
 export const THROUGH_PROXY = { 'x-forwarded-proto': 'https' };
 
 export async function runScript(name, settings, options = []) {
@@ -57,5 +60,6 @@ export async function startProductionProcess(settings) {
 function spawnScript(name, settings, options) {
   const [loader, file] = workspace.scripts[name].split(' ');
   const env = { ...process.env, ...SETTINGS, ...settings };
-  return spawn(process.execPath, ['--import', loader, file, ...options], { cwd: ROOT, env });
+  const imports = [...LARGE_LIBRARIES, loader].map((library) => `--import=${library}`);
+  return spawn(process.execPath, [...imports, file, ...options], { cwd: ROOT, env });
 }
