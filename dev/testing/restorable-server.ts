@@ -51,7 +51,9 @@ export async function makeRestorable(server) {
     rmSync(root, { recursive: true });
   }
 
-  return Object.assign(server, { folders, backUp: backUpNow, restore: restoreFrom, eraseFolders });
+  const additions = { folders, backUp: backUpNow, restore: restoreFrom, eraseFolders };
+  // Not a copy of the server, since each restart replaces its fields.
+  return Object.setPrototypeOf(additions, server);
 }
 
 function hangUp(socket) {

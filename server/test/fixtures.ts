@@ -2,13 +2,16 @@ import { addCase } from '@feenote/dev/testing/builders';
 import { newFirm, visitor } from '@feenote/dev/testing/people';
 import { test as baseTest } from 'vitest';
 
-import { logLines, restartServer } from './test-server.ts';
+import { abandonServer, logLines, restartServer } from './test-server.ts';
 
 /** Gives each test the real server on a database of its own, and what else it asks for. */
 export const test = baseTest
   .extend('log', ({ onTestFailed }) => {
     logLines.length = 0;
-    onTestFailed(() => console.error(logLines.join('')));
+    onTestFailed(() => {
+      console.error(logLines.join(''));
+      abandonServer();
+    });
     return logLines;
   })
   .extend('serverOptions', () => ({}))

@@ -8,7 +8,10 @@ import { ONE_WAY_ROUTES } from './routes/deletion.ts';
 import { restartServer } from './test-server.ts';
 
 const test = baseTest
-  .extend('api', { scope: 'file' }, async () => describeApi((await restartServer()).parts))
+  .extend('api', { scope: 'file' }, async () => {
+    const server = await restartServer();
+    return describeApi(server.parts).finally(server.stopParts);
+  })
   .extend('operations', ({ api }) =>
     Object.entries(api.swagger().paths).flatMap(([path, byMethod]) =>
       Object.entries(byMethod).map(([method, operation]) => ({

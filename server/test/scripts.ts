@@ -23,7 +23,7 @@ const LARGE_LIBRARIES = ['stripe', 'es-toolkit', 'zod', 'nodemailer'];
 export const THROUGH_PROXY = { 'x-forwarded-proto': 'https' };
 
 export async function runScript(name, settings, options = []) {
-  const child = spawnScript(name, settings, options);
+  const child = spawnScript(name, settings, { options });
   const [output, errors, [exitCode]] = await Promise.all([
     text(child.stdout),
     text(child.stderr),
@@ -40,7 +40,7 @@ export async function startProduction(settings, headers = THROUGH_PROXY) {
 
 /** Runs `npm start` until the test ends, or until `stop` signals it and gives its exit code. */
 export async function startProductionProcess(settings) {
-  const child = spawnScript('start', settings, []);
+  const child = spawnScript('start', settings, { preloaded: LARGE_LIBRARIES });
   const errors = text(child.stderr);
   const exited = once(child, 'exit');
   async function stop(signal) {
@@ -57,9 +57,9 @@ export async function startProductionProcess(settings) {
 }
 
 /** Starts the script's file without npm, whose shell would not pass a signal on. */
-function spawnScript(name, settings, options) {
+function spawnScript(name, settings, { options = [], preloaded = [] }) {
   const [loader, file] = workspace.scripts[name].split(' ');
   const env = { ...process.env, ...SETTINGS, ...settings };
-  const imports = [...LARGE_LIBRARIES, loader].map((library) => `--import=${library}`);
+  const imports = [...preloaded, loader].map((library) => `--import=${library}`);
   return spawn(process.execPath, [...imports, file, ...options], { cwd: ROOT, env });
 }
