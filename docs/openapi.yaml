@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Feenote
-  version: 0.3.0
+  version: 0.3.1
   description: Money is an integer in the smallest unit of the firm’s currency. A
     list goes on until its `nextCursor`, which you pass as `cursor`, is null.
     See api.md for the other conventions, the error codes and the limits. Made

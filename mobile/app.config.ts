@@ -19,7 +19,7 @@ if (apiUrl && !isDevelopment && !/^https:\/\//i.test(apiUrl)) {
 const config: ExpoConfig = {
   name: isDevelopment ? 'Feenote Dev' : 'Feenote',
   slug: 'feenote',
-  version: '0.3.0',
+  version: '0.3.1',
   scheme: 'feenote',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
