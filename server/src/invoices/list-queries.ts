@@ -9,6 +9,8 @@ import { cursorParameters, mapPage, PAGE_LIMIT, toPage } from '../database/pagin
 import { hasSearch, searchIds } from '../database/search.ts';
 import { firmToday } from '../firm/today.ts';
 
+type Sums = Record<'overdue' | 'current' | 'excess', number>;
+
 export function listInvoices(context: FirmContext, query: InvoiceQuery): Page<InvoiceSummary> {
   const findIds = hasSearch(query) ? searchInvoiceIds : listInvoiceIds;
   const { items, nextCursor } = findIds(context, query);
@@ -16,14 +18,15 @@ export function listInvoices(context: FirmContext, query: InvoiceQuery): Page<In
 }
 
 export function getReceivables(context: FirmContext): Receivables {
-  return context.database.one<Receivables>(
-    `SELECT total(total - paid) AS outstanding,
-       total(total - paid) FILTER (WHERE dueDate < :today) AS overdue,
+  const balances = `SELECT total(total - paid) FROM invoices WHERE firmId = :firmId AND ${IS_UNPAID}`;
+  const { overdue, current, excess } = context.database.one<Sums>(
+    `SELECT (${balances} AND dueDate < :today) AS overdue,
+       (${balances} AND dueDate >= :today) AS current,
        (SELECT total(paid - iif(status = 'void', 0, total)) FROM invoices
-        WHERE firmId = :firmId AND ${HAS_EXCESS}) AS excess
-     FROM invoices WHERE firmId = :firmId AND ${IS_UNPAID}`,
+        WHERE firmId = :firmId AND ${HAS_EXCESS}) AS excess`,
     { firmId: context.firmId, today: firmToday(context) },
   );
+  return { outstanding: overdue + current, overdue, excess };
 }
 
 function listInvoiceIds({ database, firmId }: FirmContext, query: InvoiceQuery): Page<string> {
