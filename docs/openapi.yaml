@@ -3795,7 +3795,7 @@ paths:
       summary: Give each chosen line the LEDES codes that suit its kind
       tags:
         - Admins only
-      description: Lines are saved 200 to a transaction, so if the call fails midway,
+      description: Lines are saved 100 to a transaction, so if the call fails midway,
         repeat it. An edit, a void, an export or another coding of that invoice
         waits until it has ended.
       requestBody:

@@ -6,7 +6,7 @@ import { expect } from 'vitest';
 import { setCodes, test as ledesTest } from './ledes-fixtures.ts';
 
 // One more than is coded in a step.
-const LINE_COUNT = 201;
+const LINE_COUNT = 101;
 
 const test = ledesTest
   .extend('draft', async ({ admin }) => {

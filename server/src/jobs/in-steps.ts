@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { chunk } from 'es-toolkit';
 
-const ITEMS_IN_STEP = 200;
+const ITEMS_IN_STEP = 100;
 
 /** Works through a long list a part at a time, and lets other requests through in between. */
 export async function inSteps<Item, Result>(

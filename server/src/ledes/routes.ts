@@ -26,7 +26,7 @@ export function ledesRoutes(routes: Routes): void {
     schema: {
       summary: 'Give each chosen line the LEDES codes that suit its kind',
       description:
-        'Lines are saved 200 to a transaction, so if the call fails midway, repeat it. ' +
+        'Lines are saved 100 to a transaction, so if the call fails midway, repeat it. ' +
         'An edit, a void, an export or another coding of that invoice waits until it has ended.',
       params: idParams,
       body: lineCodesSchema,
