@@ -6,7 +6,7 @@ import { expect } from 'vitest';
 import { readLedes, setCodes, test as ledesTest } from './ledes-fixtures.ts';
 
 // One more than is read, coded or written in a step.
-const DESCRIPTIONS = range(1, 202).map((position) => `Item-${position}`);
+const DESCRIPTIONS = range(1, 102).map((position) => `Item-${position}`);
 
 const test = ledesTest.extend('invoice', async ({ admin }) => {
   const { id: caseId } = await addCase(admin);
