@@ -6,7 +6,7 @@ import { abandonServer, logLines, restartServer } from './test-server.ts';
 
 /** Gives each test the real server on a database of its own, and what else it asks for. */
 export const test = baseTest
-  .extend('log', ({ onTestFailed }) => {
+  .extend('log', { auto: true }, ({ onTestFailed }) => {
     logLines.length = 0;
     onTestFailed(() => {
       console.error(logLines.join(''));
@@ -15,7 +15,7 @@ export const test = baseTest
     return logLines;
   })
   .extend('serverOptions', () => ({}))
-  .extend('server', async ({ serverOptions, log: _shownOnFailure }, { onCleanup }) => {
+  .extend('server', async ({ serverOptions }, { onCleanup }) => {
     const server = await restartServer(serverOptions);
     onCleanup(() => server.stopParts());
     return server;

@@ -16,7 +16,7 @@ export const test = stripeTest
     return signInAgain(server, admin);
   });
 
-export async function restorableServer({ log: _shownOnFailure }, { onCleanup }) {
+export async function restorableServer({ task: _task }, { onCleanup }) {
   const server = await makeRestorable(await restartServer());
   onCleanup(server.eraseFolders);
   return server;
