@@ -1,4 +1,4 @@
-import { accepted, redirectOf, visitor } from './people.ts';
+import { accepted, directVisitor, redirectOf } from './people.ts';
 
 const PATH = '/integrations/accounting';
 
@@ -10,11 +10,11 @@ export async function consent(admin, provider, answer = 'allow') {
 
 /** Presses Allow or Deny, and returns the callback's address without opening it. */
 export async function answerConsent(authorizeUrl, answer = 'allow') {
-  return redirectOf(await visitor(authorizeUrl).post('', { answer }, { maxRedirects: 0 }));
+  return redirectOf(await directVisitor(authorizeUrl).post('', { answer }));
 }
 
 export async function followCallback(callbackUrl) {
-  return redirectOf(await visitor(callbackUrl).get('', { maxRedirects: 0 }));
+  return redirectOf(await directVisitor(callbackUrl).get(''));
 }
 
 /** Connects, and confirms the set-up as offered, with a tax code and every invoice in reach. */

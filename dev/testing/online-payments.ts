@@ -1,4 +1,4 @@
-import { accepted, redirectOf, visitor } from './people.ts';
+import { accepted, directVisitor, redirectOf } from './people.ts';
 import { openPortal, startPayment } from './portal.ts';
 
 /** A key to a stand-in account of this firm's own. */
@@ -13,7 +13,7 @@ export function connectStripe(admin, apiKey = stripeKeyOf(admin)) {
 
 /** Presses Pay on the stand-in's page, and returns the address that it sends the payer back to. */
 export async function completeCheckout(checkoutUrl) {
-  return redirectOf(await visitor(checkoutUrl).post('', { outcome: 'pay' }, { maxRedirects: 0 }));
+  return redirectOf(await directVisitor(checkoutUrl).post('', { outcome: 'pay' }));
 }
 
 /** Pays the balance through the portal of a connected firm, and returns the payment. */

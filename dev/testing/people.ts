@@ -7,6 +7,7 @@ export function visitor(serverUrl, headers = {}) {
     baseURL: serverUrl,
     headers,
     proxy: false,
+    // Stated, since the app's tests set axios's default to none.
     maxRedirects: 5,
     validateStatus: null,
     // axios would label a POST without a body as a form.
@@ -20,8 +21,8 @@ export function visitor(serverUrl, headers = {}) {
   });
 }
 
-/** The API never redirects, and axios is much quicker when it need not follow. */
-function apiCaller(serverUrl, headers) {
+/** A visitor who follows no redirect, which also makes axios much quicker. */
+export function directVisitor(serverUrl, headers) {
   const client = visitor(serverUrl, headers);
   client.defaults.maxRedirects = 0;
   return client;
@@ -29,15 +30,15 @@ function apiCaller(serverUrl, headers) {
 
 /** Calls the API as this person. Also carries their `id`, `email`, `password` and `tokens`. */
 export async function signIn(serverUrl, login) {
-  const { user, ...tokens } = await accepted(apiCaller(serverUrl).post('/auth/login', login));
-  const client = apiCaller(serverUrl, { authorization: `Bearer ${tokens.accessToken}` });
+  const { user, ...tokens } = await accepted(directVisitor(serverUrl).post('/auth/login', login));
+  const client = directVisitor(serverUrl, { authorization: `Bearer ${tokens.accessToken}` });
   const calls = pick(client, ['get', 'post', 'put', 'patch', 'delete', 'request']);
   return { ...user, password: login.password, tokens, ...calls };
 }
 
 /** An empty USD firm, with its admin and its timekeeper signed in. */
 export async function newFirm(serverUrl) {
-  const logins = await accepted(apiCaller(serverUrl).post('/dev/firms'));
+  const logins = await accepted(directVisitor(serverUrl).post('/dev/firms'));
   const [admin, timekeeper] = await Promise.all([
     signIn(serverUrl, logins.admin),
     signIn(serverUrl, logins.timekeeper),

@@ -1,6 +1,6 @@
 import { v7 as newId } from 'uuid';
 
-import { accepted, redirectOf, visitor } from './people.ts';
+import { accepted, directVisitor, redirectOf, visitor } from './people.ts';
 
 /** Invites a client, who gets an e-mail address if they have none. Returns the link. */
 export async function invite(admin, clientId) {
@@ -12,11 +12,10 @@ export async function invite(admin, clientId) {
 
 /** A signed-in client. Paths start from their portal's `url`, and no redirect is followed. */
 export async function enterPortal(link) {
-  const reply = await visitor(link).post('', '', { maxRedirects: 0 });
+  const reply = await directVisitor(link).post('', '');
   const url = /^.+\/portal\/[^/]+/.exec(new URL(redirectOf(reply), link).href)[0];
   const [cookie] = String(reply.headers['set-cookie']).split(';');
-  const browser = visitor(url, { cookie });
-  browser.defaults.maxRedirects = 0;
+  const browser = directVisitor(url, { cookie });
 
   const [, formToken] = /name="formToken" value="([^"]+)"/.exec(await accepted(browser.get('')));
   const submit = (path, fields) =>

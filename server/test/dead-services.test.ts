@@ -1,7 +1,7 @@
-import { once } from 'node:events';
 import { ClientRequest } from 'node:http';
 import { createServer } from 'node:net';
 
+import { listenOnLoopback } from '@feenote/dev/server/stand-ins/loopback';
 import { finalInvoice, pay } from '@feenote/dev/testing/builders';
 import { completeCheckout } from '@feenote/dev/testing/online-payments';
 import { accepted } from '@feenote/dev/testing/people';
@@ -81,9 +81,9 @@ withEachProvider((test) => {
 
 async function runJobsWithDeadMail({ parts, runJobs }) {
   const dead = createServer((socket) => socket.resetAndDestroy());
-  await once(dead.listen(0, '127.0.0.1'), 'listening');
+  const address = await listenOnLoopback(dead);
   const { mailer } = parts;
-  parts.mailer = createMailer(`smtp://127.0.0.1:${dead.address().port}`, 'mail@billing.example');
+  parts.mailer = createMailer(`smtp://${address}`, 'mail@billing.example');
   await runJobs();
   parts.mailer = mailer;
   dead.close();

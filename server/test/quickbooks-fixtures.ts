@@ -1,6 +1,6 @@
 import { createDevClock } from '@feenote/dev/server/clock';
 import { startQuickBooksStandIn } from '@feenote/dev/server/stand-ins/books/quickbooks/stand-in';
-import { redirectOf, visitor } from '@feenote/dev/testing/people';
+import { directVisitor, redirectOf } from '@feenote/dev/testing/people';
 import { secondsInDay } from 'date-fns/constants';
 import { v7 as newId } from 'uuid';
 import { test as baseTest } from 'vitest';
@@ -78,7 +78,7 @@ async function allow({ app, url }, client) {
   const params = { ...client, response_type: 'code', scope, state: 'any' };
   const form = new URLSearchParams({ answer: 'allow' });
   const { pathname } = new URL(app.authorizeUrl);
-  const reply = await visitor(url).post(pathname, form, { params, maxRedirects: 0 });
+  const reply = await directVisitor(url).post(pathname, form, { params });
   return new URL(redirectOf(reply)).searchParams.get('code');
 }
 

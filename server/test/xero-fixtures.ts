@@ -1,6 +1,6 @@
 import { createDevClock } from '@feenote/dev/server/clock';
 import { startXeroStandIn } from '@feenote/dev/server/stand-ins/books/xero/stand-in';
-import { visitor } from '@feenote/dev/testing/people';
+import { directVisitor, visitor } from '@feenote/dev/testing/people';
 import { invoiceTotals } from '@feenote/domain/billing/amounts';
 import { sum } from 'es-toolkit';
 import { test as baseTest } from 'vitest';
@@ -50,7 +50,7 @@ export async function allow(xero, scope) {
   const params = { response_type: 'code', client_id: clientId, scope, state: 'any', ...redirect };
   const form = new URLSearchParams({ answer: 'allow' });
   const { pathname } = new URL(authorizeUrl);
-  const { headers } = await visitor(xero.url).post(pathname, form, { params, maxRedirects: 0 });
+  const { headers } = await directVisitor(xero.url).post(pathname, form, { params });
   return new URL(headers.location).searchParams;
 }
 
